@@ -1,0 +1,64 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { getRecordKey } from '@core/records/rebase-mutations';
+import type { MutationBatch } from '@/services/records/record-gateway';
+
+export interface QueueState {
+  /** Unacknowledged batches, oldest first. */
+  batches: MutationBatch[];
+  /** Not persisted, so each launch sends a refused batch once more. */
+  refusedBatchIds: string[];
+}
+
+/** A refused batch blocks the later batches that share a record with it, and those block others. */
+function findSendableBatch({ batches, refusedBatchIds }: QueueState): MutationBatch | null {
+  const blockedKeys = new Set<string>();
+  for (const batch of batches) {
+    const keys = batch.mutations.map(getRecordKey);
+    const isBlocked =
+      refusedBatchIds.includes(batch.id) || keys.some((key) => blockedKeys.has(key));
+    if (!isBlocked) return batch;
+    for (const key of keys) blockedKeys.add(key);
+  }
+  return null;
+}
+
+const initialState: QueueState = { batches: [], refusedBatchIds: [] };
+
+export const queueSlice = createSlice({
+  name: 'queue',
+  initialState,
+  reducers: {
+    batchEnqueued(state, { payload: batch }: PayloadAction<MutationBatch>) {
+      state.batches.push(batch);
+    },
+    batchAcknowledged(state, { payload: batchId }: PayloadAction<string>) {
+      state.batches = state.batches.filter(({ id }) => id !== batchId);
+    },
+    batchRefused(state, { payload: batchId }: PayloadAction<string>) {
+      state.refusedBatchIds.push(batchId);
+    },
+    refusalsCleared(state) {
+      state.refusedBatchIds = [];
+    },
+    refusedBatchesDiscarded(state) {
+      state.batches = state.batches.filter(({ id }) => !state.refusedBatchIds.includes(id));
+      state.refusedBatchIds = [];
+    },
+  },
+  selectors: {
+    selectSendableBatch: findSendableBatch,
+    selectPendingBatchCount: (state) => state.batches.length,
+    selectRefusedBatchCount: (state) => state.refusedBatchIds.length,
+  },
+});
+
+export const {
+  batchEnqueued,
+  batchAcknowledged,
+  batchRefused,
+  refusalsCleared,
+  refusedBatchesDiscarded,
+} = queueSlice.actions;
+export const { selectSendableBatch, selectPendingBatchCount, selectRefusedBatchCount } =
+  queueSlice.selectors;

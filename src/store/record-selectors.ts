@@ -1,0 +1,113 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+
+import type { CollectionName, RecordOf } from '@core/records/collections';
+import { evaluateQuery, matchesQuery } from '@core/records/evaluate-query';
+import { getRecordKey } from '@core/records/rebase-mutations';
+import type { RecordQuery } from '@core/records/record-query';
+import type { UserProfile } from '@core/records/user-profile';
+
+import type { CollectionCache, RecordsById } from './cache/collection-cache';
+import { coversQuery, getQueryKey } from './cache/query-coverage';
+import { getPendingRecords, type PendingRecords } from './queue/pending-records';
+import type { CacheState, RootState } from './root-reducer';
+import { selectHasSubscriptionFailed, selectIsOnline, selectUserId } from './session-slice';
+
+/** `uncached` is offline with no cached copy. A cached copy is `ready` whatever the connection does. */
+export type QueryStatus = 'loading' | 'ready' | 'uncached' | 'error';
+
+export function selectCache<C extends CollectionName>(
+  state: { cache: CacheState },
+  collection: C,
+): CollectionCache<C> {
+  return state.cache[collection].data;
+}
+
+function selectPendingRecords<C extends CollectionName>(
+  state: RootState,
+  collection: C,
+): PendingRecords<C> {
+  return getPendingRecords(selectCache(state, collection).records, state.queue.batches, collection);
+}
+
+/** The cached record with pending mutations applied; null if it is absent or not cached. */
+export function selectRecord<C extends CollectionName>(
+  state: RootState,
+  collection: C,
+  id: string,
+): RecordOf<C> | null {
+  const pendingRecord = selectPendingRecords(state, collection).get(id);
+  if (pendingRecord !== undefined) return pendingRecord;
+  return selectCache(state, collection).records[id] ?? null;
+}
+
+/** Whether the record has a mutation that the server has not acknowledged. */
+export function selectHasPendingMutation(
+  state: RootState,
+  collection: CollectionName,
+  id: string,
+): boolean {
+  return selectPendingRecords(state, collection).has(id);
+}
+
+export function selectProfile(state: RootState): UserProfile | null {
+  return selectRecord(state, 'users', selectUserId(state));
+}
+
+/**
+ * Creates a memoized selector for the result of `query` with pending mutations applied. It scans
+ * the cache only when the cache changes, so the cost of an edit does not grow with the history.
+ */
+export function createQuerySelector<C extends CollectionName>(
+  query: RecordQuery<C>,
+): (state: RootState) => RecordOf<C>[] {
+  const findMatches = lruMemoize((records: RecordsById<C>) =>
+    Object.values(records).filter((record) => matchesQuery(record, query)),
+  );
+  const mergePending = lruMemoize(
+    (matches: RecordOf<C>[], pending: PendingRecords<C>) => {
+      const unchangedRecords = matches.filter(({ id }) => !pending.has(id));
+      const changedRecords = [...pending.values()].filter((record) => record !== null);
+      return evaluateQuery([...unchangedRecords, ...changedRecords], query);
+    },
+    { resultEqualityCheck: shallowEqual },
+  );
+  return (state) =>
+    mergePending(
+      findMatches(selectCache(state, query.collection).records),
+      selectPendingRecords(state, query.collection),
+    );
+}
+
+function selectUncachedStatus(state: RootState, subscriptionKey: string): QueryStatus {
+  if (!selectIsOnline(state)) return 'uncached';
+  return selectHasSubscriptionFailed(state, subscriptionKey) ? 'error' : 'loading';
+}
+
+/** The query is `ready` once the cache holds its first `requiredCount` results. */
+export function selectQueryStatus(
+  state: RootState,
+  query: RecordQuery,
+  requiredCount: number = query.limit,
+): QueryStatus {
+  const requiredQuery = { ...query, limit: requiredCount };
+  const { syncedQueries } = selectCache(state, query.collection);
+  const isCached = syncedQueries.some((synced) => coversQuery(synced, requiredQuery));
+  return isCached ? 'ready' : selectUncachedStatus(state, getQueryKey(query));
+}
+
+export function selectRecordStatus(
+  state: RootState,
+  collection: CollectionName,
+  id: string,
+): QueryStatus {
+  const { records, missingIds } = selectCache(state, collection);
+  const isKnown =
+    id in records || missingIds.includes(id) || selectHasPendingMutation(state, collection, id);
+  return isKnown ? 'ready' : selectUncachedStatus(state, getRecordKey({ collection, id }));
+}
+
+/** Whether the cache holds every record that matches `query`, beyond its limit too. */
+export function selectHasAllMatches(state: RootState, query: RecordQuery): boolean {
+  return selectQueryStatus(state, query, Infinity) === 'ready';
+}

@@ -1,0 +1,35 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import type { CollectionName } from '@core/records/collections';
+
+import type { CollectionCache } from './cache/collection-cache';
+import {
+  persistCollection,
+  type PersistenceContext,
+  persistSlice,
+} from './persistence/persistence';
+import { queueSlice } from './queue/queue-slice';
+import { sessionSlice } from './session-slice';
+
+export type CacheState = { [C in CollectionName]: { data: CollectionCache<C> } };
+
+export const createRootReducer = (context: PersistenceContext) =>
+  combineReducers({
+    session: sessionSlice.reducer,
+    queue: persistSlice(context, queueSlice, ['refusedBatchIds']),
+    cache: combineReducers({
+      users: persistCollection(context, 'users'),
+      messages: persistCollection(context, 'messages'),
+      diaryEntries: persistCollection(context, 'diaryEntries'),
+      events: persistCollection(context, 'events'),
+      reminders: persistCollection(context, 'reminders'),
+      tasks: persistCollection(context, 'tasks'),
+      generatedImages: persistCollection(context, 'generatedImages'),
+      meetings: persistCollection(context, 'meetings'),
+      transcriptSegments: persistCollection(context, 'transcriptSegments'),
+      usageDays: persistCollection(context, 'usageDays'),
+      supportRequests: persistCollection(context, 'supportRequests'),
+    }),
+  });
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
