@@ -1,0 +1,28 @@
+import { type AccountDependencies, createAccountFunctions } from './account/account-functions';
+import { type ChatDependencies, createChatFunctions } from './chat/chat-functions';
+import { createMediaFunctions, type MediaDependencies } from './media/media-functions';
+import { createMeetingFunctions, type MeetingDependencies } from './meetings/meeting-functions';
+import { createReminderFunctions, type ReminderDependencies } from './reminders/reminder-functions';
+
+export type Dependencies = AccountDependencies &
+  ChatDependencies &
+  MediaDependencies &
+  MeetingDependencies &
+  ReminderDependencies;
+
+/**
+ * Returns every Cloud Function by name. `createDependencies` runs on the first invocation, because
+ * settings and secrets are not readable while the Firebase CLI discovers the functions.
+ */
+export function createFunctions(createDependencies: () => Dependencies): object {
+  let dependencies: Dependencies | undefined;
+  const getDependencies = (): Dependencies => (dependencies ??= createDependencies());
+
+  return {
+    ...createAccountFunctions(getDependencies),
+    ...createChatFunctions(getDependencies),
+    ...createMediaFunctions(getDependencies),
+    ...createMeetingFunctions(getDependencies),
+    ...createReminderFunctions(getDependencies),
+  };
+}

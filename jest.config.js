@@ -1,0 +1,62 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@core/(.*)$': '<rootDir>/core/$1' };
+const roots = [
+  '<rootDir>/src',
+  '<rootDir>/core',
+  '<rootDir>/functions',
+  '<rootDir>/dev',
+  '<rootDir>/firestore',
+];
+
+const nodeProject = {
+  roots,
+  moduleNameMapper,
+  testEnvironment: 'node',
+  transform: { '\\.(ts|m?js)$': '@swc/jest' },
+  transformIgnorePatterns: ['/node_modules/(?!(stemmer|p-map|s3mini)/)'],
+};
+
+// Packages that ship untranspiled source or only ES modules. Each name matches as a prefix.
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  '@shopify/flash-list',
+  '@notifee',
+  'gifted-charts-core',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+  'stemmer',
+];
+
+function buildPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots,
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/src/testing/empty-stylesheet.ts',
+      ...moduleNameMapper,
+    },
+    testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/jest-setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...nodeProject, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'] },
+    { ...nodeProject, displayName: 'emulator', testMatch: ['**/*.emulator.test.ts'] },
+    buildPlatformProject('ios'),
+    buildPlatformProject('android'),
+  ],
+};
