@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 
+import { useAppStateChange } from '@/hooks/use-app-state-change';
 import { useServices } from '@/hooks/use-services';
 import { flushStorage } from '@/store/persistence/persistence-thunks';
 import { flushMutationQueue } from '@/store/queue/queue-thunks';
@@ -29,13 +29,10 @@ export function UserStoreProvider({ userId, children }: UserStoreProviderProps):
     };
   }, [services, userId]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void store?.dispatch(flushMutationQueue());
-      else void store?.dispatch(flushStorage());
-    });
-    return () => subscription.remove();
-  }, [store]);
+  useAppStateChange((appState) => {
+    if (appState === 'active') void store?.dispatch(flushMutationQueue());
+    else void store?.dispatch(flushStorage());
+  });
 
   if (!store || selectUserId(store.getState()) !== userId) return null;
   return <Provider store={store}>{children}</Provider>;
