@@ -1,0 +1,3 @@
+export interface PromptModerator {
+  classifyPrompt(prompt: string): Promise<'allowed' | 'refused' | 'unavailable'>;
+}
