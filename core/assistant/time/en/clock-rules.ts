@@ -1,0 +1,132 @@
+import { buildPattern } from '../build-pattern';
+import { addClockMinutes, buildClock } from '../clock-time';
+import { buildDayOffset } from '../date-expressions';
+import type { TimeExpression } from '../time-expression';
+import type { Captures, Surroundings, TimeRule } from '../time-grammar';
+import { DAY_NAME, MONTH_AND_DAY, DAY_AND_MONTH, ORDINAL_SUFFIX, STANDS_ALONE } from './patterns';
+import { AMOUNT_UNITS, DAY_PARTS, MERIDIEMS, MOVE_VERBS, STREET_TYPES } from './vocabulary';
+
+const FRACTION_MINUTES: Record<string, number> = { quarter: 15, half: 30 };
+
+const NUMERIC_CLOCK = /(\d{1,2})(?::(\d\d)(?::\d\d)?)?( oclock)?([ap]m)?(?: ?-?ish)?/;
+const CLOCK = buildPattern`(?:((?:12(?::00| oclock)? )?mid-?night)|${NUMERIC_CLOCK})(?![\w%°]|[.,:/]\d)`;
+const MINUTE_AMOUNT = /(?:a )?(quarter|half|\d{1,2})( minutes?)?/;
+
+const COUNTED_NOUN = buildPattern`^ (?:${AMOUNT_UNITS}s?|of|(?:\w+ )?${STREET_TYPES})\b`;
+const AFTER_AT =
+  /(?:(?<!\b(?:look|looked|looking|aim|priced) )\bat |@ ?)(?:about |around |exactly |like )?$/;
+const AFTER_DEADLINE_WORD = /\b(?:by|around|before|after|until|till|make (?:it|that)) $/;
+const AFTER_SET_FOR = /\b(?:alarm|reminder|appointment|meeting|set|it|scheduled) for $/;
+const AFTER_MOVE_TO = buildPattern`\b${MOVE_VERBS}\b[^.]* to $`;
+const AFTER_DAY = buildPattern`(?:${DAY_NAME}|\b${DAY_PARTS}),? $`;
+const AFTER_RANGE_WORD = /\b(?:from|between) $/;
+const BEFORE_RANGE_END = /^ ?(?:-|to|until|till|through|and) ?\d{1,2}(?::\d\d)?/;
+const BEFORE_DAY_PART = buildPattern`^,? (?:in the|this|at|${DAY_NAME}) (?:early |late )?(?:${DAY_PARTS}|[ap]m)\b`;
+const BEFORE_TONIGHT = /^,? tonight\b/;
+const AFTER_LABEL =
+  /\b(?:table for|party of|room|gate|chapter|page|episode|season|number|take|buy) $/;
+
+function readClock([
+  midnight,
+  hour = '',
+  minute,
+  ,
+  meridiem = '',
+]: Captures): TimeExpression | null {
+  if (midnight) return { clock: { hour: 12, minute: 0, meridiem: 'am' }, dayPart: 'night' };
+  const clock = buildClock(hour, Number(minute ?? 0), MERIDIEMS[meridiem]);
+  return clock && { clock };
+}
+
+function shiftClock(expression: TimeExpression | null, minuteCount: number): TimeExpression | null {
+  if (!expression?.clock || Math.abs(minuteCount) > 59) return null;
+  return { ...expression, clock: addClockMinutes(expression.clock, minuteCount) };
+}
+
+/** Whether the words around a bare number make it an hour. */
+function isHourPosition({ before, after }: Surroundings): boolean {
+  if (AFTER_AT.test(before)) return STANDS_ALONE.test(after) || !COUNTED_NOUN.test(after);
+  if (BEFORE_DAY_PART.test(after) || BEFORE_TONIGHT.test(after)) return !AFTER_LABEL.test(before);
+  if (BEFORE_RANGE_END.test(after) && (AFTER_RANGE_WORD.test(before) || AFTER_DAY.test(before))) {
+    return STANDS_ALONE.test(after.replace(BEFORE_RANGE_END, ''));
+  }
+  const leads = [AFTER_DEADLINE_WORD, AFTER_SET_FOR, AFTER_MOVE_TO, AFTER_DAY];
+  return STANDS_ALONE.test(after) && leads.some((lead) => lead.test(before));
+}
+
+/** "3pm", "15:30", "7 o'clock", "midnight", "at 7". */
+const clockRule: TimeRule = {
+  pattern: CLOCK,
+  read: readClock,
+  isTentative: ([midnight, , ...markers], surroundings) =>
+    !midnight && !markers.some(Boolean) && !isHourPosition(surroundings),
+};
+
+/** "Twenty past 3", "a quarter after noon". */
+const minutesPastRule: TimeRule = {
+  pattern: buildPattern`${MINUTE_AMOUNT} (?:past|after) ${CLOCK}`,
+  read: ([amount = '', , ...clock]) =>
+    shiftClock(readClock(clock), FRACTION_MINUTES[amount] ?? Number(amount)),
+};
+
+const ROUND_MINUTES = ['5', '10', '15', '20', '25'];
+const AFTER_POINT_WORD = /\b(?:at|for|by|around|it's|it is) $/;
+
+/** "A quarter to 8", "at five to eight". Without "at", "5 to 8" is a range. */
+const minutesToRule: TimeRule = {
+  pattern: buildPattern`${MINUTE_AMOUNT} (?:to|till?|before|of) ${CLOCK}`,
+  read: ([amount = '', unit, ...clock], { before }) => {
+    const expression = readClock(clock);
+    const isPointInTime = AFTER_POINT_WORD.test(before) || (Number(amount) > 12 && clock.at(-1));
+    const isMinuteCount =
+      unit || amount in FRACTION_MINUTES || (ROUND_MINUTES.includes(amount) && isPointInTime);
+    return isMinuteCount
+      ? shiftClock(expression, -(FRACTION_MINUTES[amount] ?? Number(amount)))
+      : null;
+  },
+};
+
+/** The British "half three" is 3:30. */
+const halfHourRule: TimeRule = {
+  pattern: buildPattern`half ${CLOCK}`,
+  read: (clock, { after }) => (STANDS_ALONE.test(after) ? shiftClock(readClock(clock), 30) : null),
+};
+
+const DAY_PART = buildPattern`(?:early |late )?(${DAY_PARTS})`;
+const DATE_END = buildPattern`${DAY_NAME}|${MONTH_AND_DAY}|${DAY_AND_MONTH}|\d${ORDINAL_SUFFIX}`;
+const AFTER_DATE = buildPattern`(?:${DATE_END}|weekday|weekend) $`;
+
+const DAY_PART_RULES: TimeRule[] = [
+  {
+    pattern: buildPattern`(?:early |late |1th thing )?(?:in the|during the|at) ${DAY_PART}s?\b`,
+    read: ([name = '']) => ({ dayPart: DAY_PARTS[name] }),
+  },
+  {
+    pattern: buildPattern`(?:early |later? )?this ${DAY_PART}\b`,
+    read: ([name = '']) => ({ date: buildDayOffset(0), dayPart: DAY_PARTS[name] }),
+  },
+  {
+    pattern: /(?:later? )?(tonight|last night)\b/,
+    read: ([word]) => ({ date: buildDayOffset(word === 'tonight' ? 0 : -1), dayPart: 'night' }),
+  },
+  {
+    // "Friday night" is a time, and "movie night" is a title.
+    pattern: buildPattern`(the )?${DAY_PART}s?\b`,
+    read: ([, name = '']) => ({ dayPart: DAY_PARTS[name] }),
+    isTentative: ([article], { before }) => !(article ? AFTER_MOVE_TO : AFTER_DATE).test(before),
+  },
+  {
+    pattern: /(in the )?([ap])m\b/,
+    read: ([, letter], { before }) =>
+      before.endsWith('i ') ? null : { dayPart: letter === 'a' ? 'morning' : 'afternoon' },
+    isTentative: ([preposition]) => !preposition,
+  },
+];
+
+export const EN_CLOCK_RULES = [
+  clockRule,
+  minutesPastRule,
+  minutesToRule,
+  halfHourRule,
+  ...DAY_PART_RULES,
+];

@@ -1,0 +1,50 @@
+import { fromMinuteOfDay, getStatedMinute } from './clock-time';
+import { applyDateScope } from './date-expressions';
+import type { DateExpression, TimeExpression } from './time-expression';
+
+const SINGLE_VALUE_FIELDS = ['clock', 'dayPart', 'durationMin', 'shiftDays', 'endDate'] as const;
+
+/** In "Monday the 27th" or "tomorrow, Thursday", the weekday only repeats the other date. */
+function isRestatedBy(date: DateExpression, other: DateExpression): boolean {
+  const isOneDay = date.kind === 'calendar' || (date.kind === 'relative' && date.unit === 'day');
+  return isOneDay && other.kind === 'weekday';
+}
+
+function joinDates(first: DateExpression, second: DateExpression): DateExpression | null {
+  if (isRestatedBy(first, second)) return first;
+  if (isRestatedBy(second, first)) return second;
+  if (first.kind === second.kind) return null;
+  return applyDateScope(first, second) ?? applyDateScope(second, first);
+}
+
+/** Joins neighbouring parts of one time, such as a date and a clock. Returns null if they conflict. */
+export function joinParts(first: TimeExpression, second: TimeExpression): TimeExpression | null {
+  if (first.offsetMin || second.offsetMin) return null;
+  if (SINGLE_VALUE_FIELDS.some((field) => first[field] && second[field])) return null;
+  if (!first.date || !second.date) return { ...first, ...second };
+  const date = joinDates(first.date, second.date);
+  return date && { ...first, ...second, date };
+}
+
+/**
+ * Joins the two ends of a range. With `allowsTrailingDate`, a date that only the end has applies to
+ * both, as in "1pm to 2pm tomorrow". Returns null if the ends are not of one kind.
+ */
+export function joinRange(
+  start: TimeExpression,
+  end: TimeExpression,
+  allowsTrailingDate: boolean,
+): TimeExpression | null {
+  if (start.endClock || start.endDate || end.endClock || end.endDate) return null;
+  if (!start.clock) {
+    return start.date && end.date && !end.clock ? { ...start, endDate: end.date } : null;
+  }
+  const { date, clock, dayPart, ...sharedFields } = end;
+  if (!clock) return null;
+
+  const endMinute = getStatedMinute(clock, dayPart);
+  const endClock = endMinute === null ? clock : fromMinuteOfDay(endMinute);
+  const range = { ...sharedFields, ...start, endClock };
+  if (!date) return range;
+  return allowsTrailingDate && !start.date ? { ...range, date } : { ...range, endDate: date };
+}

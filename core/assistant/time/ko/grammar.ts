@@ -1,0 +1,31 @@
+import { strict } from 'chrono-node/ko';
+
+import { buildPattern } from '../build-pattern';
+import type { TimeGrammar } from '../time-grammar';
+import { KO_CLOCK_RULES } from './clock-rules';
+import { KO_DATE_RULES } from './date-rules';
+import { KO_LENGTH_RULES } from './length-rules';
+import { AT_WORD_START } from './patterns';
+import { KO_REWRITES } from './rewrites';
+import { CORRECTION_WORDS, PARTICLES } from './vocabulary';
+
+const ADJACENT_GAP = /^ ?날? ?(?:에는|에|엔|은|는|의|(?:로|으로)?부터)?,? ?$/;
+const CORRECTION_GAP = buildPattern`^(?:${PARTICLES}|[이가])?[ ,.…]*(?:${CORRECTION_WORDS}[ ,.…]*){1,3}$`;
+const RANGE_GAP = /^ ?(?:-|부터|에서부터|에서)(?: ?(?:다음 ?날|익일))? ?$/;
+const DEADLINE_WORD = / ?(?:이?전|이?내|안|중|사이)(?=에|까지|으?로)| ?(?:때|무렵|정도)/;
+// Recognisers sometimes put a space before a particle: "다섯 시 에".
+const SUFFIX = buildPattern`^${DEADLINE_WORD}?(?: ?${PARTICLES}{1,3})?(?![가-힣])|^(?:에|까지|부터)`;
+const HAS_DIGIT = /\d/;
+
+export const KO_GRAMMAR: TimeGrammar = {
+  rewrites: KO_REWRITES,
+  builtInParsers: strict.parsers,
+  rules: [...KO_LENGTH_RULES, ...KO_DATE_RULES, ...KO_CLOCK_RULES],
+  startsWord: (before, match) => HAS_DIGIT.test(match) || AT_WORD_START.test(before),
+  adjacentGap: ADJACENT_GAP,
+  correctionGap: CORRECTION_GAP,
+  isRangeGap: (gap) => RANGE_GAP.test(gap),
+  allowsTrailingDate: false,
+  findPreposition: () => '',
+  suffix: SUFFIX,
+};
