@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import { moodSchema } from '../records/diary-entry';
+import { prioritySchema } from '../records/task';
+import { timeExpressionSchema } from './time/time-expression';
+
+const recordTypeSchema = z.enum(['event', 'reminder', 'task', 'diary']);
+export type RecordType = z.infer<typeof recordTypeSchema>;
+
+const timeSchema = timeExpressionSchema.nullish();
+
+/** The record that an utterance refers to. With no id, keywords or time, it is the one last discussed. */
+const targetSchema = z.object({
+  /** Set by the model only, from the records that it was offered. */
+  recordId: z.string().nullish(),
+  recordType: recordTypeSchema.nullish(),
+  /** Content words, without Korean particles. */
+  keywords: z.array(z.string()),
+  time: timeSchema,
+  /** "All my events tomorrow". */
+  isBulk: z.boolean().nullish(),
+  /** "My next meeting": the soonest upcoming match. */
+  isNext: z.boolean().nullish(),
+});
+export type Target = z.infer<typeof targetSchema>;
+
+/** One requested action. An empty `title` means that none was said. */
+export const intentSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('createEvent'),
+    title: z.string(),
+    time: timeSchema,
+    location: z.string().nullish(),
+    reminderOffsetMin: z.int().nullish(),
+  }),
+  z.object({
+    kind: z.literal('createReminder'),
+    title: z.string(),
+    time: timeSchema,
+    isAlarm: z.boolean().nullish(),
+    /** Minutes before `time`, or before the event that `title` names: "an hour before the dentist" is 60. */
+    leadMin: z.number().nullish(),
+  }),
+  z.object({
+    kind: z.literal('createTask'),
+    title: z.string(),
+    time: timeSchema,
+    priority: prioritySchema.nullish(),
+  }),
+  z.object({
+    kind: z.literal('createDiaryEntry'),
+    polishedText: z.string(),
+    time: timeSchema,
+    mood: moodSchema.nullish(),
+  }),
+  z.object({
+    kind: z.literal('update'),
+    target: targetSchema,
+    title: z.string().nullish(),
+    time: timeSchema,
+    /** Signed minutes from the record's current time: "push it back an hour" is 60. */
+    shiftMin: z.number().nullish(),
+    location: z.string().nullish(),
+    priority: prioritySchema.nullish(),
+    reminderOffsetMin: z.int().nullish(),
+  }),
+  z.object({
+    kind: z.literal('complete'),
+    target: targetSchema,
+    /** Set for a report such as "I paid the gas bill", which is a diary entry when no record matches. */
+    diaryText: z.string().nullish(),
+  }),
+  z.object({ kind: z.literal('delete'), target: targetSchema }),
+  z.object({
+    kind: z.literal('query'),
+    topic: z.enum(['list', 'next', 'last', 'freeTime', 'mood']),
+    /** Empty for every type. */
+    recordTypes: z.array(recordTypeSchema),
+    keywords: z.array(z.string()),
+    time: timeSchema,
+    tense: z.enum(['past', 'future']),
+  }),
+  z.object({ kind: z.literal('image'), prompt: z.string() }),
+  z.object({
+    kind: z.literal('smallTalk'),
+    topic: z.enum(['greeting', 'thanks', 'name', 'help', 'farewell']),
+  }),
+]);
+export type Intent = z.infer<typeof intentSchema>;
+export type IntentOf<K extends Intent['kind']> = Extract<Intent, { kind: K }>;

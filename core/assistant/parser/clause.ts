@@ -1,0 +1,75 @@
+import { mergeTimeExpressions } from '../time/merge-time-expressions';
+import type { TimeExpression } from '../time/time-expression';
+import { applyCorrections } from './apply-corrections';
+import { listMaskedTimes, type MaskedTime, type TimesByPlaceholder } from './mask-times';
+import { PLACEHOLDER, removeAffixes } from './patterns';
+import type { Signals, Vocabulary } from './vocabulary';
+
+const JOINED_PLACEHOLDER_PATTERN = new RegExp(
+  `(?=${PLACEHOLDER})|(?<=${PLACEHOLDER})(?=[\\w가-힣])`,
+  'g',
+);
+
+/** What all clauses of one utterance share. */
+export interface ParseContext {
+  vocabulary: Vocabulary;
+  timesByPlaceholder: TimesByPlaceholder;
+}
+
+/** The part of an utterance that holds one request. Its time phrases are masked. */
+export interface Clause extends ParseContext {
+  /** As it was said. */
+  sourceText: string;
+  /** Without padding or closing punctuation, and with self-corrections applied. */
+  text: string;
+  times: MaskedTime[];
+  /** All of `times` but reminder leads, merged. */
+  time: TimeExpression | null;
+  /** Whether `text` has any of the named signals. */
+  hasSignal: (...names: (keyof Signals)[]) => boolean;
+}
+
+export function mergeTimes(times: MaskedTime[]): TimeExpression | null {
+  return times
+    .filter(({ role }) => role !== 'lead')
+    .reduce<TimeExpression | null>(
+      (merged, { expression }) => mergeTimeExpressions(merged, expression),
+      null,
+    );
+}
+
+export function createClause(
+  sourceText: string,
+  { vocabulary, timesByPlaceholder }: ParseContext,
+): Clause {
+  const { padding, correction } = vocabulary.speech;
+  const spacedText = sourceText.replace(JOINED_PLACEHOLDER_PATTERN, ' ');
+  const text = applyCorrections(removeAffixes(spacedText, padding), correction);
+  const times = listMaskedTimes(text, timesByPlaceholder);
+  const signalCache: Partial<Record<keyof Signals, boolean>> = {};
+  return {
+    vocabulary,
+    timesByPlaceholder,
+    sourceText,
+    text,
+    times,
+    time: mergeTimes(times),
+    hasSignal: (...names) =>
+      names.some((name) => (signalCache[name] ??= vocabulary.signals[name].test(text))),
+  };
+}
+
+/** Whether the clause names an exact moment: a clock time or an offset from now. */
+export function hasExactTime({ time }: Clause): boolean {
+  return Boolean(time?.clock ?? time?.offsetMin);
+}
+
+/** The minutes in "an hour before", or null when the clause has no such phrase. */
+export function getLeadMin({ times }: Clause): number | null {
+  const offsetMin = times.find(({ role }) => role === 'lead')?.expression.offsetMin;
+  return offsetMin ? -offsetMin : null;
+}
+
+export function countWords({ text }: Clause): number {
+  return text.split(' ').length;
+}

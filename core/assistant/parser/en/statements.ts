@@ -1,0 +1,74 @@
+import { compileEnglish, GAP, joinAlternatives, TIME } from '../patterns';
+import type { StatementSignals } from '../vocabulary';
+import { CALENDAR, CHORE_VERB, DIARY, LIST, PLAN, RECORD } from './words';
+
+const IRREGULAR_PAST = joinAlternatives(
+  "(was|were|had|did|could)(n'?t)?|went|(?<!'ve |have )got|felt|made|took|saw|came|ate|drank|met",
+  'slept|woke|spent|ran|swam|rode|drove|flew|sat|stood|bought|brought|paid|sold|gave|found|lost',
+  'won|told|said|spoke|heard|wrote|thought|knew|kept|began|became|broke|built|caught|taught|been',
+  'fell|forgot|fought|hung|sang|sent|threw|wore|drew|grew|held|chose|fed|gotten|gone|seen|eaten',
+);
+const REGULAR_PAST = '(?<!(an?|the|be|get|is|are) )(?!hundred|called|named|titled)\\w{2,}[^e\\W]ed';
+
+const FOREIGN_TOPIC = joinAlternatives(
+  'weather|forecast|temperature|rain(ing|y)?|snow(ing)?|sunny|humid(ity)?|fog|degrees|sunset',
+  'news|headlines?|stocks?|shares|exchange rate|traffic|directions|recipes?|jokes?|time zones?',
+  'music(?! (class|lesson))|songs?|play ?lists?|albums?|radio|podcasts?|audio ?books?|episodes?',
+  'volume|lights?|lighting|lamps?|brightness|thermostat|sockets?|plug|vacuum cleaner|roomba',
+  'e-?mails?|inbox|contacts?|phone number|tweets?|twitter|facebook|instagram|apps|voicemail',
+  'taxi|cab|uber|train (tickets?|times?|schedules?)|(bus|tv|movie) schedules?|take-?(away|out)',
+  '(my|the|an) order|account|subscription|password|credit card|history|cache|files?|photos?',
+  'near(by| me| here)|around (me|here)|(my|the|this|\\w+) area|in (my |the )?(town|city)|local',
+  `(events?|happening|going on) (in|at|around|near) (?!(my|the) (${CALENDAR}|${LIST})|${CALENDAR})\\w+`,
+  'stains?|\\d+ (plus|minus|times|and) \\d+|divided by|coffee (maker|machine)',
+);
+
+const CHORE_DONE = joinAlternatives(
+  'finished|completed|did|done with|bought|paid|renewed|returned|submitted|fixed|collected|sent',
+  'picked up|dropped off|took|called|emailed|texted|booked|ordered|washed|watered|fed|cleaned',
+  'printed|signed|filed|mailed|posted|packed|reviewed|replied to',
+);
+
+export const statementSignals: StatementSignals = {
+  recordNoun: compileEnglish(
+    `${RECORD}|${DIARY}|calend[ae]rs?|agenda|(my|our|${TIME}('s)?)( \\w+)? ${CALENDAR}`,
+    `the schedule( for)?( ${TIME})?$|schedule for ${TIME}`,
+    `(?<!^|\\ba |play )${LIST}(?! of)|my ${LIST}|${LIST} of things`,
+  ),
+  planNoun: compileEnglish(PLAN),
+  foreignTopic: compileEnglish(FOREIGN_TOPIC),
+  planStatement: compileEnglish(
+    `^(${TIME},? )?(i|we)( also)?( have| have got|'ve got| got) (an?|my|our|the|${PLAN})`,
+    `^(${TIME},? )?(i|we)('m|'re| am| are|'ll be| will be)( also)? (?!feeling|being|getting)\\w+ing`,
+    `^(${TIME},? )?((i|we)('ll| will)|there('s| is) an?|meet|meeting|visit|visiting|see|seeing)`,
+    `${PLAN}\\b${GAP} (is|starts|begins|will be|is scheduled for) ${TIME}`,
+    `(is|are) (coming|visiting|arriving|landing)|(arrives|lands|leaves|comes|starts) ${TIME}`,
+  ),
+  tentative: compileEnglish(
+    'maybe|might|perhaps|probably|hope|hoping|hopefully|wish|thinking (of|about)|someday|if',
+  ),
+  obligation: compileEnglish(
+    `^(${TIME},? )?((i|we)('ve)? )?((really|still|also|just) )?((need|have|got|ought) to|gotta|must)`,
+    `^(${TIME},? )?((i|we) should|(don't|do not) forget|remember (to|that)|make sure (to|i))`,
+    `(is|are) due|due ${TIME}|needs? to be (done|\\w+ed)`,
+  ),
+  chore: compileEnglish(`^(${TIME},? )?(add |urgent:? )?${CHORE_VERB} (?!with |club )\\S+`),
+  choreReport: compileEnglish(
+    `^(i('ve|'m| have| am)? )?((just|already) )?${CHORE_DONE}( (?!and|but)[\\w'-]+){1,5}$`,
+    "^([\\w'-]+ ){1,4}(is|are) (all )?(done|finished|complete|completed|paid|sorted)( now)?$",
+    "^([\\w'-]+ ){1,3}done$",
+  ),
+  pastTense: compileEnglish(IRREGULAR_PAST, REGULAR_PAST, '(?<=(i|we|he|she|mom|dad) )called'),
+  personalStory: compileEnglish(
+    "i|i'(m|ve|d|ll)|im|we|we'(re|ve)|my|our|me|myself|family|friends?|kids|wife|husband",
+    `^(${TIME} )?(had|went|got|spent|felt|took|made|did|met|saw|ate|slept|woke|ran|hung|\\w{3,}ed)`,
+    `^(${TIME}|it|work|school|sleep|the \\w+|${PLAN})( ${TIME})? (was|went|has been)`,
+    `(an?|another|\\w+ing|good|great|bad|long|rough|busy|quiet) (day|night|morning|evening|week)`,
+    '^feeling',
+  ),
+  narration: compileEnglish(`(i|we) (\\w+ly |just )?(${IRREGULAR_PAST}|${REGULAR_PAST})`),
+  addressee: compileEnglish(
+    "^(tell|show|give|let|find|get) me|^i( want| need| would like|'d like)|you|your",
+  ),
+  fullSentence: compileEnglish("i|i'm|you|it|it's|that's|is|are|am|will|was|were|not|don't"),
+};

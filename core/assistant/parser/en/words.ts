@@ -1,0 +1,53 @@
+import { joinAlternatives } from '../patterns';
+
+export const CALENDAR = joinAlternatives('calend[ae]rs?|schedules?|agenda|planner|itinerary');
+export const EVENT = joinAlternatives('events?|appointments?|appts?|engagements?');
+export const ALARM = joinAlternatives('alarms?( clock)?|timers?|wake[- ]?up (call|alarm)s?');
+/** Recognisers often write "remainder" for "reminder". */
+export const REMINDER = joinAlternatives('rema?inders?');
+export const TO_DO = joinAlternatives("to-?do'?s?|to do'?s|(?<=(my|a|the|new) )to do");
+export const TASK = joinAlternatives(`tasks?|chores?|errands?|${TO_DO}`);
+export const LIST = joinAlternatives('(check)?lists?');
+export const DIARY = joinAlternatives('(diary|journal)( entry| entries)?');
+export const RECORD = joinAlternatives(EVENT, ALARM, REMINDER, TASK);
+
+/** "My calendar", "the grocery list", "my list of chores". */
+export const CONTAINER = joinAlternatives(
+  `((my|the|our|a) )?([\\w'-]+ ){0,2}?${LIST}( of (things to do|\\w+)( to do)?| to do)?`,
+  `((my|the|our) )?([\\w'-]+ )??(${CALENDAR}|tasks|reminders|${TO_DO})( app)?`,
+);
+
+export const PLAN = joinAlternatives(
+  'meetings?|appointments?|interviews?|conference|presentations?|workshop|seminar|webinar|demo',
+  'stand-?up|sync|catch-?up|one[- ]on[- ]one|1:1|review|retro|kick-?off|offsite|shift|sessions?',
+  '(phone|video|zoom|conference|team|client|sales|a|my|the) call|call with|deadline',
+  'breakfast|brunch|lunch|dinner|supper|drinks|coffee with|barbecue|bbq|picnic|reservation',
+  'party|parties|birthdays?|b-?day|anniversary|wedding|funeral|reunion|graduation|ceremony',
+  'baby shower|get[- ]together|gathering|meet-?up|play ?date|date night|date with|book club',
+  "dentist|dental|doctor'?s?|vet|clinic|check-?up|therapy|physio|surgery|haircut|massage|salon",
+  'class|classes|lessons?|lecture|exams?|practice|rehearsal|recital|tournament|inspection',
+  'gym|yoga|pilates|workout|tennis|golf|swim|hike|church|concert|flight|trip|vacation|day off',
+);
+
+/** Verbs that open a chore and seldom a request to an assistant. */
+export const CHORE_VERB = joinAlternatives(
+  'buy|pay|renew|return|submit|finish|fix|repair|replace|collect|pick up|drop off|take out',
+  'call|phone|ring|wash|iron|water|feed|mow|pack|print|sign|file|mail|ship|refill|charge',
+  'prepare|draft|review|study|revise|apply for|register|follow up|reply to|tidy|sort out',
+  'do (the|my|laundry|homework)|walk the|book|order|email|text|send|clean|write|organi[sz]e',
+);
+
+export const DELETE_VERB = joinAlternatives(
+  'delete|remove|cancel|erase|clear(?! up)|wipe|scrap|discard|unschedule|get rid off?|call off',
+);
+
+export const MOVE_VERB = joinAlternatives(
+  'move|reschedule|postpone|push|delay|shift|bump|change|switch|update|edit|extend|shorten',
+);
+
+export const POLITE_REQUEST = joinAlternatives(
+  '(can|could|would|will) (you|u)( mind)?|are you able to|is it possible to|be sure to',
+  "i( want| need| would like|'d like) (for )?you to|help me( to)?|go ahead and",
+);
+
+export const QUESTION_WORD = joinAlternatives("(what|when|where|who|how)('?s|'re|'d)?|which|why");

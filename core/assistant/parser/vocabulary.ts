@@ -1,0 +1,158 @@
+import type { Mood } from '../../records/diary-entry';
+import type { Language } from '../../records/fields';
+import type { Priority } from '../../records/task';
+import type { IntentOf, RecordType } from '../intent';
+import type { PatternTable, Rewrites } from './patterns';
+
+/** Words that structure speech and carry no request. */
+export interface SpeechVocabulary {
+  /** Hesitation sounds, with the comma that follows them. Global. */
+  filler: RegExp;
+  /** Wake words, connectives and politeness at either end of a clause. */
+  padding: RegExp;
+  /** Announces that the next words replace the previous ones. */
+  correction: RegExp;
+  /** A space at which a new clause may start. */
+  clauseBoundary: RegExp;
+  /** Matches two fragments joined by a line break when a word or a mark separates them. */
+  connective: RegExp;
+  /** Whether a command follows its objects. */
+  isVerbFinal: boolean;
+  /** The start or end of a clause that relies on the previous one: "add it to my calendar". */
+  backReference: RegExp;
+  smallTalk: PatternTable<IntentOf<'smallTalk'>['topic']>;
+}
+
+/** Verbs addressed to the assistant. */
+export interface CommandSignals {
+  diaryCommand: RegExp;
+  imageCommand: RegExp;
+  deleteCommand: RegExp;
+  completeCommand: RegExp;
+  updateCommand: RegExp;
+  /** Always asks for a reminder. */
+  remindCommand: RegExp;
+  /** Asks for a reminder unless it subscribes to a foreign topic: "alert me to breaking news". */
+  notifyCommand: RegExp;
+  /** Asks for a reminder only with a time of day: "tell me at 5 to leave". */
+  tellCommand: RegExp;
+  /** Adds a record, whatever its object. */
+  addCommand: RegExp;
+  /** Adds a record only when its object is a record or a plan: "make", "set". */
+  makeCommand: RegExp;
+  /** Puts an addition in the calendar, whatever it names. */
+  calendarCommand: RegExp;
+  /** A request for something that Doran does not do: "turn on", "play". */
+  foreignCommand: RegExp;
+}
+
+export interface QuestionSignals {
+  question: RegExp;
+  /** A question unless it has a clock time: "my schedule tomorrow". */
+  impliedQuestion: RegExp;
+  lookupCommand: RegExp;
+  /** Makes a question one about the user's records, although it names no record. */
+  agendaPhrase: RegExp;
+  /** Makes a question one about the user's records, although it names a foreign topic. */
+  ownRecord: RegExp;
+}
+
+export interface StatementSignals {
+  /** Names one of Doran's records or lists. */
+  recordNoun: RegExp;
+  /** Names something that people put in a calendar. */
+  planNoun: RegExp;
+  /** Names a service that Doran does not offer: weather, music, email. */
+  foreignTopic: RegExp;
+  /** States an arrangement: "I'm having", "is on". */
+  planStatement: RegExp;
+  tentative: RegExp;
+  obligation: RegExp;
+  /** Reads like an item on a to-do list: "buy milk". */
+  chore: RegExp;
+  /** Reports a chore as done: "I paid the gas bill". */
+  choreReport: RegExp;
+  pastTense: RegExp;
+  /** Shows that the speaker is describing their own life. */
+  personalStory: RegExp;
+  /** Makes a past statement a story, although it names a foreign topic. */
+  narration: RegExp;
+  /** Shows that the speaker is asking something of the assistant. */
+  addressee: RegExp;
+  /** Has a predicate, so it is a sentence and not the name of a plan. */
+  fullSentence: RegExp;
+}
+
+export type Signals = CommandSignals & QuestionSignals & StatementSignals;
+
+/** Words that give or surround the fields of a new record. */
+export interface FieldVocabulary {
+  recordTypes: PatternTable<RecordType>;
+  priorities: PatternTable<Priority>;
+  /** Matches a clause with its time phrases restored. */
+  deadline: RegExp;
+  alarm: RegExp;
+  /** A reminder request appended to an event: "and remind me an hour before". */
+  eventReminder: RegExp;
+  /** Group `location`. */
+  location: RegExp;
+  /** Group `title`: "called Book club". */
+  explicitTitle: RegExp;
+  /** Removed anywhere in a title. */
+  titleNoise: RegExp;
+  /** Removed from either end of a title. */
+  titleAffix: RegExp;
+  /** The first one that matches is applied to a title. */
+  titleRewrites: Rewrites;
+  imagePromptAffix: RegExp;
+}
+
+/** Words that refer to existing records, to change them or ask about them. */
+export interface ReferenceVocabulary {
+  /** Groups `target` and `value`. */
+  renames: readonly RegExp[];
+  /** Groups `target` and `value`. */
+  relocations: readonly RegExp[];
+  shiftDirections: PatternTable<1 | -1>;
+  /** Shows that a time range is the new value, and not the old time followed by the new one. */
+  newRange: RegExp;
+  /** Shows that a lead is for an event's reminder, and does not move the event. */
+  reminderChange: RegExp;
+  bulk: RegExp;
+  /** Means every record when no keyword narrows it: "clear my calendar". */
+  collection: RegExp;
+  next: RegExp;
+  queryTopics: PatternTable<IntentOf<'query'>['topic']>;
+  pastQuestion: RegExp;
+  /** Words and phrases that identify no record. */
+  stopWord: RegExp;
+  /** The first one that matches reduces a word to its search form. */
+  keywordRewrites: Rewrites;
+}
+
+export interface DiaryVocabulary {
+  /** A match is consumed, so negated phrases precede the words that they contain. */
+  moods: PatternTable<Mood>;
+  /** A time phrase that says when something happened, and not what it was for. */
+  datingPhrase: RegExp;
+  /** A time that the described day is compared with: "better than yesterday". */
+  comparedTime: RegExp;
+  /** Applied in order: discourse fillers, stutters and spelling. */
+  cleanups: Rewrites;
+  /** Words to capitalise. Global. */
+  properNoun?: RegExp;
+  /** A space between two sentences of an unpunctuated transcript. */
+  sentenceBoundary: RegExp;
+  /** The start of a sentence that changes the subject. */
+  paragraphOpener: RegExp;
+}
+
+/** Everything that the parser knows of one language. */
+export interface Vocabulary {
+  language: Language;
+  speech: SpeechVocabulary;
+  signals: Signals;
+  fields: FieldVocabulary;
+  references: ReferenceVocabulary;
+  diary: DiaryVocabulary;
+}
