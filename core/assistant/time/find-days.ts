@@ -110,7 +110,8 @@ function listWeekdayDates(date: DateExpressionOf<'weekday'>, search: DaySearch):
   if (typeof weekOffset === 'number') return [getWeekdayDate(today, weekOffset, weekday)];
   if (modifier === 'next') return [getWeekdayDate(today, 1, weekday)];
   if (modifier === 'last') return listNearbyWeekdays([weekday], today).filter((day) => day < today);
-  return listNearbyWeekdays([weekday], fromDate);
+  const dates = listNearbyWeekdays([weekday], fromDate);
+  return modifier === 'upcoming' ? dates.filter((day) => day > today) : dates;
 }
 
 /** Lists, in order, the days that `date` can mean. */

@@ -4,10 +4,13 @@ import type { DateExpression, TimeExpression } from './time-expression';
 
 const SINGLE_VALUE_FIELDS = ['clock', 'dayPart', 'durationMin', 'shiftDays', 'endDate'] as const;
 
-/** In "Monday the 27th" or "tomorrow, Thursday", the weekday only repeats the other date. */
+/** In "Monday the 27th" or "tomorrow, Thursday", the less exact date only repeats the other. */
 function isRestatedBy(date: DateExpression, other: DateExpression): boolean {
-  const isOneDay = date.kind === 'calendar' || (date.kind === 'relative' && date.unit === 'day');
-  return isOneDay && other.kind === 'weekday';
+  if (date.kind === 'relative') return date.unit === 'day' && other.kind === 'weekday';
+  const isWeek = other.kind === 'period' && other.unit === 'week';
+  return (
+    date.kind === 'calendar' && (isWeek || other.kind === 'weekday' || other.kind === 'relative')
+  );
 }
 
 function joinDates(first: DateExpression, second: DateExpression): DateExpression | null {
@@ -20,7 +23,10 @@ function joinDates(first: DateExpression, second: DateExpression): DateExpressio
 /** Joins neighbouring parts of one time, such as a date and a clock. Returns null if they conflict. */
 export function joinParts(first: TimeExpression, second: TimeExpression): TimeExpression | null {
   if (first.offsetMin || second.offsetMin) return null;
-  if (SINGLE_VALUE_FIELDS.some((field) => first[field] && second[field])) return null;
+  const hasConflict = SINGLE_VALUE_FIELDS.some(
+    (field) => first[field] && second[field] && first[field] !== second[field],
+  );
+  if (hasConflict) return null;
   if (!first.date || !second.date) return { ...first, ...second };
   const date = joinDates(first.date, second.date);
   return date && { ...first, ...second, date };
@@ -46,5 +52,8 @@ export function joinRange(
   const endClock = endMinute === null ? clock : fromMinuteOfDay(endMinute);
   const range = { ...sharedFields, ...start, endClock };
   if (!date) return range;
+  // "Monday 1pm to 3pm next week".
+  const scopedDate = start.date && date.kind !== 'weekday' && applyDateScope(start.date, date);
+  if (scopedDate) return { ...range, date: scopedDate };
   return allowsTrailingDate && !start.date ? { ...range, date } : { ...range, endDate: date };
 }

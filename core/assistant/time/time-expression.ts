@@ -36,12 +36,12 @@ const dateExpressionSchema = z.discriminatedUnion('kind', [
     unit: z.enum(['day', 'week', 'month', 'year']),
     offset: offsetSchema,
   }),
-  /** `weekOffset` is set only when the week was named; `modifier` is a bare "next" or "last". */
+  /** `weekOffset` is set only when the week was named; `modifier` is "next", "last" or "coming". */
   z.object({
     kind: z.literal('weekday'),
     weekday: weekdaySchema,
     weekOffset: offsetSchema.nullish(),
-    modifier: z.enum(['next', 'last']).nullish(),
+    modifier: z.enum(['next', 'last', 'upcoming']).nullish(),
   }),
   /** The days of a repeating plan: "on weekdays", "every Monday and Thursday". */
   z.object({ kind: z.literal('weekdays'), weekdays: z.array(weekdaySchema) }),

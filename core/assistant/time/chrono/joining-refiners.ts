@@ -88,6 +88,10 @@ export function createCorrectionRefiner(grammar: TimeGrammar): Refiner {
   return createJoiningRefiner(({ first, second, gap }) => {
     if (first.isTentative && second.isTentative) return null;
     if (!grammar.correctionGap.test(gap)) return null;
+    // "In 10 minutes, no, 20 minutes".
+    const { durationMin, offsetMin } = second.expression;
+    if (first.expression.offsetMin && durationMin) return { offsetMin: durationMin };
+    if (first.expression.durationMin && offsetMin) return { offsetMin };
     const replacesValue =
       Object.keys(second.expression).some((field) => field in first.expression) ||
       (!second.isTentative && hasTimeOfDay(first.expression) && hasTimeOfDay(second.expression));

@@ -8,7 +8,7 @@ import { AMOUNT_UNITS, DAY_PARTS, MERIDIEMS, MOVE_VERBS, STREET_TYPES } from './
 
 const FRACTION_MINUTES: Record<string, number> = { quarter: 15, half: 30 };
 
-const NUMERIC_CLOCK = /(\d{1,2})(?::(\d\d)(?::\d\d)?)?( oclock)?([ap]m)?(?: ?-?ish)?/;
+const NUMERIC_CLOCK = /(\d{1,2})(?::(\d\d)(?::\d\d)?)?( oclock)?([ap]m)?( ?-?ish)?/;
 const CLOCK = buildPattern`(?:((?:12(?::00| oclock)? )?mid-?night)|${NUMERIC_CLOCK})(?![\w%°]|[.,:/]\d)`;
 const MINUTE_AMOUNT = /(?:a )?(quarter|half|\d{1,2})( minutes?)?/;
 
@@ -77,7 +77,8 @@ const minutesToRule: TimeRule = {
   pattern: buildPattern`${MINUTE_AMOUNT} (?:to|till?|before|of) ${CLOCK}`,
   read: ([amount = '', unit, ...clock], { before }) => {
     const expression = readClock(clock);
-    const isPointInTime = AFTER_POINT_WORD.test(before) || (Number(amount) > 12 && clock.at(-1));
+    const isPointInTime =
+      AFTER_POINT_WORD.test(before) || (Number(amount) > 12 && expression?.clock?.meridiem);
     const isMinuteCount =
       unit || amount in FRACTION_MINUTES || (ROUND_MINUTES.includes(amount) && isPointInTime);
     return isMinuteCount
@@ -98,7 +99,7 @@ const AFTER_DATE = buildPattern`(?:${DATE_END}|weekday|weekend) $`;
 
 const DAY_PART_RULES: TimeRule[] = [
   {
-    pattern: buildPattern`(?:early |late |1th thing )?(?:in the|during the|at) ${DAY_PART}s?\b`,
+    pattern: buildPattern`(?:early |late )?(?:in the|during the|at) ${DAY_PART}s?\b`,
     read: ([name = '']) => ({ dayPart: DAY_PARTS[name] }),
   },
   {
@@ -119,7 +120,7 @@ const DAY_PART_RULES: TimeRule[] = [
     pattern: /(in the )?([ap])m\b/,
     read: ([, letter], { before }) =>
       before.endsWith('i ') ? null : { dayPart: letter === 'a' ? 'morning' : 'afternoon' },
-    isTentative: ([preposition]) => !preposition,
+    isTentative: ([preposition], { before }) => !preposition && !AFTER_DATE.test(before),
   },
 ];
 

@@ -49,6 +49,14 @@ const weekdayRule: TimeRule = {
   },
 };
 
+const weekdayAfterNextRule: TimeRule = {
+  pattern: buildPattern`(${WEEKDAY_NAMES}) after next\b`,
+  read: ([name = '']) => ({
+    date: buildWeekday(Number(WEEKDAY_NAMES[name]), 'upcoming'),
+    shiftDays: daysInWeek,
+  }),
+};
+
 const BEFORE_MONTH = buildPattern`^ ${OF_MONTH}`;
 const AFTER_WEEKDAY = buildPattern`\b${WEEKDAY_NAMES},? $`;
 const AFTER_MONTH_PERIOD = /\bmonth,? (?:on )?$/;
@@ -63,7 +71,8 @@ const dayOfMonthRule: TimeRule = {
     const tails = [STANDS_ALONE, BEFORE_TIME_OF_DAY, BEFORE_DAY_RANGE_END];
     if (!tails.some((tail) => tail.test(after))) return null;
     const hasLead = AFTER_DATE_PREPOSITION.test(before) || AFTER_WEEKDAY.test(before);
-    return suffix || (article && hasLead) ? expression : null;
+    const isBareDay = before.endsWith('on ') && after.startsWith(' at ');
+    return suffix || (article && hasLead) || isBareDay ? expression : null;
   },
   isTentative: ([article], { before, after }) => {
     const leads = [AFTER_DATE_PREPOSITION, AFTER_WEEKDAY, AFTER_MONTH_PERIOD];
@@ -178,9 +187,10 @@ const holidayRule: TimeRule = {
 
 export const EN_DATE_RULES = [
   namedDayRule,
-  weekdayRule,
-  dayOfMonthRule,
   ordinalDayRule,
+  weekdayRule,
+  weekdayAfterNextRule,
+  dayOfMonthRule,
   dateShiftRule,
   holidayRule,
   ...PERIOD_RULES,

@@ -47,8 +47,10 @@ const NUMBER_REWRITES: TextRewrite[] = [
   { pattern: YEAR_IN_PAIRS, replace: ([year]) => ` 20${year}` },
 ];
 
+const TIME_UNIT = /(?:second|minute|hour|day|week|month|quarter|year)s?/;
 const HALF = /(?:a |1 )?(?:half|1\/2|½)/;
-const SHORT_HOURS = /(?<=\d|\ban)(?:[ -]?hrs?|h|-hours?)(?![a-z])/;
+const HOURS_AND_MINUTES = /h(?<=\b(?:in|for) \dh)([0-5]\d)m?\b/;
+const SHORT_HOURS = /(?<=\d|\ban)(?:[ -]?hrs?|h|-hours?)\b/;
 const SHORT_MINUTES = /(?<=\d)(?:[ -]?mins?|-minutes?)\b|m\b(?<=(?:\bin|hours) ?\d{1,3}m)/;
 const HALF_BEFORE_UNIT = buildPattern`(?<=\d)(?: and ${HALF}| 1/2| ?½)(?= (?:minute|hour|day))`;
 const HALF_AFTER_UNIT = buildPattern`\b(an?|\d{1,2}) (minute|hour)s? and ${HALF}`;
@@ -60,7 +62,11 @@ const ONE_UNIT = /\b(?:an?|another)(?= (?:minute|hour)\b)/;
 const AFTER_AMOUNT = /\bafter(?= (?:a|[\d.]{1,4}) (?:second|minute|hour|day|week)s?\b)/;
 const CORRECTED_AMOUNT = buildPattern`(?<=\d)(?=[,.]|$| to )(?<=(minutes|hours?)${CORRECTION}\d{1,3})`;
 
+// chrono-node backtracks exponentially over a run of amounts, so a long run is cut.
+const AMOUNT_RUN = buildPattern`(?=,? )(?<=(?:(?:\d|an?) ?${TIME_UNIT},? (?:and )?\d*){3}(?:\d|an?) ?${TIME_UNIT})`;
+
 const DURATION_REWRITES: TextRewrite[] = [
+  { pattern: HOURS_AND_MINUTES, replace: ([minutes]) => ` hours ${minutes} minutes` },
   { pattern: SHORT_HOURS, replace: () => ' hours' },
   { pattern: SHORT_MINUTES, replace: () => ' minutes' },
   { pattern: HALF_BEFORE_UNIT, replace: () => '.5' },
@@ -72,19 +78,23 @@ const DURATION_REWRITES: TextRewrite[] = [
   { pattern: ONE_UNIT, replace: () => '1' },
   { pattern: /\b(?:a|1) fortnight\b/, replace: () => '2 weeks' },
   { pattern: AFTER_AMOUNT, replace: () => 'in' },
+  { pattern: AMOUNT_RUN, replace: () => ';' },
   { pattern: CORRECTED_AMOUNT, replace: ([unit]) => ` ${unit}` },
 ];
 
 const OCLOCK = /(?<=\d) ?o ?'? ?clock\b/;
 const MERIDIEM = /(?<=\d|oclock) ?([ap])(?: ?\. ?m\b(?: ?\.)?| ?m\b)/;
 const LONE_MERIDIEM = /\b([ap])\. ?m\b\.?/;
-const MERIDIEM_LETTER = /([ap])\b(?<=(?:\d:\d\d|\bat \d{1,2})[ap])/;
+const MERIDIEM_LETTER = /([ap])\b(?<=(?:\d:\d\d|\b(?:at|from|to) \d{1,2})[ap])/;
+const HUNDRED_HOURS = /\b(?:oh? |0 )?(\d{1,2}) hundred hours/;
+const HOUR_LETTER = /(?<=\d)h(?=[0-5]\d\b)/;
 const NOON = /\b(?:12(?: oclock)? ?|high )?(?:noon(?:time)?|mid-?day)(?=ish\b|\b)/;
 const HOUR = /\b(?:[01]?\d|2[0-3])/;
 const CLOCK_LEAD = buildPattern`(?:\b(?:at|for|from|to|until|till|by|around|it)|${DAY_NAME}) `;
 const CLOCK_TAIL = buildPattern`[ap]m\b| (?:in the |this |at )${DAY_PARTS}| ${DAY_NAME}| oclock`;
 const SPOKEN_MINUTES = buildPattern`(?:oh?|0)[ -](\d)|([0-5]\d)(?![\d:]| ${AMOUNT_UNITS})`;
-const NOT_AFTER_DATE = buildPattern`(?<!(?:\b${MONTH_NAMES} |the |[:/-])\d{1,2}[ -])`;
+const MONTH_WITHOUT_DAY = buildPattern`(?<!\d${ORDINAL_SUFFIX} (?:of )?)\b${MONTH_NAMES}`;
+const NOT_AFTER_DATE = buildPattern`(?<!(?:${MONTH_WITHOUT_DAY} |the |[:/-])\d{1,2}[ -])`;
 const MINUTES_AFTER_LEAD = buildPattern`(?<=\d) (?<=${CLOCK_LEAD}${HOUR} )${SPOKEN_MINUTES}\b`;
 const MINUTES_BEFORE_TAIL = buildPattern`(?<=${HOUR}) ${NOT_AFTER_DATE}${SPOKEN_MINUTES}(?=${CLOCK_TAIL}|$)`;
 // "Five-thirty". Up to 12, the second number ends a range instead.
@@ -99,6 +109,8 @@ const CLOCK_REWRITES: TextRewrite[] = [
   { pattern: LONE_MERIDIEM, replace: ([letter]) => `${letter}m` },
   { pattern: MERIDIEM_LETTER, replace: ([letter]) => `${letter}m` },
   { pattern: /(?<=12:\d\d) noon\b/, replace: () => 'pm' },
+  { pattern: HUNDRED_HOURS, replace: ([hour = '']) => `${hour.padStart(2, '0')}:00` },
+  { pattern: HOUR_LETTER, replace: () => ':' },
   { pattern: NOON, replace: () => '12:00pm' },
   ...[MINUTES_AFTER_LEAD, MINUTES_BEFORE_TAIL].map<TextRewrite>((pattern) => ({
     pattern,
@@ -109,6 +121,7 @@ const CLOCK_REWRITES: TextRewrite[] = [
 ];
 
 const ARTICLE_AFTER_MONTH = buildPattern` the(?= ${DAY_NUMBER}\b)(?<=\b${MONTH_NAMES},? the)`;
+const PAUSE_AFTER_MONTH = buildPattern`\.(?<=\b${MONTH_NAMES}\.)(?= ${DAY_NUMBER}(?:${CLOCK_END}))`;
 const DAY_OF = buildPattern` day(?= of )(?<=\d${ORDINAL_SUFFIX} day)`;
 const WORD_BEFORE_YEAR = buildPattern` (?:in|of)(?= 20\d\d\b)(?<=${FULL_DATE} ..)`;
 // chrono-node would read "at 3 March 5" as March 3, and the 11 of "March 5 11 at night" as a year.
@@ -120,6 +133,7 @@ const MODAL_MAY = /\bmay(?= (?:be|have|not|need|want|i|we|you)\b)(?<!(?:of|in|\d
 
 const DATE_REWRITES: TextRewrite[] = [
   { pattern: ARTICLE_AFTER_MONTH, replace: () => '' },
+  { pattern: PAUSE_AFTER_MONTH, replace: () => '' },
   { pattern: DAY_OF, replace: () => '' },
   { pattern: WORD_BEFORE_YEAR, replace: () => '' },
   { pattern: HOUR_BEFORE_DATE, replace: () => ',' },
@@ -131,6 +145,7 @@ const DATE_REWRITES: TextRewrite[] = [
 /** Turns number words and speech-recogniser spellings into the forms that the parsers read. */
 export const EN_REWRITES: TextRewrite[] = [
   { pattern: buildPattern`\b${TOMORROW_SPELLINGS}\b`, replace: () => 'tomorrow' },
+  { pattern: /\bfirst thing\b/, replace: () => 'early' },
   { pattern: /\btonite\b/, replace: () => 'tonight' },
   { pattern: HYPHEN_BEFORE_MINUTES, replace: () => ' ' },
   ...NUMBER_REWRITES,

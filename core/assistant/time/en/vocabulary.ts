@@ -78,8 +78,8 @@ export const WEEKDAY_MODIFIERS: Record<string, DateExpressionOf<'weekday'>['modi
   previous: 'last',
   next: 'next',
   following: 'next',
-  coming: null,
-  upcoming: null,
+  coming: 'upcoming',
+  upcoming: 'upcoming',
 };
 
 export const CALENDAR_UNITS: Record<string, DateExpressionOf<'relative'>['unit']> = {

@@ -10,7 +10,7 @@ const HALF_HOUR_MIN = 30;
 /** Captures a part of the day and a meridiem, as in "저녁 오후 5시". */
 const PREFIX = buildPattern`(?:(?:이른 |늦은 )?(${DAY_PARTS})(?:에| 일찍)? ?)?(?:(${MERIDIEMS}) ?)?`;
 const HOUR = /(\d{1,2}) ?시(?!간|즌|리즈|절)/;
-const MINUTES = buildPattern`(반| 반${WORD_END})| ?(\d{1,2}) ?분| ?정각`;
+const MINUTES = buildPattern`(반| 반${WORD_END})| ?(\d{1,2}) ?분(?: ?\d{1,2} ?초)?| ?정각`;
 
 function readClock(
   [word = '', meridiemWord = word, hour = '']: Captures,
@@ -48,7 +48,7 @@ const numericClockRule: TimeRule = {
 };
 
 const namedClockRule: TimeRule = {
-  pattern: buildPattern`(?:[낮밤] )?(정오|자정)${WORD_END}`,
+  pattern: buildPattern`(?:[낮밤] )?(정오|자정)${WORD_END}(?! ?12 ?시)`,
   read: ([name]) => readClock(name === '정오' ? ['오후', '오후', '12'] : ['밤', '오전', '12'], 0),
 };
 

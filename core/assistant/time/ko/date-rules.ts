@@ -10,23 +10,13 @@ import {
   ORDINALS,
   PERIOD_OFFSETS,
   PERIOD_UNITS,
+  WEEKDAY_MODIFIERS,
   WEEKDAYS,
 } from './vocabulary';
 
 const namedDayRule: TimeRule = {
   pattern: buildPattern`(${DAY_OFFSETS})(?!날|서야|야 |배움)`,
   read: ([name = '']) => ({ date: buildDayOffset(Number(DAY_OFFSETS[name])) }),
-};
-
-const WEEKDAY_MODIFIERS: Record<string, 'next' | 'last' | null> = {
-  다음: 'next',
-  담: 'next',
-  지난: 'last',
-  저번: 'last',
-  이번: null,
-  오는: null,
-  다가오는: null,
-  돌아오는: null,
 };
 
 const weekdayRule: TimeRule = {

@@ -12,7 +12,9 @@ import { CORRECTION_WORDS, PARTICLES } from './vocabulary';
 const ADJACENT_GAP = /^ ?날? ?(?:에는|에|엔|은|는|의|(?:로|으로)?부터)?,? ?$/;
 const CORRECTION_GAP = buildPattern`^(?:${PARTICLES}|[이가])?[ ,.…]*(?:${CORRECTION_WORDS}[ ,.…]*){1,3}$`;
 const RANGE_GAP = /^ ?(?:-|부터|에서부터|에서)(?: ?(?:다음 ?날|익일))? ?$/;
-const DEADLINE_WORD = / ?(?:이?전|이?내|안|중|사이)(?=에|까지|으?로)| ?(?:때|무렵|정도)/;
+const AND_GAP = /^(?:와|과|이?랑|하고) ?$/;
+const BEFORE_BETWEEN = /^ ?사이/;
+const DEADLINE_WORD = / ?(?:이?전|이?내|안|중)(?=에|까지|으?로)| ?(?:때|무렵|정도|사이)/;
 // Recognisers sometimes put a space before a particle: "다섯 시 에".
 const SUFFIX = buildPattern`^${DEADLINE_WORD}?(?: ?${PARTICLES}{1,3})?(?![가-힣])|^(?:에|까지|부터)`;
 const HAS_DIGIT = /\d/;
@@ -24,7 +26,8 @@ export const KO_GRAMMAR: TimeGrammar = {
   startsWord: (before, match) => HAS_DIGIT.test(match) || AT_WORD_START.test(before),
   adjacentGap: ADJACENT_GAP,
   correctionGap: CORRECTION_GAP,
-  isRangeGap: (gap) => RANGE_GAP.test(gap),
+  isRangeGap: (gap, { after }) =>
+    RANGE_GAP.test(gap) || (AND_GAP.test(gap) && BEFORE_BETWEEN.test(after)),
   allowsTrailingDate: false,
   findPreposition: () => '',
   suffix: SUFFIX,

@@ -16,6 +16,10 @@ const AMOUNT = buildPattern`${HOURS}|(\d{1,3}) ?분(?!기|의|께|이서)|(\d{1,
 const FROM_NOW = /(?:(?:지금(?:으로)?부터|앞으로) )?/;
 const ROUGHLY = /(?: ?(?:정도|쯤|만))?/;
 
+// 분 also counts people: "손님 3분", "5분 오신대".
+const AFTER_PERSON = /(?:손님|고객|어르신|님) $/;
+const BEFORE_ARRIVAL = /^이? ?(?:오[시신셔실세]|모시|참석)/;
+
 function countMinutes([hours = '0', half, extraMinutes, minutes, seconds = '0']: Captures): number {
   const hourCount = Number(hours) + (half ? 0.5 : 0);
   const minuteCount = Number(extraMinutes ?? minutes ?? 0);
@@ -37,7 +41,10 @@ const MINUTE_RULES: TimeRule[] = [
   },
   {
     pattern: buildPattern`${AMOUNT}${ROUGHLY}(?: ?동안|간|짜리)?`,
-    read: (amount) => ({ durationMin: countMinutes(amount) }),
+    read: (amount, { before, after }) =>
+      AFTER_PERSON.test(before) || BEFORE_ARRIVAL.test(after)
+        ? null
+        : { durationMin: countMinutes(amount) },
   },
 ];
 

@@ -30,7 +30,8 @@ function replaceNativeNumber([tens = '', units, loneDigit = '']: Captures): stri
 const AMOUNT_TAIL = buildPattern` ?(?:${LATER}|${EARLIER}|동안|간|만 |정도|미[뤄루]|늦[춰추]|앞?당[겨기]|연기)`;
 const HOUR_UNIT = buildPattern`시(?:간|반|${SINO_NUMBER} ?분|${WORD_END})`;
 const NATIVE_AMOUNT = buildPattern`${NATIVE_START}${NATIVE_NUMBER}(?= ?(?:${HOUR_UNIT}|[주달]${AMOUNT_TAIL}))`;
-const NATIVE_HOUR_AFTER_DAY_PART = buildPattern`${NATIVE_START}(?<=${DAY_PARTS} ?)${NATIVE_NUMBER}(?=시)`;
+// "일곱시알람" and "오후한시회의" are times, and "한시적" is not.
+const UNSPACED_NATIVE_HOUR = buildPattern`${NATIVE_START}(?:(?<=${DAY_PARTS} ?)|(?!.시))${NATIVE_NUMBER}(?=시)`;
 
 // One-syllable numerals begin many ordinary words (오일, 구분, 이월), so they need a time context.
 const LONG_SINO_AMOUNT = buildPattern`${SINO_START}(${SINO_TENS})(?= ?(?:[월분초주년]|개월|${HOUR_UNIT}|일(?:간|${WORD_END})))`;
@@ -44,6 +45,7 @@ const ONE_DAY = buildPattern`하루(?<!오늘 하루)(?=${AMOUNT_TAIL})`;
 const DAY_COUNT = buildPattern`(${NATIVE_DAY_COUNTS})(?:간|${WORD_END})`;
 const IRREGULAR_MONTH = buildPattern`(?=[유시]월)${WORD_START}(?<!\d)(${IRREGULAR_MONTHS})(?!요일)`;
 const SHORT_TOMORROW = buildPattern`(?<![가-힣])낼(?=까지|부터| (?:\d{1,2} ?시|${DAY_PARTS}))`;
+const TWO_DIGIT_YEAR = /(?<!\d)([0-4]\d)(?=년 ?\d{1,2} ?월)/;
 const SLASH_DATE =
   /(?<![\d/.])(?:(\d{4})[-./] ?(\d{1,2})[-./] ?|(\d{1,2})\/)(\d{1,2})(?![\d/]| ?[컵개쪽])일?/;
 
@@ -55,9 +57,12 @@ export const KO_REWRITES: TextRewrite[] = [
   { pattern: SINO_MONTH, replace: replaceSinoNumber },
   { pattern: SINO_DAY, replace: replaceSinoNumber },
   { pattern: NATIVE_AMOUNT, replace: replaceNativeNumber },
-  { pattern: NATIVE_HOUR_AFTER_DAY_PART, replace: replaceNativeNumber },
+  { pattern: UNSPACED_NATIVE_HOUR, replace: replaceNativeNumber },
   { pattern: SINO_MINUTE, replace: replaceSinoNumber },
   { pattern: SHORT_SINO_AMOUNT, replace: replaceSinoNumber },
+  { pattern: TWO_DIGIT_YEAR, replace: ([year]) => `20${year}` },
+  { pattern: /에이엠|(?<![a-z])a\. ?m\./, replace: () => '오전' },
+  { pattern: /(?<=[\d시분반] ?)피엠|(?<![a-z])p\. ?m\./, replace: () => '오후' },
   { pattern: ONE_DAY, replace: () => '1일간' },
   { pattern: DAY_COUNT, replace: ([word = '']) => `${NATIVE_DAY_COUNTS[word]}일간` },
   { pattern: /(?<![가-힣])반 ?시간/, replace: () => '30분' },

@@ -17,6 +17,17 @@ export const ORDINALS: Record<string, number> = {
 
 export const WEEKDAYS = numberWords('월, 화, 수, 목, 금, 토, 일');
 
+export const WEEKDAY_MODIFIERS: Record<string, DateExpressionOf<'weekday'>['modifier']> = {
+  다음: 'next',
+  담: 'next',
+  지난: 'last',
+  저번: 'last',
+  이번: null,
+  오는: 'upcoming',
+  다가오는: 'upcoming',
+  돌아오는: 'upcoming',
+};
+
 export const DAY_OFFSETS: Record<string, number> = {
   그끄제: -3,
   엊그제: -2,
@@ -88,6 +99,8 @@ export const DAY_PARTS: Record<string, DayPart> = {
   점심: 'midday',
   낮: 'midday',
   한낮: 'midday',
+  정오: 'midday',
+  자정: 'night',
   오후: 'afternoon',
   저녁: 'evening',
   밤: 'night',
