@@ -1,0 +1,29 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { MediaImage } from '@/components/photos/media-image';
+import { Card } from '@/components/ui/card';
+import { CardActions } from '@/components/ui/card-actions';
+import { useSaveToPhotos } from '@/hooks/use-save-to-photos';
+import type { GeneratedImage } from '@core/records/generated-image';
+
+export function ImageCard({ image }: { image: GeneratedImage }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const saveAction = useSaveToPhotos(image.imageKey);
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        aria-label={t('images.open', { prompt: image.prompt })}
+        onPress={() => router.navigate({ pathname: '/image-viewer', params: { id: image.id } })}
+        className="aspect-square active:opacity-70"
+      >
+        <MediaImage mediaKey={image.imageKey} label={image.prompt} />
+      </Pressable>
+      <CardActions actions={[saveAction]} />
+    </Card>
+  );
+}
