@@ -1,0 +1,195 @@
+import { splitWords } from '../../records/search-tokens';
+import type { Intent } from '../intent';
+import { detectLanguage } from '../parser/detect-language';
+import { parseUtterance } from '../parser/parse-utterance';
+import { extractTimeAnswer, extractTimes } from '../time/extract-times';
+import { mergeTimeExpressions } from '../time/merge-time-expressions';
+import type { TimeExpression } from '../time/time-expression';
+import {
+  ALL_WORDS,
+  DELETE_WORDS,
+  FILLER_WORDS,
+  LAST_WORDS,
+  NO_WORDS,
+  ORDINAL_WORDS,
+  YES_WORDS,
+} from './answer-vocabulary';
+import type { ClarificationOption, Conversation, PendingClarification } from './conversation';
+import { findTargets, pinTarget } from './find-targets';
+import { buildRejection, isTimedIntent, type Outcome } from './outcome';
+import type { PlanContext } from './plan-context';
+import { findRecords, toRecordRef } from './typed-record';
+
+/** What a message means: intents to plan in `context`, or an outcome that needs no planning. */
+export type Interpretation = { intents: Intent[]; context: PlanContext } | { outcome: Outcome };
+
+const TRAILING_PUNCTUATION_PATTERN = /[.!\s]+$/;
+const POLITE_ENDING_PATTERN = /(?<=[가-힣]{2})(이요|요|으로|로)$/;
+
+function listContentWords(text: string): string[] {
+  return splitWords(text).filter((word) => !FILLER_WORDS.has(word));
+}
+
+function consistsOf(words: string[], ...vocabularies: Set<string>[]): boolean {
+  return (
+    words.length > 0 &&
+    words.every((word) => vocabularies.some((vocabulary) => vocabulary.has(word)))
+  );
+}
+
+function isCancellation(text: string): boolean {
+  const words = listContentWords(text);
+  return (
+    words.some((word) => NO_WORDS.has(word)) && consistsOf(words, NO_WORDS, YES_WORDS, DELETE_WORDS)
+  );
+}
+
+/** The option that was tapped, repeated, or chosen by "yes" or "the second one". */
+function findChosenOption(
+  { field, intent, options }: PendingClarification,
+  text: string,
+): ClarificationOption | undefined {
+  const spelling = splitWords(text).join('');
+  const repeatedOption = options.find(({ label }) => splitWords(label).join('') === spelling);
+  if (repeatedOption) return repeatedOption;
+
+  const words = listContentWords(text);
+  if (field === 'confirmation') {
+    const vocabularies =
+      intent.kind === 'delete' ? [YES_WORDS, ALL_WORDS, DELETE_WORDS] : [YES_WORDS, ALL_WORDS];
+    return consistsOf(words, ...vocabularies) ? options[0] : undefined;
+  }
+  if (consistsOf(words, LAST_WORDS)) return options.at(-1);
+  return options[ORDINAL_WORDS.findIndex((vocabulary) => consistsOf(words, vocabulary))];
+}
+
+/** Separates the transcript's time phrases from its other content words. */
+function splitTimeAndWords({ transcript, language }: PlanContext): {
+  time: TimeExpression | null;
+  words: string[];
+} {
+  let time: TimeExpression | null = null;
+  let remainder = transcript;
+  for (const { startIndex, endIndex, expression } of extractTimes(
+    transcript,
+    detectLanguage(transcript, language),
+  )) {
+    time = mergeTimeExpressions(time, expression);
+    remainder = remainder.slice(0, startIndex).padEnd(endIndex) + remainder.slice(endIndex);
+  }
+  return {
+    time,
+    words: listContentWords(remainder).filter(
+      (word) => !YES_WORDS.has(word) && !NO_WORDS.has(word),
+    ),
+  };
+}
+
+/** Null unless the transcript is a time and nothing else: "lunch at 1" is a new request. */
+function readTimeAnswer(context: PlanContext): TimeExpression | null {
+  const { time, words } = splitTimeAndWords(context);
+  if (time) return words.length === 0 ? time : null;
+  return words.length <= 2
+    ? extractTimeAnswer(context.transcript, detectLanguage(context.transcript, context.language))
+    : null;
+}
+
+/** "Both", or a description that fits one of the offered records: "the Friday one". */
+function applyRecordAnswer(
+  { intent, options, recordRefs }: PendingClarification,
+  context: PlanContext,
+): Intent[] | null {
+  if (!('target' in intent)) return null;
+  const { time, words } = splitTimeAndWords(context);
+  const keywords = words
+    .filter((word) => intent.kind !== 'delete' || !DELETE_WORDS.has(word))
+    .map((word) => word.replace(POLITE_ENDING_PATTERN, ''));
+  if (!time && consistsOf(keywords, ALL_WORDS)) return options.flatMap(({ intents }) => intents);
+  if (!time && keywords.length === 0) return null;
+
+  const target = { recordType: intent.target.recordType, keywords, time };
+  const { records, isPartialMatch } = findTargets(
+    { ...intent, target },
+    { ...context, records: findRecords(context.records, recordRefs) },
+  );
+  return records.length === 1 && !isPartialMatch
+    ? records.map((item) => pinTarget(intent, toRecordRef(item)))
+    : null;
+}
+
+/** The transcript as a title, or null if it is a question or a complete request of its own. */
+function readTitleAnswer({ transcript, language }: PlanContext): string | null {
+  const [action, ...otherActions] = parseUtterance(transcript, language).actions;
+  if (otherActions.length > 0 || transcript.includes('?')) return null;
+  if (!action) {
+    const title = transcript.replace(TRAILING_PUNCTUATION_PATTERN, '').trim();
+    return title.charAt(0).toUpperCase() + title.slice(1);
+  }
+  const { intent } = action;
+  const isBareTitle =
+    (intent.kind === 'createEvent' || intent.kind === 'createTask') && !intent.time;
+  return isBareTitle ? intent.title : null;
+}
+
+function applyTitleAnswer({ intent }: PendingClarification, context: PlanContext): Intent[] | null {
+  const title = readTitleAnswer(context);
+  if (!title) return null;
+  if (intent.kind === 'image') return [{ ...intent, prompt: title }];
+  return 'title' in intent ? [{ ...intent, title }] : null;
+}
+
+interface ClarifiedRequest {
+  intents: Intent[];
+  /** The answer named a day or an offset, which counts from the answer and not from the request. */
+  hasOwnReferenceTime?: boolean;
+}
+
+function applyTimeAnswer(
+  { intent }: PendingClarification,
+  context: PlanContext,
+): ClarifiedRequest | null {
+  const time = readTimeAnswer(context);
+  if (!time || !isTimedIntent(intent)) return null;
+  return {
+    intents: [{ ...intent, time: mergeTimeExpressions(intent.time, time) }],
+    hasOwnReferenceTime: Boolean(time.date ?? time.offsetMin),
+  };
+}
+
+function applyAnswer(pending: PendingClarification, context: PlanContext): ClarifiedRequest | null {
+  const option = findChosenOption(pending, context.transcript);
+  if (option) return option;
+  if (pending.field === 'confirmation') return null;
+  if (pending.field === 'time') return applyTimeAnswer(pending, context);
+  const intents =
+    pending.field === 'record'
+      ? applyRecordAnswer(pending, context)
+      : applyTitleAnswer(pending, context);
+  return intents && { intents };
+}
+
+/** Reads the transcript as the answer to the pending question. Null if there is none or it is unrelated. */
+export function resumeClarification(
+  conversation: Conversation,
+  context: PlanContext,
+): Interpretation | null {
+  const pending = conversation.pendingClarification;
+  if (!pending) return null;
+  // Also after the timeout, when "Cancel" would otherwise delete the record last discussed.
+  if (isCancellation(context.transcript)) return { outcome: buildRejection('cancelled') };
+
+  const request = applyAnswer(pending, context);
+  if (!request) return null;
+  if (conversation.isClarificationExpired) {
+    return pending.field === 'title' ? null : { outcome: buildRejection('expired') };
+  }
+  return {
+    intents: [...request.intents, ...pending.queuedIntents],
+    context: {
+      ...context,
+      sentAt: request.hasOwnReferenceTime ? context.sentAt : pending.sentAt,
+      contextDate: pending.contextDate,
+      confirmedRefs: pending.field === 'confirmation' ? pending.recordRefs : [],
+    },
+  };
+}

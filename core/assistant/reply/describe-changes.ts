@@ -1,0 +1,66 @@
+import { hasChangedField } from '../planner/build-change';
+import type { Change } from '../planner/outcome';
+import { quoteText, type ReplyFormatter } from './reply-formatter';
+
+const TIME_FIELDS = ['start', 'fireAt', 'dueDate', 'date'];
+const TITLE_FIELDS = ['title', 'text'];
+
+function describeUpdate(change: Change, formatter: ReplyFormatter): string {
+  const { subject } = change;
+  const phrases = formatter.phrases.changes;
+  const title = formatter.formatTitle(subject);
+  if (TIME_FIELDS.some((field) => hasChangedField(change, field)))
+    return phrases.moved(title, formatter.formatWhen(subject));
+  if (TITLE_FIELDS.some((field) => hasChangedField(change, field))) return phrases.renamed(title);
+  if (subject.type === 'task') return phrases.reprioritized(title, subject.record.priority);
+  return phrases.updated(title);
+}
+
+function describeChange(change: Change, formatter: ReplyFormatter): string {
+  const { action, subject } = change;
+  const phrases = formatter.phrases.changes;
+  const title = formatter.formatTitle(subject);
+  if (action === 'created')
+    return phrases.created[subject.type](title, formatter.formatWhen(subject));
+  return action === 'updated' ? describeUpdate(change, formatter) : phrases[action](title);
+}
+
+function listEventWarnings(
+  { subject, conflicts, isReminderAdjusted }: Change,
+  formatter: ReplyFormatter,
+): string[] {
+  if (subject.type !== 'event') return [];
+  const { grammar, changes: phrases } = formatter.phrases;
+  const title = formatter.formatTitle(subject);
+  const offsetMin = subject.record.reminderOffsetMin;
+
+  const warnings: string[] = [];
+  if (conflicts.length > 0) {
+    warnings.push(
+      phrases.overlap(title, grammar.formatList(conflicts.map((event) => quoteText(event.title)))),
+    );
+  }
+  if (isReminderAdjusted) {
+    warnings.push(
+      offsetMin ? phrases.reminderAdjusted(title, offsetMin) : phrases.reminderOmitted(title),
+    );
+  }
+  return warnings;
+}
+
+/** One confirmation for all of `changes`, whose cards hold the details, then their warnings. */
+export function describeChanges(changes: Change[], formatter: ReplyFormatter): string[] {
+  const [firstChange] = changes;
+  if (!firstChange) return [];
+  const phrases = formatter.phrases.changes;
+  const sharedAction = changes.every(({ action }) => action === firstChange.action)
+    ? firstChange.action
+    : 'updated';
+  return [
+    changes.length === 1
+      ? describeChange(firstChange, formatter)
+      : phrases.several[sharedAction](changes.length),
+    ...changes.flatMap((change) => listEventWarnings(change, formatter)),
+    ...(changes.some(({ isRepeating }) => isRepeating) ? [phrases.notRepeating] : []),
+  ];
+}
