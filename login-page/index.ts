@@ -1,0 +1,4 @@
+import { createPageAuth } from './login-api';
+import { startLoginPage } from './login-controller';
+
+startLoginPage(createPageAuth());

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageOptions } from '@/components/account/language-options';
+import { TimeZoneRow } from '@/components/account/time-zone-row';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { useSheets } from '@/components/ui/sheet-host';
+import { SheetTitle } from '@/components/ui/sheet-title';
+import { LANGUAGE_NAMES } from '@/constants/language-names';
+import { usePermission } from '@/hooks/use-permission';
+import { useProfile } from '@/hooks/use-profile';
+import { useServices } from '@/hooks/use-services';
+import { useAppDispatch } from '@/hooks/use-store';
+import { updateProfile } from '@/store/account/profile-thunks';
+import type { Language } from '@core/records/fields';
+
+export function GeneralSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { notifications, openSystemSettings } = useServices();
+  const { openSheet } = useSheets();
+  const dispatch = useAppDispatch();
+  const profile = useProfile();
+  const { status, requestPermission } = usePermission(notifications);
+
+  async function selectLanguage(): Promise<void> {
+    const language = await openSheet<Language>(t('settings.language'), (closeSheet) => (
+      <>
+        <SheetTitle title={t('settings.language')} />
+        <LanguageOptions onSelect={closeSheet} />
+      </>
+    ));
+    if (language) await dispatch(updateProfile({ language }));
+  }
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="language-outline"
+        label={t('settings.language')}
+        value={LANGUAGE_NAMES[profile.language]}
+        onPress={selectLanguage}
+      />
+      <TimeZoneRow
+        timeZone={profile.timeZone}
+        onChange={(timeZone) => dispatch(updateProfile({ timeZone }))}
+      />
+      <ListRow
+        icon={status === 'denied' ? 'notifications-off-outline' : 'notifications-outline'}
+        iconColor={status === 'denied' ? 'reminder' : 'accent'}
+        label={t('settings.notifications')}
+        value={status ? t(`settings.permissionStatus.${status}`) : undefined}
+        onPress={status === 'undetermined' ? requestPermission : openSystemSettings}
+      />
+    </ListGroup>
+  );
+}
