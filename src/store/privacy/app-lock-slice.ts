@@ -5,13 +5,14 @@ interface AppLockState {
   isEnabled: boolean;
   /** The owner has authenticated since the app was last in the background. */
   isAuthenticated: boolean;
-  isPromptOpen: boolean;
+  /** `pending` opens the system's prompt as soon as the locked app is in the foreground. */
+  promptStatus: 'pending' | 'open' | 'closed';
 }
 
 const initialState: AppLockState = {
   isEnabled: false,
   isAuthenticated: false,
-  isPromptOpen: false,
+  promptStatus: 'pending',
 };
 
 export const appLockSlice = createSlice({
@@ -22,23 +23,25 @@ export const appLockSlice = createSlice({
       state.isEnabled = isEnabled;
     },
     promptOpened(state) {
-      state.isPromptOpen = true;
+      state.promptStatus = 'open';
     },
     promptClosed(state, { payload }: PayloadAction<{ isAuthenticated: boolean }>) {
-      state.isPromptOpen = false;
-      state.isAuthenticated ||= payload.isAuthenticated;
+      state.promptStatus = 'closed';
+      if (payload.isAuthenticated) state.isAuthenticated = true;
     },
     appBackgrounded(state) {
       state.isAuthenticated = false;
+      // Android's passcode screen backgrounds the app; cancelling it must not open it again.
+      if (state.promptStatus !== 'open') state.promptStatus = 'pending';
     },
   },
   selectors: {
     selectIsAppLockEnabled: (state) => state.isEnabled,
     selectIsAppLocked: (state) => state.isEnabled && !state.isAuthenticated,
-    selectIsPromptOpen: (state) => state.isPromptOpen,
+    selectPromptStatus: (state) => state.promptStatus,
   },
 });
 
 export const { appLockToggled, promptOpened, promptClosed, appBackgrounded } = appLockSlice.actions;
-export const { selectIsAppLockEnabled, selectIsAppLocked, selectIsPromptOpen } =
+export const { selectIsAppLockEnabled, selectIsAppLocked, selectPromptStatus } =
   appLockSlice.selectors;

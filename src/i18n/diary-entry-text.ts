@@ -1,0 +1,18 @@
+import type { TFunction } from 'i18next';
+
+import type { DiaryEntry } from '@core/records/diary-entry';
+
+const WHITESPACE_PATTERN = /\s+/g;
+
+/** "Mood: Good · 2 photos"; empty when the entry has neither. */
+export function formatEntryDetails({ mood, photoKeys }: DiaryEntry, t: TFunction): string {
+  const details: string[] = [];
+  if (mood !== null) details.push(t('diary.moodDetail', { mood: t(`common.moods.${mood}`) }));
+  if (photoKeys.length > 0) details.push(t('diary.photoCount', { count: photoKeys.length }));
+  return details.join(' · ');
+}
+
+/** The entry's text as one paragraph, or its details when it has no text. */
+export function formatEntryPreview(entry: DiaryEntry, t: TFunction): string {
+  return entry.polishedText.replace(WHITESPACE_PATTERN, ' ') || formatEntryDetails(entry, t);
+}

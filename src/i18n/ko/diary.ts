@@ -1,0 +1,73 @@
+import type { diary as english } from '../en/diary';
+
+export const diary: typeof english = {
+  newEntry: '새 일기',
+  lastSevenDays: '최근 7일',
+  moodDetail: '기분: {{mood}}',
+  entryCount_one: '일기 {{count}}편',
+  entryCount_other: '일기 {{count}}편',
+  photoCount_one: '사진 {{count}}장',
+  photoCount_other: '사진 {{count}}장',
+  empty: {
+    title: '첫 일기를 남겨 보세요',
+    message: '오늘 하루를 {{assistantName}}에게 들려주면 일기로 정리해 드려요.',
+    action: '오늘 이야기하기',
+  },
+  incompleteList: {
+    uncached: '이 휴대폰에 저장된 일기만 보여요',
+    error: '일기를 더 불러오지 못했어요',
+  },
+  draft: {
+    unfinished: '쓰다 만 일기가 있어요',
+    continue: '이어 쓰기',
+    restored: '쓰던 내용을 불러왔어요',
+  },
+  search: {
+    label: '일기 검색',
+    clear: '검색어 지우기',
+    promptTitle: '그날의 기억 찾기',
+    promptMessage: '사람, 장소, 음식처럼 일기에 쓴 말로 찾아보세요.',
+    emptyTitle: '찾는 일기가 없어요',
+    emptyMessage: '검색어를 줄이거나 바꿔 보세요.',
+  },
+  period: {
+    emptyTitle: '일기가 없어요',
+    emptyMessage: '이 기간에는 쓴 일기가 없어요.',
+  },
+  editor: {
+    text: '일기 내용',
+    placeholder: '어떤 하루였나요?',
+    date: '날짜',
+    original: '내가 한 말',
+    saved: '일기를 저장했어요',
+    deleted: '일기를 삭제했어요',
+    delete: '일기 삭제',
+    deleteTitle: '이 일기를 삭제할까요?',
+    deleteMessage: '사진과 이 일기가 담긴 대화도 함께 지워져요. 삭제하면 되돌릴 수 없어요.',
+  },
+  trends: {
+    title: '기분 흐름',
+    scales: { day: '일별', week: '주별', month: '월별' },
+    currentPeriod: { day: '오늘', week: '이번 주', month: '이번 달' },
+    change: {
+      day: '전날보다 {{change}}',
+      week: '전주보다 {{change}}',
+      month: '전달보다 {{change}}',
+    },
+    currentChange: {
+      day: '어제보다 {{change}}',
+      week: '지난주보다 {{change}}',
+      month: '지난달보다 {{change}}',
+    },
+    noChange: '변화 없음',
+    earlier: '이전 기간',
+    later: '다음 기간',
+    point: '{{period}}: {{mean}}점, {{mood}}',
+    readEntries_one: '일기 {{count}}편 읽기',
+    readEntries_other: '일기 {{count}}편 읽기',
+    noMoodsInRange: '이 기간에는 기분 기록이 없어요',
+    emptyTitle: '아직 기분 기록이 없어요',
+    emptyMessage: '일기에서 표정을 고르면 기분의 흐름을 그려 드려요.',
+    emptyAction: '오늘 기분 남기기',
+  },
+};
