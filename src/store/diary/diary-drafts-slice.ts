@@ -1,35 +1,36 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { DiaryDraft } from '@core/diary/diary-draft';
-
-export const NEW_ENTRY_DRAFT_KEY = 'new';
+import type { DiaryDraft, DiaryEditorTarget } from '@core/diary/diary-draft';
 
 interface DiaryDraftsState {
-  /** Unsaved field values by entry id, or by `NEW_ENTRY_DRAFT_KEY` for an entry not yet created. */
-  changesByKey: Record<string, Partial<DiaryDraft>>;
+  draftsByKey: Record<string, DiaryDraft>;
 }
 
-const initialState: DiaryDraftsState = { changesByKey: {} };
+const initialState: DiaryDraftsState = { draftsByKey: {} };
+
+function getDraftKey(target: DiaryEditorTarget): string {
+  return 'id' in target ? `entry:${target.id}` : `new:${target.date}`;
+}
 
 export const diaryDraftsSlice = createSlice({
   name: 'diaryDrafts',
   initialState,
   reducers: {
-    draftChanged(
-      state,
-      { payload }: PayloadAction<{ draftKey: string; changes: Partial<DiaryDraft> }>,
-    ) {
-      state.changesByKey[payload.draftKey] = payload.changes;
+    draftChanged(state, { payload: draft }: PayloadAction<DiaryDraft>) {
+      const key = getDraftKey(draft.target);
+      if (Object.keys(draft.changes).length === 0) delete state.draftsByKey[key];
+      else state.draftsByKey[key] = draft;
     },
-    draftRemoved(state, { payload: draftKey }: PayloadAction<string>) {
-      delete state.changesByKey[draftKey];
+    draftRemoved(state, { payload: target }: PayloadAction<DiaryEditorTarget>) {
+      delete state.draftsByKey[getDraftKey(target)];
     },
   },
   selectors: {
-    selectDraftChanges: (state, draftKey: string) => state.changesByKey[draftKey],
-    selectFirstDraftKey: (state) => Object.keys(state.changesByKey)[0],
+    selectDraft: (state, target: DiaryEditorTarget) =>
+      state.draftsByKey[getDraftKey(target)] ?? null,
+    selectLatestDraft: (state) => Object.values(state.draftsByKey).at(-1) ?? null,
   },
 });
 
 export const { draftChanged, draftRemoved } = diaryDraftsSlice.actions;
-export const { selectDraftChanges, selectFirstDraftKey } = diaryDraftsSlice.selectors;
+export const { selectDraft, selectLatestDraft } = diaryDraftsSlice.selectors;

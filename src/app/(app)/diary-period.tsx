@@ -1,0 +1,1 @@
+export { DiaryPeriodScreen as default } from '@/screens/diary-period-screen';

@@ -1,0 +1,1 @@
+export { DiarySearchScreen as default } from '@/screens/diary-search-screen';

@@ -1,0 +1,1 @@
+export { MoodTrendsScreen as default } from '@/screens/mood-trends-screen';
