@@ -26,8 +26,9 @@ export function usePagedRecordQuery<C extends CollectionName>(
   const hasAllMatches = useAppSelector((state) => selectHasAllMatches(state, query));
   const hasMore = !hasAllMatches || result.records.length === limit;
 
+  // Each new limit reads the list from its start; doubling keeps the total number of reads linear.
   function loadMore(): void {
-    if (hasMore && pageStatus === 'ready') setLimit(limit + pageSize);
+    if (hasMore && pageStatus === 'ready') setLimit(limit * 2);
   }
 
   return { ...result, hasMore, pageStatus, loadMore };

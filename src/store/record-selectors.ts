@@ -11,7 +11,7 @@ import type { CollectionCache, RecordsById } from './cache/collection-cache';
 import { coversQuery, getQueryKey } from './cache/query-coverage';
 import { getPendingRecords, type PendingRecords } from './queue/pending-records';
 import type { CacheState, RootState } from './root-reducer';
-import { selectHasSubscriptionFailed, selectIsOnline, selectUserId } from './session-slice';
+import { selectIsOnline, selectSubscriptionStatus, selectUserId } from './session-slice';
 
 /** `uncached` is offline with no cached copy. A cached copy is `ready` whatever the connection does. */
 export type QueryStatus = 'loading' | 'ready' | 'uncached' | 'error';
@@ -47,7 +47,9 @@ export function selectHasPendingMutation(
   collection: CollectionName,
   id: string,
 ): boolean {
-  return selectPendingRecords(state, collection).has(id);
+  return state.queue.batches.some(({ mutations }) =>
+    mutations.some((mutation) => mutation.collection === collection && mutation.id === id),
+  );
 }
 
 export function selectProfile(state: RootState): UserProfile | null {
@@ -79,9 +81,15 @@ export function createQuerySelector<C extends CollectionName>(
     );
 }
 
-function selectUncachedStatus(state: RootState, subscriptionKey: string): QueryStatus {
-  if (!selectIsOnline(state)) return 'uncached';
-  return selectHasSubscriptionFailed(state, subscriptionKey) ? 'error' : 'loading';
+function selectListenerStatus(state: RootState, subscriptionKey: string): QueryStatus {
+  const status = selectSubscriptionStatus(state, subscriptionKey);
+  return status === 'ready' || selectIsOnline(state) ? status : 'uncached';
+}
+
+function selectIsQueryCached(state: RootState, query: RecordQuery): boolean {
+  return selectCache(state, query.collection).syncedQueries.some((synced) =>
+    coversQuery(synced, query),
+  );
 }
 
 /** The query is `ready` once the cache holds its first `requiredCount` results. */
@@ -90,10 +98,8 @@ export function selectQueryStatus(
   query: RecordQuery,
   requiredCount: number = query.limit,
 ): QueryStatus {
-  const requiredQuery = { ...query, limit: requiredCount };
-  const { syncedQueries } = selectCache(state, query.collection);
-  const isCached = syncedQueries.some((synced) => coversQuery(synced, requiredQuery));
-  return isCached ? 'ready' : selectUncachedStatus(state, getQueryKey(query));
+  const isCached = selectIsQueryCached(state, { ...query, limit: requiredCount });
+  return isCached ? 'ready' : selectListenerStatus(state, getQueryKey(query));
 }
 
 export function selectRecordStatus(
@@ -103,11 +109,11 @@ export function selectRecordStatus(
 ): QueryStatus {
   const { records, missingIds } = selectCache(state, collection);
   const isKnown =
-    id in records || missingIds.includes(id) || selectHasPendingMutation(state, collection, id);
-  return isKnown ? 'ready' : selectUncachedStatus(state, getRecordKey({ collection, id }));
+    id in records || missingIds.includes(id) || selectPendingRecords(state, collection).has(id);
+  return isKnown ? 'ready' : selectListenerStatus(state, getRecordKey({ collection, id }));
 }
 
 /** Whether the cache holds every record that matches `query`, beyond its limit too. */
 export function selectHasAllMatches(state: RootState, query: RecordQuery): boolean {
-  return selectQueryStatus(state, query, Infinity) === 'ready';
+  return selectIsQueryCached(state, { ...query, limit: Infinity });
 }

@@ -3,12 +3,16 @@ import { combineReducers } from '@reduxjs/toolkit';
 import type { CollectionName } from '@core/records/collections';
 
 import type { CollectionCache } from './cache/collection-cache';
+import { chatSlice } from './chat/chat-slice';
+import { diaryDraftsSlice } from './diary/diary-drafts-slice';
 import {
   persistCollection,
   type PersistenceContext,
   persistSlice,
 } from './persistence/persistence';
+import { appLockSlice } from './privacy/app-lock-slice';
 import { queueSlice } from './queue/queue-slice';
+import { recordingSlice } from './recording/recording-slice';
 import { sessionSlice } from './session-slice';
 
 export type CacheState = { [C in CollectionName]: { data: CollectionCache<C> } };
@@ -16,7 +20,15 @@ export type CacheState = { [C in CollectionName]: { data: CollectionCache<C> } }
 export const createRootReducer = (context: PersistenceContext) =>
   combineReducers({
     session: sessionSlice.reducer,
-    queue: persistSlice(context, queueSlice, ['refusedBatchIds']),
+    queue: persistSlice(context, queueSlice, ['refusedBatchIds', 'sendFailureCount']),
+    appLock: persistSlice(context, appLockSlice, ['isAuthenticated', 'promptStatus']),
+    chat: persistSlice(context, chatSlice, [
+      'sendingMessageIds',
+      'isDictationRequested',
+      'isLimitPromptRequested',
+    ]),
+    diaryDrafts: persistSlice(context, diaryDraftsSlice),
+    recording: persistSlice(context, recordingSlice, ['isBusy', 'uploadStates']),
     cache: combineReducers({
       users: persistCollection(context, 'users'),
       messages: persistCollection(context, 'messages'),

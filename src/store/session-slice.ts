@@ -1,16 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+export type SubscriptionStatus = 'loading' | 'ready' | 'error';
+
 /** State that lasts until the app closes. */
 export interface SessionState {
   userId: string;
   isOnline: boolean;
   /** Unsent data could not be read from or written to the device. */
   hasStorageError: boolean;
-  failedSubscriptions: Record<string, true>;
+  /** By query or record key. An absent key is `loading`. */
+  subscriptionStatuses: Record<string, SubscriptionStatus>;
 }
 
 export function createSessionState(userId: string): SessionState {
-  return { userId, isOnline: true, hasStorageError: false, failedSubscriptions: {} };
+  return { userId, isOnline: true, hasStorageError: false, subscriptionStatuses: {} };
 }
 
 export const sessionSlice = createSlice({
@@ -23,26 +26,23 @@ export const sessionSlice = createSlice({
     storageStatusChanged(state, { payload }: PayloadAction<{ hasError: boolean }>) {
       state.hasStorageError = payload.hasError;
     },
-    subscriptionFailed(state, { payload: key }: PayloadAction<string>) {
-      state.failedSubscriptions[key] = true;
-    },
-    subscriptionFailureCleared(state, { payload: key }: PayloadAction<string>) {
-      delete state.failedSubscriptions[key];
+    subscriptionStatusChanged(
+      state,
+      { payload }: PayloadAction<{ key: string; status: SubscriptionStatus }>,
+    ) {
+      if (payload.status === 'loading') delete state.subscriptionStatuses[payload.key];
+      else state.subscriptionStatuses[payload.key] = payload.status;
     },
   },
   selectors: {
     selectUserId: (state) => state.userId,
     selectIsOnline: (state) => state.isOnline,
     selectHasStorageError: (state) => state.hasStorageError,
-    selectHasSubscriptionFailed: (state, key: string) => key in state.failedSubscriptions,
+    selectSubscriptionStatus: (state, key: string) => state.subscriptionStatuses[key] ?? 'loading',
   },
 });
 
-export const {
-  connectivityChanged,
-  storageStatusChanged,
-  subscriptionFailed,
-  subscriptionFailureCleared,
-} = sessionSlice.actions;
-export const { selectUserId, selectIsOnline, selectHasStorageError, selectHasSubscriptionFailed } =
+export const { connectivityChanged, storageStatusChanged, subscriptionStatusChanged } =
+  sessionSlice.actions;
+export const { selectUserId, selectIsOnline, selectHasStorageError, selectSubscriptionStatus } =
   sessionSlice.selectors;

@@ -14,6 +14,7 @@ export const sync = {
     title: 'Can’t save on this phone.',
     message: 'Keep Doran open until your changes sync.',
   },
+  deleted: { title: 'This was deleted', message: 'It was removed here or on another device.' },
   uncached: {
     title: 'Not available offline',
     message: 'This isn’t saved on your phone yet. It will load when you’re back online.',

@@ -16,6 +16,7 @@ export const sync: typeof english = {
     title: '휴대폰에 저장할 수 없어요.',
     message: '변경 내용이 반영될 때까지 앱을 열어 두세요.',
   },
+  deleted: { title: '삭제된 항목이에요', message: '이 휴대폰이나 다른 기기에서 삭제됐어요.' },
   uncached: {
     title: '오프라인에서는 볼 수 없어요',
     message: '아직 휴대폰에 저장되지 않은 내용이에요. 연결되면 바로 불러올게요.',

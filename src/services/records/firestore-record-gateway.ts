@@ -6,6 +6,7 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
+  getDocsFromServer,
   limit,
   onSnapshot,
   orderBy,
@@ -90,6 +91,14 @@ class FirestoreRecordGateway implements RecordGateway {
       },
       observer.onError,
     );
+  }
+
+  async fetchQuery<C extends CollectionName>(
+    userId: string,
+    recordQuery: RecordQuery<C>,
+  ): Promise<RecordOf<C>[]> {
+    const snapshot = await getDocsFromServer(this.buildQuery(userId, recordQuery));
+    return snapshot.docs.flatMap((document) => readRecord(recordQuery.collection, document) ?? []);
   }
 
   async commitBatch(userId: string, batch: MutationBatch): Promise<CommitResult> {

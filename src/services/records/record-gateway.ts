@@ -38,6 +38,11 @@ export interface RecordGateway {
     ref: RecordRef,
     observer: SnapshotObserver<RecordState>,
   ): Unsubscribe;
+  /** Reads once, bypassing every cache. Rejects when the server is unreachable. */
+  fetchQuery<C extends CollectionName>(
+    userId: string,
+    query: RecordQuery<C>,
+  ): Promise<RecordOf<C>[]>;
   /** Applies a batch at most once, however often it is sent. Never rejects. */
   commitBatch(userId: string, batch: MutationBatch): Promise<CommitResult>;
 }

@@ -9,7 +9,7 @@ import {
   type MutationOf,
 } from '@core/records/mutation';
 
-import { getQueryScope, type SyncedQuery } from './query-coverage';
+import { getQueryKey, type SyncedQuery } from './query-coverage';
 
 const MAX_SYNCED_QUERY_COUNT = 100;
 const MAX_MISSING_ID_COUNT = 200;
@@ -21,7 +21,6 @@ export interface CollectionCache<C extends CollectionName> {
   records: RecordsById<C>;
   /** Ids that the server reported as absent, oldest first. */
   missingIds: string[];
-  /** Oldest first. */
   syncedQueries: SyncedQuery[];
 }
 
@@ -74,14 +73,20 @@ export function removeRecords<C extends CollectionName>(
   return { ...cache, records };
 }
 
+function isFixedList({ query }: SyncedQuery): boolean {
+  return query.filters.every(({ operator }) => operator === '==');
+}
+
 function addSyncedQuery<C extends CollectionName>(
   cache: CollectionCache<C>,
   synced: SyncedQuery,
 ): CollectionCache<C> {
   if (cache.syncedQueries.some((existing) => isEqual(existing, synced))) return cache;
-  const scope = getQueryScope(synced.query);
-  const others = cache.syncedQueries.filter(({ query }) => getQueryScope(query) !== scope);
-  return { ...cache, syncedQueries: [...others, synced].slice(-MAX_SYNCED_QUERY_COUNT) };
+  const key = getQueryKey(synced.query);
+  const all = [...cache.syncedQueries.filter(({ query }) => getQueryKey(query) !== key), synced];
+  // Ranges and searches accumulate, so they are dropped before lists such as the open tasks.
+  const byPriority = [...all.filter((entry) => !isFixedList(entry)), ...all.filter(isFixedList)];
+  return { ...cache, syncedQueries: byPriority.slice(-MAX_SYNCED_QUERY_COUNT) };
 }
 
 /** Returns the same state when an action adds nothing, which spares a render and a storage write. */

@@ -10,7 +10,7 @@ export interface SyncedQuery {
 }
 
 /** Equal for two queries that differ at most in their limit. */
-export function getQueryScope({ collection, filters, orderBy }: RecordQuery): string {
+function getQueryScope({ collection, filters, orderBy }: RecordQuery): string {
   return JSON.stringify([collection, filters, orderBy]);
 }
 

@@ -4,7 +4,7 @@ import type { RecordQuery } from '@core/records/record-query';
 import type { Unsubscribe } from '@/services/records/record-gateway';
 
 import { selectCache } from '../record-selectors';
-import { subscriptionFailed, subscriptionFailureCleared } from '../session-slice';
+import { subscriptionStatusChanged } from '../session-slice';
 import type { SyncContext } from '../types';
 import { documentsReceived, querySynced } from './collection-cache';
 import { diffSnapshot } from './diff-snapshot';
@@ -87,8 +87,8 @@ export class SubscriptionRegistry {
   }
 
   private addEntry(key: string, startListener: StartListener): Entry {
-    const subscription = new Subscription(startListener, (hasFailed) =>
-      this.context.dispatch(hasFailed ? subscriptionFailed(key) : subscriptionFailureCleared(key)),
+    const subscription = new Subscription(startListener, (status) =>
+      this.context.dispatch(subscriptionStatusChanged({ key, status })),
     );
     const entry = { subscription, referenceCount: 0 };
     this.entries.set(key, entry);

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '@/services/records/record-gateway';
 
 import { getRetryDelayMs } from '../retry-delay';
+import type { SubscriptionStatus } from '../session-slice';
 
 /** Firestore reports no error while it is unreachable, so a listener this slow counts as failed. */
 const FIRST_SNAPSHOT_TIMEOUT_MS = 15_000;
@@ -9,48 +10,46 @@ export type StartListener = (callbacks: { onSuccess(): void; onError(): void }) 
 
 /** One server listener, restarted with backoff after an error. */
 export class Subscription {
+  private status: SubscriptionStatus = 'loading';
+  private errorCount = 0;
   private stopListener: Unsubscribe | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private failureCount = 0;
 
   constructor(
     private readonly startListener: StartListener,
-    private readonly onFailureChange: (hasFailed: boolean) => void,
+    private readonly onStatusChange: (status: SubscriptionStatus) => void,
   ) {}
 
   start(): void {
-    this.timer = setTimeout(() => this.recordFailure(), FIRST_SNAPSHOT_TIMEOUT_MS);
+    this.timer = setTimeout(() => this.setStatus('error'), FIRST_SNAPSHOT_TIMEOUT_MS);
     this.stopListener = this.startListener({
-      onSuccess: () => this.reset(),
-      onError: () => this.scheduleRestart(),
+      onSuccess: () => {
+        this.errorCount = 0;
+        this.setStatus('ready');
+      },
+      onError: () => {
+        this.errorCount += 1;
+        this.setStatus('error');
+        this.timer = setTimeout(() => this.start(), getRetryDelayMs(this.errorCount));
+      },
     });
   }
 
   stop(): void {
     this.stopListener?.();
-    this.reset();
+    this.setStatus('loading');
   }
 
   restartIfFailed(): void {
-    if (this.failureCount === 0) return;
+    if (this.status !== 'error') return;
     this.stop();
     this.start();
   }
 
-  private reset(): void {
+  private setStatus(status: SubscriptionStatus): void {
     clearTimeout(this.timer);
-    if (this.failureCount > 0) this.onFailureChange(false);
-    this.failureCount = 0;
-  }
-
-  private recordFailure(): void {
-    this.failureCount += 1;
-    this.onFailureChange(true);
-  }
-
-  private scheduleRestart(): void {
-    clearTimeout(this.timer);
-    this.recordFailure();
-    this.timer = setTimeout(() => this.start(), getRetryDelayMs(this.failureCount));
+    if (status === this.status) return;
+    this.status = status;
+    this.onStatusChange(status);
   }
 }

@@ -1,14 +1,14 @@
-import type { Services } from '@/services/services';
+import type { KeyValueStorage } from '@/services/services';
 
 /** A group of storage keys that never overwrites a value that it failed to read. */
-export class GuardedStorage {
+export class GuardedStorage implements KeyValueStorage {
   private readonly keys = new Set<string>();
   private readonly unreadableKeys = new Set<string>();
   private readonly unwrittenKeys = new Set<string>();
   private isClosed = false;
 
   constructor(
-    private readonly storage: Services['storage'],
+    private readonly storage: KeyValueStorage,
     private readonly onStatusChange?: (status: { hasError: boolean }) => void,
   ) {}
 

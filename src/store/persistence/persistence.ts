@@ -56,6 +56,7 @@ export function persistCollection<C extends CollectionName>(
   const eviction = createTransform(
     (cache: CollectionCache<C>) => evictRecords(cache, getNow()),
     null,
+    { whitelist: ['data'] },
   );
   return persistForUser<{ data: CollectionCache<C> }>(
     userId,

@@ -7,7 +7,13 @@ import { getRetryDelayMs } from '../retry-delay';
 import type { RootState } from '../root-reducer';
 import { selectIsOnline } from '../session-slice';
 import type { SyncContext } from '../types';
-import { batchAcknowledged, batchRefused, selectSendableBatch } from './queue-slice';
+import {
+  batchAcknowledged,
+  batchRefused,
+  selectSendableBatch,
+  selectSendFailureCount,
+  sendFailed,
+} from './queue-slice';
 
 /** A listener's version may be newer than the commit's result, which must then not replace it. */
 function wasUpdatedByListener(
@@ -24,7 +30,6 @@ export class MutationSender {
   private lastFlush: Promise<void> = Promise.resolve();
   private hasWaitingFlush = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private failureCount = 0;
   private isStopped = false;
 
   constructor(private readonly context: SyncContext) {}
@@ -53,7 +58,6 @@ export class MutationSender {
       if (this.isStopped) return;
       const hasReachedServer = await this.sendBatch(batch);
       if (!hasReachedServer) return this.scheduleRetry();
-      this.failureCount = 0;
     }
     await this.context.flushStorage();
   }
@@ -81,7 +85,8 @@ export class MutationSender {
 
   private scheduleRetry(): void {
     if (this.isStopped) return;
-    this.failureCount += 1;
-    this.retryTimer = setTimeout(() => void this.flush(), getRetryDelayMs(this.failureCount));
+    this.context.dispatch(sendFailed());
+    const delayMs = getRetryDelayMs(selectSendFailureCount(this.context.getState()));
+    this.retryTimer = setTimeout(() => void this.flush(), delayMs);
   }
 }

@@ -22,6 +22,8 @@ function buildPendingRecords<C extends CollectionName>(
   for (const mutation of filterMutations(queuedMutations, collection)) {
     const { id } = mutation;
     const record = pendingRecords.has(id) ? pendingRecords.get(id) : cachedRecords[id];
+    // A patch says nothing about whether a record that is not cached exists.
+    if (record === undefined && mutation.kind === 'update') continue;
     pendingRecords.set(id, applyMutationMemoized(record ?? null, mutation));
   }
   return pendingRecords;

@@ -8,6 +8,8 @@ export interface QueueState {
   batches: MutationBatch[];
   /** Not persisted, so each launch sends a refused batch once more. */
   refusedBatchIds: string[];
+  /** Consecutive attempts that did not reach the server. Not persisted. */
+  sendFailureCount: number;
 }
 
 /** A refused batch blocks the later batches that share a record with it, and those block others. */
@@ -23,7 +25,7 @@ function findSendableBatch({ batches, refusedBatchIds }: QueueState): MutationBa
   return null;
 }
 
-const initialState: QueueState = { batches: [], refusedBatchIds: [] };
+const initialState: QueueState = { batches: [], refusedBatchIds: [], sendFailureCount: 0 };
 
 export const queueSlice = createSlice({
   name: 'queue',
@@ -34,9 +36,14 @@ export const queueSlice = createSlice({
     },
     batchAcknowledged(state, { payload: batchId }: PayloadAction<string>) {
       state.batches = state.batches.filter(({ id }) => id !== batchId);
+      state.sendFailureCount = 0;
     },
     batchRefused(state, { payload: batchId }: PayloadAction<string>) {
       state.refusedBatchIds.push(batchId);
+      state.sendFailureCount = 0;
+    },
+    sendFailed(state) {
+      state.sendFailureCount += 1;
     },
     refusalsCleared(state) {
       state.refusedBatchIds = [];
@@ -50,6 +57,7 @@ export const queueSlice = createSlice({
     selectSendableBatch: findSendableBatch,
     selectPendingBatchCount: (state) => state.batches.length,
     selectRefusedBatchCount: (state) => state.refusedBatchIds.length,
+    selectSendFailureCount: (state) => state.sendFailureCount,
   },
 });
 
@@ -57,8 +65,13 @@ export const {
   batchEnqueued,
   batchAcknowledged,
   batchRefused,
+  sendFailed,
   refusalsCleared,
   refusedBatchesDiscarded,
 } = queueSlice.actions;
-export const { selectSendableBatch, selectPendingBatchCount, selectRefusedBatchCount } =
-  queueSlice.selectors;
+export const {
+  selectSendableBatch,
+  selectPendingBatchCount,
+  selectRefusedBatchCount,
+  selectSendFailureCount,
+} = queueSlice.selectors;

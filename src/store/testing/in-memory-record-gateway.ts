@@ -43,6 +43,14 @@ export class InMemoryRecordGateway implements RecordGateway {
     return this.addListener(() => observer.onSnapshot(this.getState(ref)));
   }
 
+  async fetchQuery<C extends CollectionName>(
+    _userId: string,
+    query: RecordQuery<C>,
+  ): Promise<RecordOf<C>[]> {
+    if (!this.isReachable) throw new Error('InMemoryRecordGateway is unreachable');
+    return evaluateQuery(this.listRecords(query.collection), query);
+  }
+
   async commitBatch(_userId: string, batch: MutationBatch): Promise<CommitResult> {
     if (!this.isReachable) return { status: 'unavailable' };
     if (!this.committedBatches.some(({ id }) => id === batch.id)) {

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+
+import {
+  buildDiaryEntriesInRangeQuery,
+  buildEventsInRangeQuery,
+  buildRemindersInRangeQuery,
+  buildTasksDueInRangeQuery,
+} from '@core/queries/calendar';
+import { buildOpenTasksQuery } from '@core/queries/tasks';
+import { addLocalDays, getWeekStart } from '@core/scheduling/local-time';
+import { subscribeToQuery } from '@/store/cache/subscription-thunks';
+
+import { useProfile } from './use-profile';
+import { useAppDispatch } from './use-store';
+import { useToday } from './use-today';
+
+const PREFETCHED_DAY_COUNT = 28;
+
+/** Keeps the open tasks and the coming weeks cached, so they open offline before their first visit. */
+export function useOfflinePrefetch(): void {
+  const dispatch = useAppDispatch();
+  const { timeZone } = useProfile();
+  const startDate = getWeekStart(useToday());
+
+  useEffect(() => {
+    const range = { startDate, endDate: addLocalDays(startDate, PREFETCHED_DAY_COUNT - 1) };
+    const queries = [
+      buildOpenTasksQuery(),
+      buildEventsInRangeQuery(range, timeZone),
+      buildDiaryEntriesInRangeQuery(range),
+      buildTasksDueInRangeQuery(range),
+      buildRemindersInRangeQuery(range, timeZone),
+    ];
+    const unsubscribeCallbacks = queries.map((query) => dispatch(subscribeToQuery(query)));
+    return () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
+  }, [dispatch, startDate, timeZone]);
+}

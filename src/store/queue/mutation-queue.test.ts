@@ -1,0 +1,205 @@
+import { buildOpenTasksQuery } from '@core/queries/tasks';
+import {
+  buildCreateMutation,
+  buildDeleteMutation,
+  buildUpdateMutation,
+  type Mutation,
+} from '@core/records/mutation';
+import { buildTask } from '@core/testing/builders';
+
+import { subscribeToQuery } from '../cache/subscription-thunks';
+import { selectRecord } from '../record-selectors';
+import { createTestStore, type TestStore } from '../testing/test-store';
+import { selectPendingBatchCount, selectRefusedBatchCount } from './queue-slice';
+import {
+  discardRefusedBatches,
+  enqueueMutations,
+  flushMutationQueue,
+  retryRefusedBatches,
+} from './queue-thunks';
+
+const task = buildTask({ id: 'report', title: 'Report' });
+const otherTask = buildTask({ id: 'milk', title: 'Milk' });
+const rename = buildUpdateMutation('tasks', task, { title: 'Final report' });
+const prioritize = buildUpdateMutation('tasks', task, { priority: 'high' });
+
+let device: TestStore;
+
+async function submitMutation(mutation: Mutation): Promise<void> {
+  await device.store.dispatch(enqueueMutations([mutation]));
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+async function reconnect(): Promise<void> {
+  device.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+function getVisibleTask() {
+  return selectRecord(device.store.getState(), 'tasks', 'report');
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  device = await createTestStore();
+  device.gateway.applyMutations([buildCreateMutation('tasks', task)]);
+  device.store.dispatch(subscribeToQuery(buildOpenTasksQuery()));
+});
+
+afterEach(() => device.close());
+
+describe('offline', () => {
+  beforeEach(() => device.setOnline(false));
+
+  it('shows an edit at once', () => {
+    void device.store.dispatch(enqueueMutations([rename]));
+
+    expect(getVisibleTask()?.title).toBe('Final report');
+  });
+
+  it('keeps an edit across a relaunch', async () => {
+    await submitMutation(rename);
+
+    await device.restart();
+
+    expect(getVisibleTask()?.title).toBe('Final report');
+  });
+
+  it('sends edits in order on reconnecting', async () => {
+    await submitMutation(buildCreateMutation('tasks', otherTask));
+    await submitMutation(buildUpdateMutation('tasks', otherTask, { title: 'Oat milk' }));
+
+    await reconnect();
+
+    expect(device.gateway.listRecords('tasks')).toMatchObject([
+      { title: 'Report' },
+      { title: 'Oat milk' },
+    ]);
+  });
+
+  it('keeps both changes when two devices edit different fields', async () => {
+    await submitMutation(rename);
+    device.gateway.applyMutations([prioritize]);
+
+    await reconnect();
+
+    expect(getVisibleTask()).toMatchObject({ title: 'Final report', priority: 'high' });
+  });
+
+  it('is not blocked by an edit to a record that was deleted elsewhere', async () => {
+    await submitMutation(rename);
+    await submitMutation(buildCreateMutation('tasks', otherTask));
+    device.gateway.applyMutations([buildDeleteMutation('tasks', 'report')]);
+
+    await reconnect();
+
+    expect(device.gateway.listRecords('tasks')).toMatchObject([{ title: 'Milk' }]);
+  });
+
+  it('reports that a flush left a batch unsent', async () => {
+    await submitMutation(rename);
+
+    expect(await device.store.dispatch(flushMutationQueue())).toBe(false);
+  });
+
+  it('does not queue an edit that changes nothing', async () => {
+    await submitMutation({ kind: 'update', collection: 'tasks', id: 'report', patch: {} });
+
+    expect(selectPendingBatchCount(device.store.getState())).toBe(0);
+  });
+});
+
+describe('sending', () => {
+  it('stores a batch on the device before sending it', async () => {
+    let storedQueue: string | null = null;
+    jest.spyOn(device.gateway, 'commitBatch').mockImplementation(async () => {
+      storedQueue = await device.services.storage.getItem('doran:user-1:queue');
+      return { status: 'unavailable' };
+    });
+
+    await submitMutation(rename);
+
+    expect(storedQueue).toContain('Final report');
+  });
+
+  it('doubles the retry delay up to a minute', async () => {
+    const startMs = Date.now();
+    const attemptTimesSec: number[] = [];
+    jest.spyOn(device.gateway, 'commitBatch').mockImplementation(async () => {
+      attemptTimesSec.push((Date.now() - startMs) / 1_000);
+      return { status: 'unavailable' };
+    });
+
+    await submitMutation(rename);
+    await jest.advanceTimersByTimeAsync(200_000);
+
+    expect(attemptTimesSec).toEqual([0, 1, 3, 7, 15, 31, 63, 123, 183]);
+  });
+
+  it('keeps a newer snapshot that arrives before the acknowledgement', async () => {
+    const commitBatch = device.gateway.commitBatch.bind(device.gateway);
+    jest.spyOn(device.gateway, 'commitBatch').mockImplementation(async (userId, batch) => {
+      const result = await commitBatch(userId, batch);
+      device.gateway.applyMutations([prioritize]);
+      return result;
+    });
+
+    await submitMutation(rename);
+
+    expect(getVisibleTask()).toMatchObject({ title: 'Final report', priority: 'high' });
+  });
+});
+
+describe('a refused batch', () => {
+  beforeEach(async () => {
+    jest.spyOn(device.gateway, 'commitBatch').mockResolvedValueOnce({ status: 'refused' });
+    await submitMutation(rename);
+  });
+
+  it('stays queued without being sent again', async () => {
+    await jest.advanceTimersByTimeAsync(200_000);
+
+    expect(selectRefusedBatchCount(device.store.getState())).toBe(1);
+  });
+
+  it('stays visible', () => {
+    expect(getVisibleTask()?.title).toBe('Final report');
+  });
+
+  it('blocks a later edit of the same record', async () => {
+    await submitMutation(prioritize);
+
+    expect(device.gateway.listRecords('tasks')).toMatchObject([{ priority: 'medium' }]);
+  });
+
+  it('does not block other records', async () => {
+    await submitMutation(buildCreateMutation('tasks', otherTask));
+
+    expect(device.gateway.listRecords('tasks')).toMatchObject([
+      { title: 'Report' },
+      { title: 'Milk' },
+    ]);
+  });
+
+  it('is sent again on Retry', async () => {
+    await device.store.dispatch(retryRefusedBatches());
+
+    expect(device.gateway.listRecords('tasks')).toMatchObject([{ title: 'Final report' }]);
+  });
+
+  it('is reverted on Discard', async () => {
+    await device.store.dispatch(discardRefusedBatches());
+
+    expect(getVisibleTask()?.title).toBe('Report');
+  });
+
+  it('unblocks later edits on Discard', async () => {
+    await submitMutation(prioritize);
+
+    await device.store.dispatch(discardRefusedBatches());
+
+    expect(device.gateway.listRecords('tasks')).toMatchObject([
+      { title: 'Report', priority: 'high' },
+    ]);
+  });
+});
