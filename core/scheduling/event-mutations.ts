@@ -114,3 +114,9 @@ export function buildEventUpdate(
 export function buildEventDeletion({ event, reminder }: EventWithReminder): Mutation[] {
   return [buildDeleteMutation('events', event.id), ...buildReminderCancellation(reminder)];
 }
+
+/** Reverses `buildEventDeletion`, given the records as they were before it. */
+export function buildEventRestoration({ event, reminder }: EventWithReminder): Mutation[] {
+  const eventMutation = buildCreateMutation('events', event);
+  return reminder ? [eventMutation, buildCreateMutation('reminders', reminder)] : [eventMutation];
+}

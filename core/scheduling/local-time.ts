@@ -1,7 +1,12 @@
 import {
   addDays,
   addMinutes,
+  addMonths,
   differenceInCalendarDays,
+  differenceInCalendarMonths,
+  differenceInMinutes,
+  endOfMonth,
+  startOfMonth,
   lightFormat,
   parseISO,
   startOfISOWeek,
@@ -24,8 +29,13 @@ export function toLocalTime(instant: Instant, timeZone: string): LocalTime {
   return formatInTimeZone(instant, timeZone, 'HH:mm');
 }
 
+/** A time that daylight saving skips moves forward with the clocks: 02:30 becomes 03:30. */
 export function toInstant(date: LocalDate, time: LocalTime, timeZone: string): Instant {
-  return fromZonedTime(`${date}T${time}`, timeZone).toISOString();
+  // date-fns-tz resolves a skipped time to before the gap, where it reads as an earlier time.
+  const instant = fromZonedTime(`${date}T${time}`, timeZone);
+  const wallClock = formatInTimeZone(instant, timeZone, "yyyy-MM-dd'T'HH:mm");
+  const gapMin = differenceInMinutes(`${date}T${time}Z`, `${wallClock}Z`);
+  return addMinutes(instant, Math.max(gapMin, 0)).toISOString();
 }
 
 /** The inverse of `parseISO(date)`, for calendar arithmetic with date-fns. */
@@ -44,6 +54,37 @@ export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number
 /** Weeks start on Monday. */
 export function getWeekStart(date: LocalDate): LocalDate {
   return formatLocalDate(startOfISOWeek(parseISO(date)));
+}
+
+export function getWeekRange(date: LocalDate): DateRange {
+  const startDate = getWeekStart(date);
+  return { startDate, endDate: addLocalDays(startDate, 6) };
+}
+
+export function getMonthRange(date: LocalDate): DateRange {
+  return {
+    startDate: formatLocalDate(startOfMonth(parseISO(date))),
+    endDate: formatLocalDate(endOfMonth(parseISO(date))),
+  };
+}
+
+export function addLocalMonths(date: LocalDate, monthCount: number): LocalDate {
+  return formatLocalDate(addMonths(parseISO(date), monthCount));
+}
+
+export function countMonthsBetween(fromDate: LocalDate, toDate: LocalDate): number {
+  return differenceInCalendarMonths(parseISO(toDate), parseISO(fromDate));
+}
+
+export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length: dayCount }, (_, index) => addLocalDays(startDate, index));
+}
+
+/** Rounds down in `timeZone`, whose hours can start at half past the hours of UTC. */
+export function getHourStart(instant: Instant, timeZone: string): Instant {
+  const minute = Number(formatInTimeZone(instant, timeZone, 'm'));
+  return addMinutes(`${instant.slice(0, 16)}Z`, -minute).toISOString();
 }
 
 export function addInstantMinutes(instant: Instant, minuteCount: number): Instant {
