@@ -1,5 +1,6 @@
 import type { Instant } from '../records/fields';
 import type { RecordQuery } from '../records/record-query';
+import type { Agenda } from '../scheduling/agenda';
 import { addInstantMinutes, type DateRange, toInterval } from '../scheduling/local-time';
 
 const MAX_RANGE_RECORD_COUNT = 1_000;
@@ -77,5 +78,16 @@ export function buildRemindersInRangeQuery(
     ],
     orderBy: [{ field: 'fireAt', direction: 'asc' }],
     limit: MAX_RANGE_RECORD_COUNT,
+  };
+}
+
+type AgendaQueries = { [C in keyof Agenda]: RecordQuery<C> };
+
+export function buildAgendaQueries(range: DateRange, timeZone: string): AgendaQueries {
+  return {
+    events: buildEventsInRangeQuery(range, timeZone),
+    diaryEntries: buildDiaryEntriesInRangeQuery(range),
+    tasks: buildTasksDueInRangeQuery(range),
+    reminders: buildRemindersInRangeQuery(range, timeZone),
   };
 }

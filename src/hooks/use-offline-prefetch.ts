@@ -1,11 +1,6 @@
 import { useEffect } from 'react';
 
-import {
-  buildDiaryEntriesInRangeQuery,
-  buildEventsInRangeQuery,
-  buildRemindersInRangeQuery,
-  buildTasksDueInRangeQuery,
-} from '@core/queries/calendar';
+import { buildAgendaQueries } from '@core/queries/calendar';
 import { buildOpenTasksQuery } from '@core/queries/tasks';
 import { addLocalDays, getWeekStart } from '@core/scheduling/local-time';
 import { subscribeToQuery } from '@/store/cache/subscription-thunks';
@@ -24,13 +19,7 @@ export function useOfflinePrefetch(): void {
 
   useEffect(() => {
     const range = { startDate, endDate: addLocalDays(startDate, PREFETCHED_DAY_COUNT - 1) };
-    const queries = [
-      buildOpenTasksQuery(),
-      buildEventsInRangeQuery(range, timeZone),
-      buildDiaryEntriesInRangeQuery(range),
-      buildTasksDueInRangeQuery(range),
-      buildRemindersInRangeQuery(range, timeZone),
-    ];
+    const queries = [buildOpenTasksQuery(), ...Object.values(buildAgendaQueries(range, timeZone))];
     const unsubscribeCallbacks = queries.map((query) => dispatch(subscribeToQuery(query)));
     return () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
   }, [dispatch, startDate, timeZone]);

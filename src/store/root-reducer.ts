@@ -5,11 +5,13 @@ import type { CollectionName } from '@core/records/collections';
 import type { CollectionCache } from './cache/collection-cache';
 import { chatSlice } from './chat/chat-slice';
 import { diaryDraftsSlice } from './diary/diary-drafts-slice';
+import { imagesSlice } from './images/images-slice';
 import {
   persistCollection,
   type PersistenceContext,
   persistSlice,
 } from './persistence/persistence';
+import { photosSlice } from './photos/photos-slice';
 import { appLockSlice } from './privacy/app-lock-slice';
 import { queueSlice } from './queue/queue-slice';
 import { recordingSlice } from './recording/recording-slice';
@@ -28,6 +30,8 @@ export const createRootReducer = (context: PersistenceContext) =>
       'isLimitPromptRequested',
     ]),
     diaryDrafts: persistSlice(context, diaryDraftsSlice),
+    images: imagesSlice.reducer,
+    photos: persistSlice(context, photosSlice),
     recording: persistSlice(context, recordingSlice, ['isBusy', 'uploadStates']),
     cache: combineReducers({
       users: persistCollection(context, 'users'),

@@ -14,6 +14,10 @@ export const sync = {
     title: 'Can’t save on this phone.',
     message: 'Keep Doran open until your changes sync.',
   },
+  incompleteList: {
+    uncached: 'More may appear when you’re back online',
+    error: 'Couldn’t load more',
+  },
   deleted: { title: 'This was deleted', message: 'It was removed here or on another device.' },
   uncached: {
     title: 'Not available offline',

@@ -16,6 +16,7 @@ export const sync: typeof english = {
     title: '휴대폰에 저장할 수 없어요.',
     message: '변경 내용이 반영될 때까지 앱을 열어 두세요.',
   },
+  incompleteList: { uncached: '나머지는 온라인일 때 볼 수 있어요', error: '더 불러오지 못했어요' },
   deleted: { title: '삭제된 항목이에요', message: '이 휴대폰이나 다른 기기에서 삭제됐어요.' },
   uncached: {
     title: '오프라인에서는 볼 수 없어요',
