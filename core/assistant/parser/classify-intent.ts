@@ -1,7 +1,6 @@
 import type { Intent } from '../intent';
-import { type Clause, countWords, hasExactTime } from './clause';
+import { type Clause, countWords, hasExactTime, hasFeeling, isCommand } from './clause';
 import { getDateDirection } from './date-direction';
-import { detectMood } from './detect-mood';
 import { removePlaceholders, unmaskTimes } from './mask-times';
 import { findTableValue } from './patterns';
 
@@ -15,21 +14,22 @@ const MIN_STORY_WORD_COUNT = 20;
 const MIN_REFLECTION_WORD_COUNT = 10;
 const MAX_BARE_PLAN_WORD_COUNT = 12;
 
+const SINGLE_QUESTION_PATTERN = /^(?:[^.!]|\.(?! [A-Z가-힣]))*\?$/;
+
 function isQuestion(clause: Clause): boolean {
-  if (clause.hasSignal('question')) return true;
+  if (clause.hasSignal('question') || hasQuestionMark(clause)) return true;
   return clause.hasSignal('impliedQuestion') && !hasExactTime(clause);
 }
 
 function hasQuestionMark(clause: Clause): boolean {
-  return clause.sourceText.trimEnd().endsWith('?');
+  return SINGLE_QUESTION_PATTERN.test(clause.sourceText);
 }
 
 function isOffTopic(clause: Clause): boolean {
-  return clause.hasSignal('foreignTopic') && !clause.hasSignal('recordNoun', 'planNoun');
-}
-
-function hasFeeling(clause: Clause): boolean {
-  return detectMood(clause.text, clause.vocabulary) !== null;
+  if (!clause.hasSignal('foreignTopic') || clause.hasSignal('recordNoun', 'planNoun')) return false;
+  const isNotedChore =
+    clause.hasSignal('chore') && clause.hasSignal('addCommand', 'tellCommand', 'notifyCommand');
+  return !isNotedChore;
 }
 
 function hasTaskField({ text, vocabulary, timesByPlaceholder }: Clause): boolean {
@@ -61,13 +61,10 @@ function classifyDictation(clause: Clause): IntentKind | null {
 /** Runs early because a story may open like a command: "Read a great book and loved it". */
 function classifyStory(clause: Clause): IntentKind | null {
   if (!clause.hasSignal('pastTense') || !clause.hasSignal('personalStory')) return null;
-  if (clause.hasSignal('remindCommand', 'addCommand', 'deleteCommand', 'updateCommand'))
-    return null;
-  if (countWords(clause) >= MIN_STORY_WORD_COUNT)
-    return clause.hasSignal('question') ? null : 'createDiaryEntry';
-  const isRequest =
-    clause.hasSignal('question', 'recordNoun', 'completeCommand', 'addressee') ||
-    hasQuestionMark(clause);
+  if (clause.hasSignal('question') || isCommand(clause)) return null;
+  if (countWords(clause) >= MIN_STORY_WORD_COUNT && !clause.hasSignal('lookupCommand'))
+    return 'createDiaryEntry';
+  const isRequest = clause.hasSignal('recordNoun', 'addressee') || hasQuestionMark(clause);
   return !isRequest && hasFeeling(clause) ? 'createDiaryEntry' : null;
 }
 
@@ -85,26 +82,29 @@ function classifyReminder(clause: Clause): IntentKind | null {
   if (clause.hasSignal('remindCommand')) return 'createReminder';
   if (isOffTopic(clause)) return null;
   if (clause.hasSignal('notifyCommand')) return 'createReminder';
-  return clause.hasSignal('tellCommand') && hasExactTime(clause) ? 'createReminder' : null;
+  return clause.hasSignal('tellCommand') && (hasExactTime(clause) || clause.hasSignal('chore'))
+    ? 'createReminder'
+    : null;
 }
 
 function classifyAddition(clause: Clause): IntentKind | null {
   if (clause.hasSignal('question')) return null;
-  if (isOffTopic(clause) && !clause.hasSignal('chore')) return null;
-  if (clause.hasSignal('addCommand')) return chooseEventOrTask(clause);
-  if (!clause.hasSignal('makeCommand')) return null;
+  if (clause.hasSignal('addCommand')) {
+    return isOffTopic(clause) && !clause.time ? null : chooseEventOrTask(clause);
+  }
+  if (!clause.hasSignal('makeCommand') || isOffTopic(clause)) return null;
   return clause.hasSignal('recordNoun', 'planNoun') || hasExactTime(clause)
     ? chooseEventOrTask(clause)
     : null;
 }
 
-function isInquiry(clause: Clause): boolean {
-  return isQuestion(clause) || clause.hasSignal('lookupCommand') || hasQuestionMark(clause);
+function isAboutWorld(clause: Clause): boolean {
+  return clause.hasSignal('foreignTopic', 'generalQuestion') && !clause.hasSignal('ownRecord');
 }
 
 function classifyQuery(clause: Clause): IntentKind | null {
-  if (!isInquiry(clause)) return null;
-  if (clause.hasSignal('foreignTopic') && !clause.hasSignal('ownRecord')) return null;
+  const isInquiry = isQuestion(clause) || clause.hasSignal('lookupCommand');
+  if (!isInquiry || isAboutWorld(clause)) return null;
   return clause.hasSignal('recordNoun', 'agendaPhrase', 'ownRecord') ? 'query' : null;
 }
 
@@ -112,23 +112,34 @@ function classifyChoreReport(clause: Clause): IntentKind | null {
   return clause.hasSignal('choreReport') && !clause.hasSignal('planStatement') ? 'complete' : null;
 }
 
+/** A plan or a chore that is only named: "Dentist Thursday at 2", "Buy milk". */
+function classifyNote(clause: Clause): IntentKind | null {
+  if (countWords(clause) > MAX_BARE_PLAN_WORD_COUNT || removePlaceholders(clause.text) === '')
+    return null;
+  if (clause.hasSignal('chore')) return chooseEventOrTask(clause);
+  const isFullyTimed =
+    hasExactTime(clause) && Boolean(clause.time?.date ?? clause.hasSignal('planNoun'));
+  if (clause.hasSignal('pastTense') || (clause.hasSignal('fullSentence') && !isFullyTimed))
+    return null;
+  if (!hasExactTime(clause) && hasFeeling(clause)) return null;
+  return isSpecific(clause) || (clause.time && hasTaskField(clause))
+    ? chooseEventOrTask(clause)
+    : null;
+}
+
+function isSpecific(clause: Clause): boolean {
+  if (!clause.time) return false;
+  return hasExactTime(clause) || Boolean(clause.time.isAllDay) || clause.hasSignal('planNoun');
+}
+
 function classifyPlan(clause: Clause): IntentKind | null {
   if (getDateDirection(clause.time) === 'past' || countWords(clause) >= MIN_STORY_WORD_COUNT)
     return null;
   if (clause.hasSignal('obligation')) return chooseEventOrTask(clause);
   if (clause.hasSignal('tentative') || isOffTopic(clause)) return null;
-  const isSpecific = hasExactTime(clause) || Boolean(clause.time && clause.hasSignal('planNoun'));
-  if (clause.hasSignal('planStatement') && isSpecific) return 'createEvent';
-  if (clause.hasSignal('chore')) return chooseEventOrTask(clause);
-  if (
-    clause.hasSignal('pastTense', 'fullSentence') ||
-    countWords(clause) > MAX_BARE_PLAN_WORD_COUNT
-  )
-    return null;
-  const hasTitle = removePlaceholders(clause.text) !== '';
-  return hasTitle && (isSpecific || (clause.time && hasTaskField(clause)))
-    ? chooseEventOrTask(clause)
-    : null;
+  return clause.hasSignal('planStatement') && isSpecific(clause)
+    ? 'createEvent'
+    : classifyNote(clause);
 }
 
 function classifyDescription(clause: Clause): IntentKind | null {
@@ -148,8 +159,20 @@ function classifyDescription(clause: Clause): IntentKind | null {
 }
 
 function classifyStatement(clause: Clause): IntentKind | null {
-  if (isInquiry(clause) || clause.hasSignal('foreignCommand')) return null;
+  if (isQuestion(clause) || clause.hasSignal('foreignCommand')) return null;
+  // "Open house Saturday at 2" only starts like a lookup.
+  if (clause.hasSignal('lookupCommand') && (!hasExactTime(clause) || clause.hasSignal('addressee')))
+    return null;
   return classifyChoreReport(clause) ?? classifyPlan(clause) ?? classifyDescription(clause);
+}
+
+/** Showing the records is the safe reading of any other mention of them. */
+function classifyMention(clause: Clause): IntentKind | null {
+  return clause.hasSignal('recordNoun') &&
+    !clause.hasSignal('foreignCommand') &&
+    !isAboutWorld(clause)
+    ? 'query'
+    : null;
 }
 
 /** In order of precedence: explicit commands, then questions, then plain statements. */
@@ -161,6 +184,7 @@ const RULES: Rule[] = [
   classifyAddition,
   classifyQuery,
   classifyStatement,
+  classifyMention,
 ];
 
 /** The kind of request in a clause, or null when it is out of scope. */

@@ -1,8 +1,9 @@
 import { mergeTimeExpressions } from '../time/merge-time-expressions';
 import type { TimeExpression } from '../time/time-expression';
 import { applyCorrections } from './apply-corrections';
+import { detectMood } from './detect-mood';
 import { listMaskedTimes, type MaskedTime, type TimesByPlaceholder } from './mask-times';
-import { PLACEHOLDER, removeAffixes } from './patterns';
+import { applyFirstRewrite, PLACEHOLDER, removeAffixes } from './patterns';
 import type { Signals, Vocabulary } from './vocabulary';
 
 const JOINED_PLACEHOLDER_PATTERN = new RegExp(
@@ -30,21 +31,20 @@ export interface Clause extends ParseContext {
 }
 
 export function mergeTimes(times: MaskedTime[]): TimeExpression | null {
-  return times
-    .filter(({ role }) => role !== 'lead')
-    .reduce<TimeExpression | null>(
-      (merged, { expression }) => mergeTimeExpressions(merged, expression),
-      null,
-    );
+  return times.reduce<TimeExpression | null>(
+    (merged, { expression }) => mergeTimeExpressions(merged, expression),
+    null,
+  );
 }
 
 export function createClause(
   sourceText: string,
   { vocabulary, timesByPlaceholder }: ParseContext,
 ): Clause {
-  const { padding, correction } = vocabulary.speech;
+  const { padding, correction, reorderings } = vocabulary.speech;
   const spacedText = sourceText.replace(JOINED_PLACEHOLDER_PATTERN, ' ');
-  const text = applyCorrections(removeAffixes(spacedText, padding), correction);
+  const correctedText = applyCorrections(removeAffixes(spacedText, padding), correction);
+  const text = applyFirstRewrite(correctedText, reorderings);
   const times = listMaskedTimes(text, timesByPlaceholder);
   const signalCache: Partial<Record<keyof Signals, boolean>> = {};
   return {
@@ -53,7 +53,7 @@ export function createClause(
     sourceText,
     text,
     times,
-    time: mergeTimes(times),
+    time: mergeTimes(times.filter(({ role }) => role !== 'lead')),
     hasSignal: (...names) =>
       names.some((name) => (signalCache[name] ??= vocabulary.signals[name].test(text))),
   };
@@ -66,10 +66,28 @@ export function hasExactTime({ time }: Clause): boolean {
 
 /** The minutes in "an hour before", or null when the clause has no such phrase. */
 export function getLeadMin({ times }: Clause): number | null {
-  const offsetMin = times.find(({ role }) => role === 'lead')?.expression.offsetMin;
-  return offsetMin ? -offsetMin : null;
+  const distanceMin = times.find(({ role }) => role === 'lead')?.distanceMin;
+  return distanceMin ? -distanceMin : null;
 }
 
 export function countWords({ text }: Clause): number {
   return text.split(' ').length;
+}
+
+export function hasFeeling({ text, vocabulary }: Clause): boolean {
+  return detectMood(text, vocabulary) !== null;
+}
+
+/** Whether the clause tells the assistant to write or change a record. */
+export function isCommand(clause: Clause): boolean {
+  return clause.hasSignal(
+    'addCommand',
+    'remindCommand',
+    'notifyCommand',
+    'tellCommand',
+    'updateCommand',
+    'completeCommand',
+    'deleteCommand',
+    'imageCommand',
+  );
 }

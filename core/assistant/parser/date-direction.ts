@@ -3,7 +3,7 @@ import type { TimeExpression } from '../time/time-expression';
 /** `open` is a date that could lie either way, such as "Friday". */
 type DateDirection = 'past' | 'today' | 'future' | 'open';
 
-const MODIFIER_OFFSETS = { last: -1, next: 1 };
+const MODIFIER_OFFSETS = { last: -1, next: 1, upcoming: 1 };
 
 function getOffset(date: NonNullable<TimeExpression['date']>): number {
   if ('offset' in date) return date.offset;

@@ -1,7 +1,18 @@
 import type { IntentOf } from '../intent';
 import { type Clause, getLeadMin, mergeTimes } from './clause';
 import { extractTitle } from './extract-title';
-import { findTableValue, removeMatches, trimPunctuation } from './patterns';
+import type { MaskedTime } from './mask-times';
+import {
+  capitalizeText,
+  findTableValue,
+  removeAffixes,
+  removeMatches,
+  trimPunctuation,
+} from './patterns';
+
+function restoreTimes(maskedText: string, times: MaskedTime[]): string {
+  return times.reduce((text, time) => text.replace(time.placeholder, time.sourceText), maskedText);
+}
 
 export function extractEvent(clause: Clause): IntentOf<'createEvent'> {
   const { vocabulary } = clause;
@@ -10,7 +21,9 @@ export function extractEvent(clause: Clause): IntentOf<'createEvent'> {
   const title = extractTitle(text.replace(vocabulary.fields.location, ' '), vocabulary);
   return {
     kind: 'createEvent',
-    title: title || extractTitle(location ?? '', vocabulary),
+    title: capitalizeText(
+      removeAffixes(title || (location ?? ''), vocabulary.fields.eventTitleAffix),
+    ),
     time: clause.time,
     location: location ? trimPunctuation(location) : null,
     reminderOffsetMin: getLeadMin(clause),
@@ -31,22 +44,18 @@ export function extractReminder(clause: Clause): IntentOf<'createReminder'> {
     amounts.length > 0 && amounts.length === times.length && vocabulary.fields.alarm.test(text);
   const isCorrected = vocabulary.speech.correction.test(clause.sourceText);
   const quotedTimes = isTimer ? [] : [...amounts, ...(isCorrected ? [] : moments.slice(1))];
-  const titleText = quotedTimes.reduce(
-    (result, time) => result.replace(time.placeholder, time.sourceText),
-    text,
-  );
   return {
     kind: 'createReminder',
-    title: extractTitle(titleText, vocabulary),
+    title: extractTitle(restoreTimes(text, quotedTimes), vocabulary),
     time: isTimer
       ? { offsetMin: clause.time?.durationMin }
-      : mergeTimes(times.filter((time) => !quotedTimes.includes(time))),
+      : mergeTimes(times.filter((time) => time.role !== 'lead' && !quotedTimes.includes(time))),
     isAlarm: vocabulary.fields.alarm.test(text),
     leadMin: getLeadMin(clause),
   };
 }
 
-export function extractTask({ text, time, vocabulary }: Clause): IntentOf<'createTask'> {
+export function extractTask({ text, times, vocabulary }: Clause): IntentOf<'createTask'> {
   const { priorities } = vocabulary.fields;
   const titleText = priorities.reduce(
     (result, [, pattern]) => removeMatches(result, pattern),
@@ -54,8 +63,14 @@ export function extractTask({ text, time, vocabulary }: Clause): IntentOf<'creat
   );
   return {
     kind: 'createTask',
-    title: extractTitle(titleText, vocabulary),
-    time,
+    title: extractTitle(
+      restoreTimes(
+        titleText,
+        times.filter(({ role }) => role !== 'time'),
+      ),
+      vocabulary,
+    ),
+    time: mergeTimes(times.filter(({ role }) => role === 'time')),
     priority: findTableValue(priorities, text) ?? null,
   };
 }

@@ -10,7 +10,7 @@ import { polishText } from './polish-text';
 const SENTENCE_END_PATTERN = /[.!?]\s/;
 
 /** The day that the entry describes: the first date of its first sentence, if that lies behind. */
-function findEntryTime({ text, times, vocabulary }: Clause): TimeExpression | null {
+function findEntryTime({ text, times, vocabulary, hasSignal }: Clause): TimeExpression | null {
   const phrase = times.find(({ expression }) => expression.date);
   if (!phrase) return null;
   const precedingText = text.slice(0, text.indexOf(phrase.placeholder));
@@ -25,7 +25,7 @@ function findEntryTime({ text, times, vocabulary }: Clause): TimeExpression | nu
   const direction = getDateDirection(phrase.expression);
   if (!isOneDay || direction === 'future') return null;
   const isDating = precedingText === '' || vocabulary.diary.datingPhrase.test(phrase.sourceText);
-  return direction !== 'open' || isDating ? { date, shiftDays } : null;
+  return direction !== 'open' || (isDating && hasSignal('pastTense')) ? { date, shiftDays } : null;
 }
 
 export function extractDiaryText(clause: Clause): string {

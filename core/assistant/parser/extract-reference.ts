@@ -25,7 +25,9 @@ export function extractTarget(
     recordType: findTableValue(fields.recordTypes, maskedText) ?? null,
     keywords,
     time: mergeTimes(
-      listMaskedTimes(maskedText, timesByPlaceholder).filter(({ role }) => role === 'time'),
+      listMaskedTimes(maskedText, timesByPlaceholder).filter(
+        ({ role, expression }) => role === 'time' || expression.date,
+      ),
     ),
     isBulk: isWholeCollection || references.bulk.test(maskedText),
     isNext: references.next.test(maskedText),

@@ -52,16 +52,16 @@ function findReminderChange(clause: Clause): Change | null {
 }
 
 function findShift(clause: Clause): Change | null {
-  const { offsetMin, durationMin, clock } = clause.times.at(-1)?.expression ?? {};
+  const { text, timesByPlaceholder, vocabulary } = clause;
+  const phrase = clause.times.at(-1);
   const direction = findTableValue(
-    clause.vocabulary.references.shiftDirections,
-    unmaskTimes(clause.text, clause.timesByPlaceholder),
+    vocabulary.references.shiftDirections,
+    unmaskTimes(text, timesByPlaceholder),
   );
-  const amountMin = offsetMin ?? durationMin;
-  if (!amountMin || !direction || clock) return null;
+  if (!phrase?.distanceMin || !direction) return null;
   return {
-    target: extractTarget(clause.text.replace(clause.times.at(-1)?.placeholder ?? '', ''), clause),
-    shiftMin: amountMin < 0 ? amountMin : direction * amountMin,
+    target: extractTarget(text.replace(phrase.placeholder, ''), clause),
+    shiftMin: phrase.role === 'lead' ? phrase.distanceMin : direction * phrase.distanceMin,
   };
 }
 

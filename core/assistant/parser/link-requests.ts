@@ -1,60 +1,56 @@
 import type { IntentKind } from './classify-intent';
-import { type Clause, countWords } from './clause';
-import { detectMood } from './detect-mood';
+import { type Clause, countWords, createClause, hasFeeling, isCommand } from './clause';
+import { type ClassifiedClause, isNarrative } from './split-clauses';
 
 export interface Request {
-  kind: IntentKind;
   clause: Clause;
+  kind: IntentKind;
 }
 
 const MIN_ENTRY_WORD_COUNT = 15;
 
-/** "My plans changed, cancel the dentist" gives a reason and is no diary entry. */
-function isAside({ kind, clause }: Request): boolean {
+/** A reason or a step beside the request: "my plans changed, …", "open my calendar and …". */
+function isAside({ kind, clause }: ClassifiedClause): boolean {
   if (kind === 'query') return !clause.time && !clause.hasSignal('question');
   if (kind !== 'createDiaryEntry' || clause.hasSignal('diaryCommand')) return false;
   const describesDay = Boolean(clause.time?.date) && clause.hasSignal('pastTense');
-  return (
-    !describesDay &&
-    countWords(clause) < MIN_ENTRY_WORD_COUNT &&
-    detectMood(clause.text, clause.vocabulary) === null
-  );
-}
-
-function isTimed({ kind }: Request): boolean {
-  return kind === 'createEvent' || kind === 'createReminder';
+  return !describesDay && countWords(clause) < MIN_ENTRY_WORD_COUNT && !hasFeeling(clause);
 }
 
 /** "Remind me to call Mom at 3 and take my pills at 5" says its command once for two reminders. */
-function shareCommand(request: Request, index: number, requests: Request[]): Request {
-  const { clause } = request;
-  const neighbor = requests[clause.vocabulary.speech.isVerbFinal ? index + 1 : index - 1];
-  const isBare = !clause.hasSignal(
-    'addCommand',
-    'makeCommand',
-    'planNoun',
-    'planStatement',
-    'obligation',
-  );
-  const isShared = request.kind === 'createEvent' && neighbor?.kind === 'createReminder' && isBare;
-  return isShared ? { kind: 'createReminder', clause } : request;
-}
-
-function carryDate(request: Request, previous: Request | undefined): Request {
-  const { time } = request.clause;
-  const date = previous && isTimed(previous) ? previous.clause.time?.date : null;
-  if (!date || !isTimed(request) || !time || time.date || time.offsetMin) return request;
-  return { ...request, clause: { ...request.clause, time: { ...time, date } } };
-}
-
-/** Applies what the requests of one utterance mean for each other. */
-export function linkRequests(requests: Request[]): Request[] {
-  const mainRequests = requests.filter(
-    (request, index) => index === requests.length - 1 || !isAside(request),
-  );
-  const linkedRequests: Request[] = [];
-  for (const request of mainRequests.map(shareCommand)) {
-    linkedRequests.push(carryDate(request, linkedRequests.at(-1)));
+function shareCommands(requests: Request[]): Request[] {
+  const isVerbFinal = requests[0]?.clause.vocabulary.speech.isVerbFinal;
+  const sharedRequests: Request[] = [];
+  for (const { kind, clause } of isVerbFinal ? [...requests].reverse() : requests) {
+    const isBare =
+      !isCommand(clause) && !clause.hasSignal('makeCommand', 'planNoun', 'planStatement');
+    const isShared =
+      kind === 'createEvent' && isBare && sharedRequests.at(-1)?.kind === 'createReminder';
+    sharedRequests.push({ kind: isShared ? 'createReminder' : kind, clause });
   }
-  return linkedRequests;
+  return isVerbFinal ? sharedRequests.reverse() : sharedRequests;
+}
+
+/** An utterance has one diary entry, which keeps all that was told, mentioned plans included. */
+function mergeStory(requests: Request[], clauses: ClassifiedClause[]): Request[] {
+  const entry = requests.find(({ kind }) => kind === 'createDiaryEntry');
+  if (!entry || clauses.length === 1) return requests;
+  const storyText = clauses
+    .filter((part) => isNarrative(part) || (part.kind !== 'query' && !isCommand(part.clause)))
+    .map(({ clause }) => clause.sourceText)
+    .join(' ');
+  // The entry keeps its own times, so that a plan's date cannot date it.
+  const clause = { ...createClause(storyText, entry.clause), times: entry.clause.times };
+  return [{ ...entry, clause }, ...requests.filter((request) => !isNarrative(request))];
+}
+
+/** The requests of one utterance, after applying what its clauses mean for each other. */
+export function linkRequests(clauses: ClassifiedClause[]): Request[] {
+  const requests = clauses.flatMap(({ kind, clause }) => (kind ? [{ kind, clause }] : []));
+  const mainRequests =
+    requests.length > 1 ? requests.filter((request) => !isAside(request)) : requests;
+  return mergeStory(
+    shareCommands(mainRequests.length > 0 ? mainRequests : requests.slice(-1)),
+    clauses,
+  );
 }

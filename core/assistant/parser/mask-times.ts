@@ -1,48 +1,67 @@
+import { minutesInDay } from 'date-fns/constants';
+
 import type { TimeExpression, TimePhrase } from '../time/time-expression';
 import { PLACEHOLDER, trimPunctuation } from './patterns';
+import type { Vocabulary } from './vocabulary';
 
 type TimeRole = 'time' | 'amount' | 'lead';
 
 /** The start of each role's range, as matched by `TIME`, `AMOUNT` and `LEAD`. */
 const FIRST_CHAR_CODES: Record<TimeRole, number> = { time: 0xe000, amount: 0xe800, lead: 0xf000 };
 const MAX_PHRASE_COUNT = 0x800;
+const DAY_COUNTS = { day: 1, week: 7, month: 30, year: 365 };
 
 const PLACEHOLDER_PATTERN = new RegExp(PLACEHOLDER, 'g');
+const SPACE_RUN_PATTERN = / +/g;
 
 export interface MaskedTime extends TimePhrase {
   role: TimeRole;
+  /** Signed minutes, for a phrase that can measure a distance: "two days before" is -2880. */
+  distanceMin: number | null;
   placeholder: string;
   sourceText: string;
 }
 
 export type TimesByPlaceholder = ReadonlyMap<string, MaskedTime>;
 
-function getTimeRole({ date, clock, dayPart, durationMin, offsetMin }: TimeExpression): TimeRole {
-  if (date || clock || dayPart) return 'time';
-  if (offsetMin) return offsetMin < 0 ? 'lead' : 'time';
-  return durationMin ? 'amount' : 'time';
+interface MaskedText {
+  maskedText: string;
+  timesByPlaceholder: TimesByPlaceholder;
+}
+
+function getDistanceMin(expression: TimeExpression, isDistancePhrase: boolean): number | null {
+  const { date, clock, dayPart, offsetMin, durationMin } = expression;
+  if (clock || dayPart) return null;
+  if (!date) return offsetMin ?? durationMin ?? null;
+  if (date.kind !== 'relative' || !isDistancePhrase) return null;
+  return date.offset * DAY_COUNTS[date.unit] * minutesInDay;
+}
+
+function getTimeRole({ durationMin }: TimeExpression, distanceMin: number | null): TimeRole {
+  if (distanceMin === null) return 'time';
+  if (distanceMin < 0) return 'lead';
+  return distanceMin === durationMin ? 'amount' : 'time';
 }
 
 /**
  * Replaces each time phrase with one placeholder character. Later stages can then cut and rewrite
  * the text freely, and their patterns need no knowledge of how times are worded.
  */
-export function maskTimes(
-  text: string,
-  phrases: TimePhrase[],
-): { maskedText: string; timesByPlaceholder: TimesByPlaceholder } {
+export function maskTimes(text: string, phrases: TimePhrase[], { fields }: Vocabulary): MaskedText {
   const timesByPlaceholder = new Map<string, MaskedTime>();
   let maskedText = '';
   let copiedLength = 0;
   phrases.slice(0, MAX_PHRASE_COUNT).forEach((phrase, index) => {
-    const role = getTimeRole(phrase.expression);
-    const placeholder = String.fromCharCode(FIRST_CHAR_CODES[role] + index);
     const sourceText = text.slice(phrase.startIndex, phrase.endIndex);
-    timesByPlaceholder.set(placeholder, { ...phrase, role, placeholder, sourceText });
+    const distanceMin = getDistanceMin(phrase.expression, fields.distancePhrase.test(sourceText));
+    const role = getTimeRole(phrase.expression, distanceMin);
+    const placeholder = String.fromCharCode(FIRST_CHAR_CODES[role] + index);
+    timesByPlaceholder.set(placeholder, { ...phrase, role, distanceMin, placeholder, sourceText });
     maskedText += text.slice(copiedLength, phrase.startIndex) + placeholder;
     copiedLength = phrase.endIndex;
   });
-  return { maskedText: maskedText + text.slice(copiedLength), timesByPlaceholder };
+  maskedText += text.slice(copiedLength);
+  return { maskedText: maskedText.replace(SPACE_RUN_PATTERN, ' ').trim(), timesByPlaceholder };
 }
 
 export function listMaskedTimes(maskedText: string, times: TimesByPlaceholder): MaskedTime[] {

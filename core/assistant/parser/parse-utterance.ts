@@ -1,8 +1,7 @@
 import type { Language } from '../../records/fields';
 import type { Intent } from '../intent';
 import { extractTimes } from '../time/extract-times';
-import { classifyIntent } from './classify-intent';
-import { extractFields } from './extract-fields';
+import { buildActions, type ParsedAction } from './build-actions';
 import { getVocabulary } from './get-vocabulary';
 import { linkRequests } from './link-requests';
 import { maskTimes } from './mask-times';
@@ -11,19 +10,9 @@ import { findTableValue, removeAffixes, trimPunctuation } from './patterns';
 import { splitClauses } from './split-clauses';
 import type { Vocabulary } from './vocabulary';
 
+export type { TimeSpan } from './build-actions';
+
 const MAX_SMALL_TALK_LENGTH = 40;
-const SPACE_RUN_PATTERN = / +/g;
-
-export interface TimeSpan {
-  startIndex: number;
-  endIndex: number;
-}
-
-export interface ParsedAction {
-  intent: Intent;
-  /** The action's time phrases, as indexes into the parsed text. */
-  timeSpans: TimeSpan[];
-}
 
 export interface ParsedUtterance {
   /** Empty when the utterance is out of scope. */
@@ -53,18 +42,10 @@ export function parseUtterance(
   if (smallTalk) return { actions: [{ intent: smallTalk, timeSpans: [] }] };
 
   const phrases = extractTimes(normalizedText, vocabulary.language);
-  const { maskedText, timesByPlaceholder } = maskTimes(normalizedText, phrases);
-  const clauses = splitClauses(maskedText.replace(SPACE_RUN_PATTERN, ' ').trim(), {
+  const { maskedText, timesByPlaceholder } = maskTimes(normalizedText, phrases, vocabulary);
+  const clauses = splitClauses(maskedText, {
     vocabulary,
     timesByPlaceholder,
   });
-  const requests = clauses.flatMap((clause) => {
-    const kind = classifyIntent(clause);
-    return kind ? [{ kind, clause }] : [];
-  });
-  const actions = linkRequests(requests).map(({ kind, clause }) => ({
-    intent: extractFields(kind, clause),
-    timeSpans: clause.times.map(({ startIndex, endIndex }) => ({ startIndex, endIndex })),
-  }));
-  return { actions };
+  return { actions: buildActions(linkRequests(clauses)) };
 }

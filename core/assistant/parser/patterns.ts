@@ -22,7 +22,7 @@ export function joinAlternatives(...sources: string[]): string {
 
 /** Compiles alternatives that match whole words. */
 export function compileEnglish(...sources: string[]): RegExp {
-  return new RegExp(`(?<![\\w'])${joinAlternatives(...sources)}(?!\\w|'\\w)`, 'i');
+  return new RegExp(`(?<![\\w'])${joinAlternatives(...sources)}(?!\\w|['-]\\w)`, 'i');
 }
 
 /** Compiles alternatives in which a space is optional, because recognisers space Korean freely. */

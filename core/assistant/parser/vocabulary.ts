@@ -12,10 +12,14 @@ export interface SpeechVocabulary {
   padding: RegExp;
   /** Announces that the next words replace the previous ones. */
   correction: RegExp;
+  /** The first one that matches puts a clause's words in their usual order. */
+  reorderings: Rewrites;
   /** A space at which a new clause may start. */
   clauseBoundary: RegExp;
   /** Matches two fragments joined by a line break when a word or a mark separates them. */
   connective: RegExp;
+  /** Several times for one plan: "on Monday and on Friday". */
+  timeList: RegExp;
   /** Whether a command follows its objects. */
   isVerbFinal: boolean;
   /** The start or end of a clause that relies on the previous one: "add it to my calendar". */
@@ -51,6 +55,8 @@ export interface QuestionSignals {
   /** A question unless it has a clock time: "my schedule tomorrow". */
   impliedQuestion: RegExp;
   lookupCommand: RegExp;
+  /** Asks for advice or about the world: "how do I", "near me". */
+  generalQuestion: RegExp;
   /** Makes a question one about the user's records, although it names no record. */
   agendaPhrase: RegExp;
   /** Makes a question one about the user's records, although it names a foreign topic. */
@@ -91,17 +97,23 @@ export interface FieldVocabulary {
   priorities: PatternTable<Priority>;
   /** Matches a clause with its time phrases restored. */
   deadline: RegExp;
+  /** A relative date that counts from another time, and not from today: "two days before". */
+  distancePhrase: RegExp;
   alarm: RegExp;
   /** A reminder request appended to an event: "and remind me an hour before". */
   eventReminder: RegExp;
   /** Group `location`. */
   location: RegExp;
-  /** Group `title`: "called Book club". */
-  explicitTitle: RegExp;
+  /** Group `title`, whose words are all kept: "called Book club", "remind me to add salt". */
+  quotedTitle: RegExp;
+  /** Joins a time phrase to the title: "is", "due". */
+  timeConnector: RegExp;
   /** Removed anywhere in a title. */
   titleNoise: RegExp;
   /** Removed from either end of a title. */
   titleAffix: RegExp;
+  /** Also removed from an event's title, whereas a task keeps it: "book the". */
+  eventTitleAffix: RegExp;
   /** The first one that matches is applied to a title. */
   titleRewrites: Rewrites;
   imagePromptAffix: RegExp;

@@ -9,7 +9,7 @@ import {
   LIST,
   MOVE_VERB,
   PLAN,
-  QUESTION_WORD,
+  RECALL_REQUEST,
   RECORD,
   REMINDER,
   TASK,
@@ -17,6 +17,8 @@ import {
 
 const PICTURE =
   '(image|picture|drawing|illustration|painting|sketch|portrait|wallpaper|logo|photo)';
+const DISCARD = '(drop|trash|ditch|nix|eliminate|kill|purge|forget|skip|abort|throw (away|out))';
+const SET = '(set|setup|create|make|add|schedule|put|start|keep|turn on|activate|enable)';
 const DONE = '(done|complete|completed|finished)';
 const WRITE = '(add|write|save|put|record|log|note|make|create|start)( down)?';
 const REFERENCE = `(it|that|this|(the|my) ${GAP}(${PLAN}|${RECORD}))`;
@@ -34,11 +36,11 @@ export const commandSignals: CommandSignals = {
     `^(generate|create|make|design|render|produce)( me)? (an? |some )?(\\w+ ){0,2}${PICTURE}s?`,
   ),
   deleteCommand: compileEnglish(
-    `^(${TIME} )?(\\w+ly )?${DELETE_VERB}|^deleted (the|my|all) ${GAP}${RECORD}`,
+    `^(${TIME} )?(\\w+ly )?${DELETE_VERB}(?!${GAP}(membership|subscription))`,
     `(${RECORD}|${PLAN}|${CALENDAR}|${LIST})\\b${GAP} ${DELETE_VERB}( (it|them|that|this)( all)?)?$`,
     `${DELETE_VERB} (it|them|that|this) (from|off) ${CONTAINER}`,
     `^(take|get|knock|edit|strike|scratch|pull|cut) ${GAP}(off|out|from)( of| from)? ${CONTAINER}`,
-    `^(drop|trash|ditch|nix|eliminate|kill|purge|forget|skip) (?!off)${GAP}(${RECORD}|${PLAN}|${LIST})`,
+    `^${DISCARD} (?!off)${GAP}(${RECORD}|${PLAN}|${LIST}|${CALENDAR})(?<! (at|to) (the )?\\w+)`,
     `^(empty|clean|reset|blank|nuke|free up)( out| up| off)? (everything \\w+ )?${CONTAINER}`,
     `^make ${GAP}(blank|empty|clear)\\b${GAP}(${CALENDAR}|${LIST})`,
     `^make ${GAP}(${CALENDAR}|${LIST}) ${GAP}(blank|empty|clear|cleared)`,
@@ -49,6 +51,9 @@ export const commandSignals: CommandSignals = {
     `^i (don't|do not|no longer|won't) (need|want) ${GAP}(${RECORD}|${LIST}|${CALENDAR})`,
     `${PLAN}\\b.{0,30} (is|has been) (off|cancell?ed|called off)( ${TIME})?$`,
     '^(scratch|drop|undo) (it|that)$',
+    `^(deleted|removed) (the|my|all) ${GAP}${RECORD}$|^no more ${GAP}${RECORD}|^free up (my )?${TIME}`,
+    "^(don't|do not|no need to|stop) (wake|waking|remind|reminding|alert) me",
+    `(take|get|strike|scratch) (it|them|that) (off|out)( of)? ${CONTAINER}`,
   ),
   completeCommand: compileEnglish(
     `^(mark|set|flag) ${GAP}(${DONE}|off)( (on|in|from) ${CONTAINER})?$|^mark (as )?${DONE}`,
@@ -62,7 +67,7 @@ export const commandSignals: CommandSignals = {
     `^${MOVE_VERB} (it|that|this|the (time|date|name|title|location|place|venue|priority|due date))`,
     `^(${MOVE_VERB}|bring|pull) ${GAP}((to|until|till) ${TIME}|${AMOUNT}|${LEAD}|priority|urgent)`,
     `^${MOVE_VERB} ${GAP}(${PLAN}|${RECORD})`,
-    `^(make|set|mark|flag) (it|that)(?! (to|on|in) ${CONTAINER}| ${RECORD}| an? ${RECORD})`,
+    `^(make|set|mark|flag) (it|that)(?! (to|on|in) ${CONTAINER}| (loud|quiet|bright|dark|warm|cool)er| ${RECORD}| an? ${RECORD})`,
     `^(make|set|mark|flag|raise|lower) (?!an? )${GAP}(priority|urgent|important)`,
     `^make (the|my) ${GAP}(${TIME}|${AMOUNT})( long| longer| shorter| later| earlier| instead)$`,
     `^(call|name) (it|that)|^(no|nope|wait|actually|sorry|oops|i meant?),? ${TIME}$`,
@@ -72,24 +77,28 @@ export const commandSignals: CommandSignals = {
     `^remind me ${LEAD}( it| that| instead)?$`,
   ),
   remindCommand: compileEnglish(
-    `^(${TIME},? )?remind(?! me,? (again )?(of )?(${QUESTION_WORD} (?!(i get|it's time))|the (date|time) ))`,
+    `^(${TIME},? )?(?!${RECALL_REQUEST})remind`,
     `(?<!^|(that|which|they|always) )remind (me|us)(?! (of|how|why|what))|remind me of (it|this|that)`,
     `(be|get) reminded|(don't|do not) let me forget|wake me|^get me up|make sure i('m| am) (up|awake)`,
-    `(set|create|make|add|schedule|put|need|want|like|give|send|start|have) ${GAP}(${REMINDER}|${ALARM})`,
+    `(^|(?<=(please|and|so|to|,|${TIME}|${PLAN}) ))${SET} ${GAP}(${REMINDER}|${ALARM})`,
     `^(an? |new )?(reminder|alarm|timer)(?! list)|^${TIME} (alarm|timer|reminder)|^wake up ${TIME}`,
     `^i (need|want|have) to (wake|get|be) up ${TIME}`,
+    `(need|want|like|give me|send me|^have|^get|how about) an? (\\w+ ){0,2}(${REMINDER}|${ALARM})`,
+    "make sure (that )?i (remember|don't forget)|^remember to remind me",
   ),
   notifyCommand: compileEnglish(
     '(notify|alert|ping|nudge|warn|buzz) me|be (notified|alerted)',
     `^(set|create|make|add|schedule|put|give|send|i need|i want) ${GAP}(alert|notification)s?`,
+    `(give|send) me ${GAP}(warning|heads[- ]up|nudge)|let me know when it('s| is) (time|${TIME})`,
   ),
   tellCommand: compileEnglish(`^(${TIME} )?(tell me|let me know) (${TIME} )?(to|about|${LEAD})`),
   addCommand: compileEnglish(
-    `^(${TIME},? )?(add|schedule|pencil|jot down|note to self|block (off|out))`,
+    `^(${TIME},? )?(add|schedule(?= )|pencil|jot down|note to self|block (off|out))`,
     `^(an? )?(new |urgent |\\w+ priority )*(task|to[- ]?do|event)(?=[:,]| (?!list))|^new ${RECORD}`,
     `(add|put|save|note|mark|include|enter|place|write) ${GAP}(to|on|onto|in|into) ${CONTAINER}`,
     `(added|posted|placed|put|go|goes) (to|on|in) ${CONTAINER}`,
     `^(on|to|in) ${CONTAINER},? (please )?(add|put|include)`,
+    `^mark ${TIME} (down )?(as|for)|^update ${CONTAINER} with`,
   ),
   makeCommand: compileEnglish(
     `^(${TIME},? )?(set|setup|create|make|put|book|arrange|plan|organi[sz]e|reserve|block|fix)`,
@@ -98,12 +107,15 @@ export const commandSignals: CommandSignals = {
   ),
   calendarCommand: compileEnglish(`${CALENDAR}|events?|^(pencil|block)`),
   foreignCommand: compileEnglish(
-    `^(${TIME},? )?(turn|switch|dim|brighten|mute|unmute|pause|resume|skip|shuffle|stop|start)`,
+    `^(${TIME},? )?(turn|switch|dim|brighten|mute|unmute|pause|resume|skip|shuffle|stop(?! by))`,
     '^play(?! (tennis|golf|soccer|football|basketball|badminton|squash|date)\\b)',
-    '^(open|launch|search|google|find|look|show|tell|give|read|list|check|recommend|suggest)',
+    '^(search|google|find|recommend|suggest|let me)',
+    `^(start|launch|set|make|put|change)(?!${GAP}${TIME})`,
     '^(navigate|translate|define|spell|calculate|convert|explain|describe|compare|tweet|post)',
-    '^(increase|decrease|raise|lower|reduce|tune|brew|sing|listen|set|make|put|change|let me)',
+    '^(increase|decrease|raise|lower|reduce|tune|brew|sing|listen)',
     '^(buy|get|order|book|send|call|text|email|bring|take|keep|teach|update|write) (me|us)',
     "^i( want| need| would like|'d like| have) to (know|hear|listen|see (if|what|the)|find|learn)",
+    `^(order|book|clean|write|send|email|text|cancel)(?!${GAP}(${TIME}|priority|urgent))`,
+    `^(email|text|send|reply) ${GAP}(that|saying|and (say|tell|ask))|^complain`,
   ),
 };

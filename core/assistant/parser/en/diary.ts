@@ -8,12 +8,12 @@ const ELATED = joinAlternatives(
 const PLEASED = joinAlternatives(
   'good|great|nice|lovely|fun|happy|glad|proud|pleased|grateful|thankful|blessed|relieved|joy',
   'enjoy(ed|able|ing)?|love[ds]?|relax(ed|ing)|calm|peaceful|excit(ed|ing)|satisf(ied|ying)',
-  'productive|refresh(ed|ing)|energi[sz]ed|delicious|laughed|(went|slept) (\\w+ )?well|better',
+  'productive|refresh(ed|ing)|energi[sz]ed|delicious|laughed|(went|slept) (\\w+ )?well|better|blast|thank god',
 );
 const UNHAPPY = joinAlternatives(
   'bad|sad|upset|angry|annoy(ed|ing)|frustrat(ed|ing)|disappoint(ed|ing)|stress(ed|ful)?|lonely',
   'tir(ed|ing)|exhaust(ed|ing)|drain(ed|ing)|anxious|worried|nervous|scared|afraid|sick|unwell',
-  'rough|tough|bor(ed|ing)|overwhelm(ed|ing)|cried|argued|unhappy|ashamed|guilty|fe(el|lt) down',
+  'rough|tough|bor(ed|ing)|overwhelm(ed|ing)|cried|argued|unhappy|ashamed|guilty|(feel|felt|feeling)( a bit)? down|pressure|headache',
 );
 const MISERABLE = joinAlternatives(
   'terrible|awful|horrible|miserable|devastat(ed|ing)|heartbroken|depress(ed|ing)|worst|furious',

@@ -25,6 +25,10 @@ const PRIORITY_OPENER = "((and )?(make it|mark it|it's|it is) )?((as|with|at|to)
 const ADD_VERB = '(add|schedule|create|put|set( up)?|make|insert|include|enter|save|mark|start)';
 const NOTIFICATION = `(${REMINDER}|${ALARM}|alert|notification)`;
 const NEW_RECORD = `((an?|the|my|another) )?(new )?(calendar )?(${NOTIFICATION}|${TASK}|to do|event|note)`;
+const TITLE_OPENER = joinAlternatives(
+  '((?<!\\b(i|we|he|she) )(called|named|titled|labell?ed)|(name|call|label|title) it)( as)?',
+  `^(${TIME},? )?(remind me|(${ADD_VERB} )?${NEW_RECORD})( ${TIME})?( to(?! ${CONTAINER}| do list)|:)`,
+);
 const LOCATION_END = `(?=,| ${PLACEHOLDER}| (with|for|to|about|and (?=remind))\\b|$)`;
 const VENUE = joinAlternatives(
   'room|office|hall|lobby|building|park|library|cafe|cafeteria|studio|gym|cent(er|re)|town',
@@ -63,12 +67,13 @@ export const fields: FieldVocabulary = {
       'high',
       compilePriority(
         'high|highest|higher|top',
-        '((very|really|super) )?(urgent(ly)?|important)|asap',
+        `((very|really|super) )?(urgent(ly)?|important(?! (?!${TASK}|to |and |due |by )\\w))|asap`,
         '^prioriti[sz]e|^raise the priority',
       ),
     ],
   ],
   deadline: compileEnglish('due|(?<!(stop|drop|swing|come) )by|no later than'),
+  distancePhrase: compileEnglish('(before|beforehand|earlier|later|ahead|prior|in advance)$'),
   alarm: compileEnglish(`${ALARM}|wake (me|up)|get (me )?up|be up`),
   eventReminder: compileEnglish(
     `(?<=\\S ${GAP})(and )?(remind|alert|notify|ping) me ${LEAD}( it| that)?$`,
@@ -78,15 +83,15 @@ export const fields: FieldVocabulary = {
   location: compileEnglish(
     `(?<!^|(look|looking|arrive|good|stay) )(at|in(?= ${GAP}${VENUE}\\b)|on(?= (zoom|teams|skype)\\b)) (?<location>[\\w'][^,\\uE000-\\uF8FF]{0,60}?)${LOCATION_END}`,
   ),
-  explicitTitle: compileEnglish(
-    `((?<!(i|we|he|she) )(called|named|titled|labell?ed)|(name|call|label|title) it)( as)? (?<title>.+)`,
+  quotedTitle: compileEnglish(`${TITLE_OPENER} (?<title>.+)`),
+  timeConnector: compileEnglish(
+    `((that |which )?(is|are|it's) )?(due( on| by)?|scheduled for|starts|starting|happening)(?= ${TIME})`,
+    `(is|are|for|at|by|from|before|until|around|every)(?= ${TIME})|(?<=${TIME} ?)'s`,
   ),
   titleNoise: compileEnglish(
-    `((and )?(please )?${ADD_VERB} (it|that|this) |(added|posted|put) )?(to|on|onto|in|into) ${CONTAINER}`,
+    `((and |so )?(please )?${ADD_VERB} (it|that|this) |(added|posted|put) )?(to|on|onto|in|into) ${CONTAINER}`,
     `as an? (new )?(${TASK}|${REMINDER}|event)|please`,
-    `((that |which )?(is|are|it's) )?(due( on| by)?|scheduled for|starts|starting|happening)(?= ${TIME})`,
-    `(is|are|for|on|at|by|from|before|until|around|every)(?= ${TIME})`,
-    `(?<=${TIME} ?)'s|(and |so )?(${POLITE_REQUEST} )?remind me (of|about) (it|that|this)$`,
+    `(and |so )?(${POLITE_REQUEST} )?remind me (of|about) (it|that|this)$`,
   ),
   titleAffix: compileEnglish(
     `^(${ADD_VERB}|give me|send me|i need|i want|i'd like|i would like) ${NEW_RECORD}( for me)?`,
@@ -94,13 +99,16 @@ export const fields: FieldVocabulary = {
     '^(remind|notify|alert|ping|nudge|warn|tell) (me|us)|^let me know|^(wake|get) me( up)?',
     "^(don't|do not) (let me )?forget|^remember|^make sure( i)?|^so (that )?i (don't|do not) forget",
     '^(add|schedule|pencil( in)?|jot down|note( down| to self)|block( off| out)?( time)?|include)',
-    `^(create|make|set( up)?|arrange|plan)(?= ${GAP}${PLAN})|^be (reminded|notified|alerted)`,
+    `^(create|make|set( up)?|arrange|plan|put( in| down)?|mark|save)(?= ${GAP}${PLAN})|^be (reminded|notified|alerted)`,
     "^((i|we)('ve| would)? )?((really|still|also|just) )?((need|have|got|ought|want) to|gotta|must)",
-    "^(i|we)( also)?( should| have got|'ve got| have| got|'ll be|'ll| will be| will| need)|^there('s| is)",
+    "^(i|we)( also)?( should|('ve| have)? (booked|scheduled)| have got|'ve got| have| got|'ll be|'ll| will be| will| need)|^there('s| is)",
     "^(i|we)('m|'re| am| are)( also)?( having| going( to( the)?| for)?| doing)?|^having",
     '^(to|for|about|of|that|and|an?)',
     `(and |so )?(remind me|(${ADD_VERB}|give me|send me) ${NEW_RECORD})$`,
     '(and|is|for|at|from|to|the|an?|with|by|due|instead|too|sometime)$',
+  ),
+  eventTitleAffix: compileEnglish(
+    "^(book(?! (club|launch|fair|signing))|put( in| down)?|let's|have|the|my|an?)(?= )",
   ),
   titleRewrites: [[/^["'“](.*?)["'”]?$/, '$1']],
   imagePromptAffix: compileEnglish(

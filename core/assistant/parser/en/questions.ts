@@ -7,6 +7,7 @@ import {
   LIST,
   PLAN,
   QUESTION_WORD,
+  RECALL_REQUEST,
   RECORD,
   REMINDER,
   TO_DO,
@@ -14,16 +15,16 @@ import {
 
 const AUXILIARY = '(is|are|was|were|am|do|does|did|will|would|can|could|should|has|have)';
 const PLURAL_RECORD = '(events|appointments|meetings|plans|reminders|alarms|tasks|to[- ]?dos)';
-const SELECTOR = `(my|all|any|upcoming|pending|open|next|current|overdue|${TIME}('s)?)`;
+const SELECTOR = `(my|all|any|upcoming|pending|open|next|current|overdue|${TIME}( ?'s)?)`;
 const ARRANGED = '(planned|scheduled|booked|lined up|coming up|due|overdue|pending)';
 
 export const questionSignals: QuestionSignals = {
   question: compileEnglish(
-    `^(${TIME},? )?(at |on |in |for )?(?!what an? |when (i|we|he|she|they|my|it|the) )${QUESTION_WORD}`,
+    `^(${TIME},? )?(at |on |in |for )?(?!what an? |how about an? |when (i|we|he|she|they|my|it|the) )${QUESTION_WORD}`,
     `^(${TIME},? )?${AUXILIARY}(n't)? (i|we|you|there|anyone|anything|someone)`,
     '^(is|are|does|will|has) |^(is|are|does|will|has)|^(was|were|did|can|should) (it|he|she|they)',
     `^(was|were) (the|my)|^did (the|\\w+ (send|email|call|reply|win))|^any(thing)?`,
-    `${AUXILIARY} i (have|free|busy)|what again$`,
+    `${AUXILIARY} i (have|free|busy)|what again$|(?<=^i have .*)(right|correct)$|(what|how) (should|do|can) i`,
   ),
   impliedQuestion: compileEnglish(
     `^(${SELECTOR} )+(\\w+ ){0,2}?(${PLURAL_RECORD}|${CALENDAR}|${LIST})(( for)? ${TIME})?$`,
@@ -34,8 +35,14 @@ export const questionSignals: QuestionSignals = {
     '^(provide|confirm|describe|summari[sz]e|recap|recall|speak|state|name|inform|brief|verify)',
     '^((pull|bring) up|look|(go|run|walk me) (over|through|down)|let me (know|see|hear)|update me)',
     "^i( want| need| would like|'d like) to (know|hear|see|check|find out)|^i (wonder|forg[eo]t wh\\w+)",
-    `^remind me,? (again )?(of )?(${QUESTION_WORD}|the (date|time) of|my ${PLURAL_RECORD})`,
+    `^${RECALL_REQUEST}`,
     `^(get|review) (me )?(my|all|the) ${GAP}(${PLURAL_RECORD}|${CALENDAR}|${LIST})`,
+  ),
+  generalQuestion: compileEnglish(
+    'how (do|can|should|would) (i|you|we)|how to|(where|can|should) i (go|get|buy|find|cook|wear)',
+    'near(by| me| here)|around (me|here)|area|in (my |the )?(town|city)|local|downtown|best|costs?',
+    `(events?|happening|going on)( ${TIME})? (in|at|around|near) (?!(my |the )?${CALENDAR})\\w+`,
+    '(my|the|an) (order|package|delivery)|account|password|credit|balance|calories|steps|delayed',
   ),
   ownRecord: compileEnglish(
     `my( [\\w-]+){0,2} (${RECORD}|${CALENDAR}|${DIARY})|${TO_DO} ${LIST}|${REMINDER}|${ALARM}`,
@@ -46,14 +53,14 @@ export const questionSignals: QuestionSignals = {
     `(i|we) (have|got) (anything|something|any plans|plans|time|a lot|much)|(my|any) plans?`,
     `(i|we) (still )?(have|need|got|am supposed|supposed|meant) to (do|get done|buy|be)( ${TIME})?$`,
     `(have|got|anything|what|what'?s|what is|else|something)( \\w+)? ${ARRANGED}`,
-    `(am i|i am|i'm|are we|will i be) (free|busy|available|booked|doing|meeting|seeing)|(free|spare) (time|slots?)`,
-    `(what'?s|what is|anything|something) (on|up|next|left|happening|going on)( for)? ${TIME}$`,
-    `^(what'?s|what is) (next|left|urgent|the plan)|^anything (for )?${TIME}$|^is ${TIME} (free|open|clear)`,
+    `(am i|i am|i'm|are we|will i be) (free|busy|available|booked|doing|meeting|seeing)|(free|spare) (time|slots?)|how busy`,
+    `(what'?s|what is|anything|something) (on|up|next|left|happening|going( on)?)( for)? ${TIME}$`,
+    `^(what'?s|what is) (next|left|urgent|the plan|${TIME}$)|^anything (for )?${TIME}$|^is ${TIME} (free|open|clear)`,
     `(my (day|week|weekend|month|morning|afternoon|evening)|my ${TIME}|${TIME} look(ing)?)`,
-    `^what (should|must) i (do|work on)( first| next| ${TIME})$|^(what|how) about ${TIME}$`,
+    `^what (should|must) i (do|work on)( first| next| ${TIME})$|^((what|how) about )?${TIME}$`,
     `(did|have|had) (i|we)|(was i|were we)|last time (i|we)|what (i|we) (did|wrote|said)`,
     `my moods?|(i|i've) (been )?(feel|felt|feeling)|^(what happened|how was) ${TIME}$`,
-    '(to|i) (remember|recall|forget)|(remind|reminded)( me)? (of|about|to)|asked you to',
+    '(to|i|should) (remember|recall|forget)|(remind|reminded)( me)? (of|about|to)|asked you to',
     `(my|our|i|we|any|next|many) ${GAP}${PLAN}|${PLAN}\\b${GAP} (i|${TIME}|${ARRANGED})`,
     `(when|where|what time|what day|how long|who|about|details)('?s)? ${GAP}${PLAN}`,
     `(when|what time|what day)('s| is| are| do| am) (my|i)|(is|are) ${GAP} due`,

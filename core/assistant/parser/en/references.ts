@@ -75,7 +75,7 @@ export const references: ReferenceVocabulary = {
     'go|going|went|gone|happen(ed|ing|s)?|look(s|ing)?|coming|planned|scheduled|booked|lined|left',
     'next|last|first|upcoming|current(ly)?|pending|due|overdue|still|already|just|now|yet|instead',
     'done|completed?|finish(ed)?|bought|deleted?|removed?|cancel(l?ed)?|moved|postponed|rescheduled',
-    'later|earlier|sooner|forward|longer|shorter|recent(ly)?|lately|most|anymore|priority|starts?',
+    'later|earlier|sooner|forward|longer|shorter|recent(ly)?|lately|most|anymore|priority|urgent|important|actually|sorry|nope|oops|meant|wait|starts?',
     'free|busy|available|spare|moods?|feel|felt|feeling|write|wrote|remember|remind|mention(ed)?',
     "(?<=(am i|are we) )(meeting|seeing|having)|(?<=(i|we|last) )(meet|met|visit|eat|ate)|'s",
   ),

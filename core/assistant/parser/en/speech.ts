@@ -15,9 +15,10 @@ const CLAUSE_BOUNDARY = joinAlternatives(
   '(?<!\\bwith \\w+) (?=and )',
   ` (?=and (${PLAN}|${TIME}|then|also|i|add|set|cancel|move|remind) )`,
   '(?<!\\b(and|but|i|we|oh)) (?=(then|also|but|plus|so|oh and) )',
-  `(?<!\\b(and|then|also|please|you|to|that|me|so)) (?=(${NEW_REQUEST})\\b)`,
+  `(?<!\\b(and|then|also|please|you|to|that|me|so|don't|not)) (?=(${NEW_REQUEST})\\b)`,
   `(?<=\\w)(?<!\\b(do|that|me|what|if|when|and|but|so|forget)) (?=(${TIME} )?${SUBJECT} )`,
-  `(?<=${TIME}) (?=${PLAN})`,
+  `(?<=${TIME})(?<!\\b(my|the|an?|our) .) (?=${PLAN})`,
+  '(?<=\\w)(?<!\\b(and|so|please|also)) (?=(can|could) you )',
 );
 
 export const speech: SpeechVocabulary = {
@@ -25,19 +26,21 @@ export const speech: SpeechVocabulary = {
   padding: compileEnglish(
     `^(${GREETING}|ok(ay)?( google)?|${WAKE_WORD}|thanks|thank you|yeah|yes|alright|all right)`,
     '^(so|well|and|also|then|but|plus|oh|now|just|please|kindly|quickly|by the way|btw|like)',
-    '^(one more thing|after that|you know)',
-    `^(no|nope|wait|actually|sorry|oops)(?!,? ${TIME}$)`,
+    '^(one more thing|after that|you know|you can)',
+    `^(no(?! more| need)|nope|wait|actually|sorry|oops)(?!,? ${TIME}$)`,
     `^${POLITE_REQUEST}`,
-    `^(${INTENTION})(?= ${EDIT_VERB} ${GAP}${EDIT_OBJECT}| schedule | see | hear | check my)`,
+    `^(${INTENTION})(?= ${EDIT_VERB} ${GAP}${EDIT_OBJECT}| schedule | see | hear | check my| go over)`,
     `(please|thanks|thank you|for me|if you (can|could)|will you|ok|okay|as well|${WAKE_WORD})$`,
   ),
   correction: compileEnglish(
     '((no|oh|wait|sorry|actually),? )+(wait|sorry|actually|i meant?|make (it|that)|rather),?',
-    `(no|wait|sorry|actually|i meant?|make (it|that)|or rather),?(?= ${TIME})`,
+    `(?<=\\S )(no|wait|sorry|actually|i meant?|make (it|that)|or rather),?(?= ${TIME})`,
     '(?<=, )(no|sorry),|i mean,?|scratch that,|or rather',
   ),
+  reorderings: [],
   clauseBoundary: new RegExp(CLAUSE_BOUNDARY, 'i'),
   connective: new RegExp(`(?<!${TIME})\\n|\\n(?!${PLAN})`, 'i'),
+  timeList: compileEnglish(`${TIME}(, ${TIME})*,? and( again)? ${TIME}(?=$|,| to | for | about )`),
   isVerbFinal: false,
   backReference: compileEnglish(
     `^(${EDIT_VERB}|name|call|label|title|save|schedule|book|note|block) (it|them|that|this)`,
@@ -52,7 +55,10 @@ export const speech: SpeechVocabulary = {
     ['name', compileEnglish('(tell me|say) your name|introduce yourself|what are you( called)?$')],
     ['help', compileEnglish('what (else )?(can|do) you (do|help( me)? with)( for me)?$')],
     ['help', compileEnglish('^help( me)?$|what can i (say|ask)|how (can you help|does this work)')],
-    ['thanks', compileEnglish('^(\\w+,? )?(thanks?|thx|cheers|appreciate)( \\w+){0,4}$')],
+    [
+      'thanks',
+      compileEnglish('^(\\w+,? )?(thanks|thank you|thx|cheers|appreciate it)( \\w+){0,3}$'),
+    ],
     [
       'farewell',
       compileEnglish('^(\\w+,? )?(good ?bye|bye|good ?night|see you|talk (to you )?later)'),

@@ -1,26 +1,27 @@
 import { compileEnglish, GAP, joinAlternatives, TIME } from '../patterns';
 import type { StatementSignals } from '../vocabulary';
-import { CALENDAR, CHORE_VERB, DIARY, LIST, PLAN, RECORD } from './words';
+import { CALENDAR, CHORE_VERB, DELETE_VERB, DIARY, LIST, MOVE_VERB, PLAN, RECORD } from './words';
 
 const IRREGULAR_PAST = joinAlternatives(
   "(was|were|had|did|could)(n'?t)?|went|(?<!'ve |have )got|felt|made|took|saw|came|ate|drank|met",
   'slept|woke|spent|ran|swam|rode|drove|flew|sat|stood|bought|brought|paid|sold|gave|found|lost',
   'won|told|said|spoke|heard|wrote|thought|knew|kept|began|became|broke|built|caught|taught|been',
-  'fell|forgot|fought|hung|sang|sent|threw|wore|drew|grew|held|chose|fed|gotten|gone|seen|eaten',
+  'fell|forgot|fought|hung|sang|quit|sent|threw|wore|drew|grew|held|chose|fed|gotten|gone|seen|eaten',
 );
-const REGULAR_PAST = '(?<!(an?|the|be|get|is|are) )(?!hundred|called|named|titled)\\w{2,}[^e\\W]ed';
+const REGULAR_PAST =
+  '(?<!(an?|the|be|get|is|are) )(?!hundred|called|named|titled|advanced|guided|united)\\w{2,}[^e\\W]ed';
 
 const FOREIGN_TOPIC = joinAlternatives(
   'weather|forecast|temperature|rain(ing|y)?|snow(ing)?|sunny|humid(ity)?|fog|degrees|sunset',
   'news|headlines?|stocks?|shares|exchange rate|traffic|directions|recipes?|jokes?|time zones?',
   'music(?! (class|lesson))|songs?|play ?lists?|albums?|radio|podcasts?|audio ?books?|episodes?',
   'volume|lights?|lighting|lamps?|brightness|thermostat|sockets?|plug|vacuum cleaner|roomba',
-  'e-?mails?|inbox|contacts?|phone number|tweets?|twitter|facebook|instagram|apps|voicemail',
+  '(?<!^)e-?mails?|inbox|contacts?|phone number|tweets?|twitter|facebook|instagram|apps|voicemail',
   'taxi|cab|uber|train (tickets?|times?|schedules?)|(bus|tv|movie) schedules?|take-?(away|out)',
-  '(my|the|an) order|account|subscription|password|credit card|history|cache|files?|photos?',
-  'near(by| me| here)|around (me|here)|(my|the|this|\\w+) area|in (my |the )?(town|city)|local',
-  `(events?|happening|going on) (in|at|around|near) (?!(my|the) (${CALENDAR}|${LIST})|${CALENDAR})\\w+`,
   'stains?|\\d+ (plus|minus|times|and) \\d+|divided by|coffee (maker|machine)',
+  `^(${DELETE_VERB}|${MOVE_VERB}) ${GAP}(order|account|password|history|cache|files?|photos?)`,
+  `(make|brew|start|prepare|set) ${GAP}coffee(?! with)|(this|that) (band|artist|singer|track|tune)`,
+  `(book|reserve|buy|get) ${GAP}(train|ride)|(train|bus) (to|from) \\w+$|favou?rites|queue`,
 );
 
 const CHORE_DONE = joinAlternatives(
@@ -43,6 +44,7 @@ export const statementSignals: StatementSignals = {
     `^(${TIME},? )?((i|we)('ll| will)|there('s| is) an?|meet|meeting|visit|visiting|see|seeing)`,
     `${PLAN}\\b${GAP} (is|starts|begins|will be|is scheduled for) ${TIME}`,
     `(is|are) (coming|visiting|arriving|landing)|(arrives|lands|leaves|comes|starts) ${TIME}`,
+    `^(i|we)('ve| have)? (just )?(booked|scheduled) ${GAP}${TIME}$`,
   ),
   tentative: compileEnglish(
     'maybe|might|perhaps|probably|hope|hoping|hopefully|wish|thinking (of|about)|someday|if',
@@ -58,17 +60,22 @@ export const statementSignals: StatementSignals = {
     "^([\\w'-]+ ){1,4}(is|are) (all )?(done|finished|complete|completed|paid|sorted)( now)?$",
     "^([\\w'-]+ ){1,3}done$",
   ),
-  pastTense: compileEnglish(IRREGULAR_PAST, REGULAR_PAST, '(?<=(i|we|he|she|mom|dad) )called'),
+  pastTense: compileEnglish(
+    IRREGULAR_PAST,
+    REGULAR_PAST,
+    '(?<=\\b(i|we|he|she|mom|dad) )(called|put|read|hit|cut|hurt)',
+  ),
   personalStory: compileEnglish(
     "i|i'(m|ve|d|ll)|im|we|we'(re|ve)|my|our|me|myself|family|friends?|kids|wife|husband",
-    `^(${TIME} )?(had|went|got|spent|felt|took|made|did|met|saw|ate|slept|woke|ran|hung|\\w{3,}ed)`,
+    `^(${TIME} |\\w+ly |just |nothing \\w+ )?(${IRREGULAR_PAST}|${REGULAR_PAST})`,
     `^(${TIME}|it|work|school|sleep|the \\w+|${PLAN})( ${TIME})? (was|went|has been)`,
-    `(an?|another|\\w+ing|good|great|bad|long|rough|busy|quiet) (day|night|morning|evening|week)`,
-    '^feeling',
+    `(an?|another|\\w+ing|good|great|bad|long|rough|busy|quiet|normal) (day|night|morning|evening|week)`,
+    '^(feeling|good|great|bad|nice|lovely|what a)|^\\w+ing (time|with|to)',
   ),
   narration: compileEnglish(`(i|we) (\\w+ly |just )?(${IRREGULAR_PAST}|${REGULAR_PAST})`),
   addressee: compileEnglish(
-    "^(tell|show|give|let|find|get) me|^i( want| need| would like|'d like)|you|your",
+    "^\\w+ me|^i( want| need| would like|'d like)(?!.*\\. )|you|your",
+    '(want|need) to (find|know|learn|hear)|^(post|tweet|email|text|send|reply|complain|tell|play)',
   ),
   fullSentence: compileEnglish("i|i'm|you|it|it's|that's|is|are|am|will|was|were|not|don't"),
 };

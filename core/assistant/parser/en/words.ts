@@ -1,4 +1,4 @@
-import { joinAlternatives } from '../patterns';
+import { joinAlternatives, TIME } from '../patterns';
 
 export const CALENDAR = joinAlternatives('calend[ae]rs?|schedules?|agenda|planner|itinerary');
 export const EVENT = joinAlternatives('events?|appointments?|appts?|engagements?');
@@ -35,6 +35,7 @@ export const CHORE_VERB = joinAlternatives(
   'call|phone|ring|wash|iron|water|feed|mow|pack|print|sign|file|mail|ship|refill|charge',
   'prepare|draft|review|study|revise|apply for|register|follow up|reply to|tidy|sort out',
   'do (the|my|laundry|homework)|walk the|book|order|email|text|send|clean|write|organi[sz]e',
+  'cancel(?= .{0,30}(membership|subscription))',
 );
 
 export const DELETE_VERB = joinAlternatives(
@@ -51,3 +52,9 @@ export const POLITE_REQUEST = joinAlternatives(
 );
 
 export const QUESTION_WORD = joinAlternatives("(what|when|where|who|how)('?s|'re|'d)?|which|why");
+
+/** "Remind me" that asks for a fact, and not for a reminder. */
+export const RECALL_REQUEST = joinAlternatives(
+  `remind me,? (again )?(of )?(${QUESTION_WORD}(?= (?!i get|it's time))|the (date|time) of)`,
+  `remind me (of|about) (all )?(my|the) (reminders|tasks|things|items|${TO_DO} list)(?!.*${TIME})`,
+);

@@ -33,10 +33,11 @@ export const commandSignals: CommandSignals = {
     `(그림|이미지|일러스트|사진|배경 화면|로고)[을를]?( 하나| 한 장|으?로)?( 좀)? (만들어${REQUEST}|생성${DO_REQUEST})`,
   ),
   deleteCommand: compileKorean(
-    `(삭제|취소|제거|캔슬)( 처리)?${DO_REQUEST}|(지워|없애|빼)${REQUEST}|(지우|없애)(고|자|기|세요)$`,
+    `(삭제|취소|제거|캔슬)( 처리)?${DO_REQUEST}|(지워|없애|빼)${REQUEST}|(지우|없애)(고|자|기|세요|고 싶어요?)$|지울래$`,
     `(${ALARM}|${REMINDER})${GAP}((꺼|멈춰)${REQUEST}|끄기$|(해제|중지|정지|종료|비활성화)${DO_REQUEST})`,
-    `(${CALENDAR}|${EVENT}|${LIST})${GAP}((비워|치워|날려)${REQUEST}|(초기화|깨끗이|깨끗하게|클리어)${DO_REQUEST})`,
+    `(${CALENDAR}|${EVENT}|${LIST})${GAP}((비워|치워|날려)${REQUEST}|(초기화|깨끗이|깨끗하게|클리어|리셋)${DO_REQUEST})`,
     `${RECORD}${GAP}필요 없[가-힣]{1,3}$|^(${TIME} )?(\\S+\\s)?${PLAN}[이가은는]? 취소(됐어요?|됐대|야)$`,
+    `(깨우|알려 주|울리)지 (마|말아 줘|않게 해${REQUEST})$|${ALARM} 그만|없던 (걸|일)로`,
   ),
   completeCommand: compileKorean(
     `(완료|끝낸 걸|한 걸|끝난 걸|완료한 걸|것으)로?( (처리|표시|체크))${DO_REQUEST}`,
@@ -59,15 +60,21 @@ export const commandSignals: CommandSignals = {
     `(${ALARM}|리마인더)${GAP}(${ADD_VERB}|${MAKE_VERB}|(울려|켜|울리게 해)${REQUEST}|필요해요?$)`,
     `(${ALARM}|리마인더)( 좀| 하나)? (해${REQUEST}|부탁)|(전에|${LEAD})${GAP}(알려|말해)${REQUEST}`,
     `^${TIME} (기상|일어나야 [가-힣]{1,3})$|기억(하게 해|나게 해|시켜)${REQUEST}`,
+    `(는 (거|것|걸)[을를]?|[일날] 에|때|되면)( 꼭| 좀| ${TIME})? 알려${REQUEST}|${PLAN} 리마인더$`,
+    `^${AMOUNT} 타이머$`,
   ),
   notifyCommand: compileKorean(
     `알림${GAP}(${ADD_VERB}|${MAKE_VERB}|(보내|울려|띄워|켜)${REQUEST})`,
-    `알림[을이]?( 좀| 하나)? (해${REQUEST}|줘|주세요|부탁|필요)`,
+    `알림[을이]?( 좀| 하나)? (해${REQUEST}|줘|주세요|부탁|필요|받고)`,
   ),
-  tellCommand: compileKorean(`(알려|말해|얘기해)${REQUEST}|(${ALARM}|${REMINDER})$`),
+  tellCommand: compileKorean(
+    `(?<!(${EVENT}|장소|위치|시간|내용|[는인]지)[을를]?( 좀)? )(알려|말해|얘기해)${REQUEST}`,
+    `(${ALARM}|${REMINDER})$`,
+  ),
   addCommand: compileKorean(
     ADD_VERB,
     `^(새 |급한 )?(${TASK}|${EVENT})( (추가|등록)( 해 줘)?[:,.\\s]|:)`,
+    `^새(로운)? (${EVENT}|${TASK})$|스케줄 해${REQUEST}`,
   ),
   makeCommand: compileKorean(MAKE_VERB, `(추가|등록)하고 ${GAP}(이름|제목)|기억해${REQUEST}`),
   calendarCommand: compileKorean(CALENDAR, EVENT, `잡아${REQUEST}|잡고$`),
@@ -75,5 +82,6 @@ export const commandSignals: CommandSignals = {
     `(줘|줘요|줄래요?|주라|주겠니|[세셔]요|시오|바랍니다|[합읍갑봅십]시다|해라|하렴|\\s봐|해봐|지 마라?|지 말[자아것]|줄 수 있[가-힣]+)$`,
     `(\\s|^)(틀어|켜|꺼|열어|닫아|불러|찾아|올려|내려|줄여|높여|낮춰|보내|멈춰|시켜|바꿔|돌려)(봐|라)?$`,
     `(재생|검색|주문|실행|시작|정지|중지|음소거|추천|설명|계산|번역|작동|전송|설정)해?$`,
+    '(조심|자제|주의|삼가|피|대비)(해야|하[자기])|[가-힣]{2}(?<!야|곤|복|울|상|운|안|답|듯|사|요|급)해$',
   ),
 };

@@ -31,8 +31,8 @@ const NOMINALIZATIONS: FieldVocabulary['titleRewrites'] = [
   [/(?:으라고|기로)$/, '기'],
   [new RegExp(`(${VERB_STEM})${QUOTED}`), '$1기'],
   [/는\s?(?:거|것|걸)[을를]?$/, '기'],
-  [/(?:해야|(?<=\S\S)할)$/, '하기'],
-  [/봐야$|(?<=\s)볼$/, '보기'],
+  [/(?:해야|(?<=\S\S)(?:할|하고|해))$/, '하기'],
+  [/봐야$|(?<=\s)(?:볼|봐|보러)$/, '보기'],
   [/와야$/, '오기'],
   [/줘야$/, '주기'],
   [/써야$/, '쓰기'],
@@ -44,8 +44,9 @@ const NOMINALIZATIONS: FieldVocabulary['titleRewrites'] = [
   [/쳐야$/, '치기'],
   [/셔야$/, '시기'],
   [/(?<=[가사내자타나켜빼])야$|[아어]야$/, '기'],
-  [/(?<=\s)갈$/, '가기'],
-  [/만날$|만나$/, '만나기'],
+  [/(?<=\s)(?:갈|가고|간다|가요)$/, '가기'],
+  [/먹[어고을]요?$/, '먹기'],
+  [/만날$|만나[고요]?$/, '만나기'],
   [/\s?이?라고$/, ''],
 ];
 
@@ -62,9 +63,12 @@ export const fields: FieldVocabulary = {
     ['reminder', compileKorean(REMINDER, ALARM)],
     [
       'task',
-      compileKorean(TASK, `(?<!${EVENT} )${LIST}|해야 (할|하는|되는|돼|해|하)|할 (거|게)\\s`),
+      compileKorean(
+        TASK,
+        `(?<!${EVENT} )${LIST}|해야 (할|하는|되는|돼|해|하)|(급한|중요한|밀린) 일|할 (거|게)\\s`,
+      ),
     ],
-    ['event', compileKorean(EVENT, CALENDAR, '약속')],
+    ['event', compileKorean(EVENT, CALENDAR, '약속|예약')],
   ],
   priorities: [
     [
@@ -94,6 +98,7 @@ export const fields: FieldVocabulary = {
     ],
   ],
   deadline: compileKorean('(?<!(부터|에서).{0,20})까지|마감(?!일)|기한'),
+  distancePhrase: compileKorean('(전|뒤|후)(에|으?로)?$'),
   alarm: compileKorean(ALARM, '깨워|기상|일어나야'),
   eventReminder: compileKorean(
     `(?<=([고데줘어,.]|니까)\\s)(알림은 )?${LEAD}( 미리)?( (알려|알림|알람|리마인드|말해|해).{0,10})?$`,
@@ -101,23 +106,28 @@ export const fields: FieldVocabulary = {
   location: compileKorean(
     `(?<!\\S)(?<location>(${LOCATION_WORD}){0,2}[^\\s\\uE000-\\uF8FF]+?) 에서의?${WORD_END}`,
   ),
-  explicitTitle: compileKorean(`(?<title>(${LOCATION_WORD})?\\S+?) (이?라고|이?라는) (이름|제목)`),
+  quotedTitle: compileKorean(`(?<title>(${LOCATION_WORD})?\\S+?) (이?라고|이?라는) (이름|제목)`),
+  timeConnector: compileKorean(
+    `(?<=${TIME}\\s)(에는?|으?로|[은는이가을를의]|까지|부터|마다|쯤에?|이?야|이에요|예요|인데)${WORD_END}`,
+  ),
   titleNoise: compileKorean(
     `${WORD_START}((내|나의|제) )?((${TASK}|쇼핑|장보기) )?${RECORD} (에다가?|에|으?로)${WORD_END}`,
     `${WORD_START}(좀|꼭|나한테|나에게|저한테|(잊지|까먹지) (말고|않게|않도록))${WORD_END}`,
-    `(?<=${TIME}\\s)(에는?|으?로|[은는이가을를의]|까지|부터|마다|쯤에?|이?야|이에요|예요|인데)${WORD_END}`,
+    '(?<=[가-힣])(?<!가|마|노)[을를](?=\\s\\S+(야|라고|기로))',
   ),
   titleAffix: compileKorean(
     COMMAND,
+    `^(새 )?${TASK}\\s(?!추가|등록)`,
     `^(새 )?(${TASK}|${EVENT})( (추가|등록)( 해 줘)?${WORD_END}|(?=:))|^(나는?|난|내가|저는?|제가)\\s`,
     `((새|새로운|반복) )?(${EVENT}|${REMINDER}|${ALARM}|${TASK})(이|도|으로)?$|\\s(하나|미리|다시|새로)$`,
     '(?<=야) (돼|되|해|한다|함|됨|된다|합니다|됩니다|겠[어다네]|지|[하되](는데|고)|[한된]다고|[하되]는 (거|것|걸))요?$',
     '(?<=기로) (했|함|하였|한)[가-힣]{0,3}$| 예정[가-힣]{0,4}$|\\s(거야|거예요|겁니다|거임)$',
     `((?<=${PLAN})[이가도])? (있(어|어요|다|다고|음|습니다|는데|고|거든|으니까|는 거)|(잡혔|잡았|생겼)[가-힣]{1,3})$`,
-    `(?<=${PLAN})(이야|야|이에요|예요|입니다|인데|이고|이랑|하고|[은는이가도]|했어요?)$`,
+    `(?<=${PLAN})(이야|야|이에요|예요|입니다|인데|이고|이?랑|하고|[은는이가도]|했어요?)$`,
     '(?<!가|마|노)[을를]$|(?<=[가-힣]{2})으로$| (에 (대한|대해서?|관해)|관련(해서)?|위한)$|\\s(에|의|로|이|가)$',
     ' (잊지|까먹지) (마|말기|말자)$|(?<=기)도$',
   ),
+  eventTitleAffix: compileKorean('(?<=..)(이요|이야|이에요|입니다|이랑)$'),
   titleRewrites: NOMINALIZATIONS,
   imagePromptAffix: compileKorean(
     `(그려|만들어)${REQUEST}|생성${DO_REQUEST}|^그려 줘`,

@@ -9,6 +9,7 @@ import {
   PLAN,
   QUESTION_WORD,
   RECORD,
+  REMINDER,
   REQUEST,
   TASK,
   WORD_START,
@@ -20,8 +21,12 @@ const SUBJECT = '((나는?|내가?|저|제가?|우리) )?';
 export const questionSignals: QuestionSignals = {
   question: compileKorean(
     `${WORD_START}${QUESTION_WORD}(?!${GAP}(는데|더니|다가|지만|모르겠|${PAST}(다|네|는지\\s\\S+${PAST})))`,
-    `(${PAST}|[있없되하맞오가이])(니|냐|나|나요|는가|던가|는지)$|(인가|한가|건가|[을할일될올갈볼]까|[습입합됩]니까)요?$`,
+    `(?<![줄실] 수 )(${PAST}|[있없되하맞오가이])(니|냐|나|나요|는가|던가|는지)$`,
     `(맞아|맞지|맞죠|${PAST}던가|궁금해|궁금합니다|알고 싶어)요?$|(뭐|언제|몇 시|어디)[가-힣]{0,4}$`,
+    '(?<![줄실] 수 있|가능)(인가|한가|건가|[을할일될올갈볼]까|[습입합됩]니까)요?$',
+    `^${SUBJECT}${TIME} (${RECORD}|뭐)[이가]? ${EXISTS}|${RECORD} 에 ${GAP}${EXISTS}`,
+    `(${ALARM}|${REMINDER})${GAP}(맞췄|설정했|해 놨|맞춰 놨)(어|지)요?$`,
+    '뭐라고 (썼|적었|했)(지|어|더라|었지)요?$',
   ),
   impliedQuestion: compileKorean(
     `(${RECORD}|회의|미팅|계획|행사|\\s(거|게|것|일))들?[이가은는도]?( 좀| 또| 더| 많이)? ${EXISTS}`,
@@ -32,6 +37,11 @@ export const questionSignals: QuestionSignals = {
   lookupCommand: compileKorean(
     `(알려|보여|말해|읽어|찾아|열어|불러|얘기해|띄워|읊어)${REQUEST}`,
     `(확인|조회|검색|브리핑|요약|나열|정리|체크|설명)${DO_REQUEST}|(${RECORD}) 보기$`,
+    `(는지|좀) (봐${REQUEST}|보자$)`,
+  ),
+  generalQuestion: compileKorean(
+    '근처|주변|인근|가까운|동네|지역|시내|도시|맛집|상영|열리는|개최|축제|갈 만한|볼 만한|추천|세상|세계',
+    `(서울|부산|인천|대구|대전|광주|울산|제주)[시도]? (에서?|의)? ${GAP}(행사|이벤트|공연|콘서트)`,
   ),
   ownRecord: compileKorean(TASK, DIARY, ALARM, `리마인더|달력|캘린더|내 ${EVENT}`),
   agendaPhrase: compileKorean(
@@ -41,5 +51,7 @@ export const questionSignals: QuestionSignals = {
     `마지막으로|(언제|몇 번)${GAP}${PAST}(지|더라|었지)|${WORD_START}(내가|나|제가) ${GAP}${PAST}|(게|거|지) (언제|얼마나 됐)`,
     `(내|${TIME}|요즘|최근)${GAP}(기분|감정|컨디션)|${TIME} (하루 )?어땠|(급한|중요한|밀린) (일|거|게)`,
     `${PLAN}|^${TIME}( [은는])?$|^다음(은|에) 뭐`,
+    '기로 (한|했)|쉬는 날|(제출|마감|납부|월급) (일|날)|언제까지',
+    '뭐라고 (썼|적었)',
   ),
 };

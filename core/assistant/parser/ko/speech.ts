@@ -14,7 +14,7 @@ const CLAUSE_BOUNDARY = joinAlternatives(
 
 export const speech: SpeechVocabulary = {
   filler:
-    /(?<![가-힣\w])(?:으?음+|어+|흠+|에+또|그+(?=[,.…])|저기요?|뭐냐(?=,))(?![가-힣\w])[,.…]*/g,
+    /(?<![가-힣\w])(?:으?음+|어+|흠+|에+또|그+(?=[,.…]| (?:내일|오늘|모레|\\d))|저기요?|뭐냐(?=,))(?![가-힣\w])[,.…]*/g,
   padding: compileKorean(
     `^(${WAKE_WORD}|안녕|야|아|참|맞다|응|그래|오케이|고마워|있잖아|혹시|제발|그냥|좀)${WORD_END}`,
     `^(그리고|그 다음에?|그럼|그러면|근데|그런데|또|일단|이제)${WORD_END}`,
@@ -25,8 +25,16 @@ export const speech: SpeechVocabulary = {
     `(?<=\\s)(아 )?(아니(다|야|지|고)?,?\\s)+(?=\\S)`,
     `(?<=${TIME}\\s)(말고|[이가] 아니라|아니라)(?= ${TIME})`,
   ),
+  reorderings: [
+    [/^(.{1,60}?)[,.]? (급해요?|중요해요?|(?:급한|중요한) (?:거|일이)야)$/, '$2 $1'],
+    [
+      /^(?!.{0,9}일기)(.{0,60}?(?:줘|줄래|주세요))[,.:?]? (?!.*(?:줘|줄래|주세요)$)(.{1,40})$/,
+      '$2 $1',
+    ],
+  ],
   clauseBoundary: new RegExp(CLAUSE_BOUNDARY, 'i'),
   connective: /[.!?;,고줘요래어다데돼해랑]\n|\n(?:그|또|아)/,
+  timeList: compileKorean(`${TIME}( (이?랑|하고|[과와]|그리고) ${TIME})+`),
   isVerbFinal: true,
   backReference: compileKorean(
     '^(그거|그것|그걸|이거|이것)|(이름|제목)[을은]? .{0,20}(붙여|지어|으?로 해)',

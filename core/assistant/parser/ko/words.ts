@@ -13,7 +13,7 @@ export const DIARY = joinAlternatives('일기장?(?! 예보)|다이어리');
 export const RECORD = joinAlternatives(CALENDAR, EVENT, ALARM, REMINDER, TASK, LIST);
 
 export const PLAN = joinAlternatives(
-  '약속|회의|미팅|모임|예약|행사|계획|면접|면담|상담|인터뷰|발표|세미나|워크[숍샵]|출장|회식|마감',
+  '약속|회의|미팅|모임|예약(?! [해하])|행사|계획|면접|면담|상담|인터뷰|발표|세미나|워크[숍샵]|출장|회식|마감',
   '식사|브런치|데이트|소개팅|파티|생일|생신|기념일|결혼식|장례식|돌잔치|집들이|동창회|송년회|제사',
   '치과|병원|진료|검진|검사|한의원|[내안외]과|피부과|미용실|이발|네일|마사지|접종|수술|치료',
   '수업|강의|학원|과외|레슨|스터디|시험|연습|졸업식|입학식|동아리|엠티|예배|세션|교육',
@@ -33,15 +33,15 @@ export const REQUEST_ENDING = joinAlternatives(
 /** What may follow a verbal noun such as 추가 in a request, up to the end of the clause. */
 export const DO_REQUEST = `${joinAlternatives(
   `([을를])?( 좀)?( (해|시켜)${REQUEST_ENDING})?`,
-  '( 좀)? (하자|하고|하기|하세요|하라|할게요?|할래요?|하고 싶어요?|부탁[가-힣]{0,4}|바람|바랍니다|요망|해야 (돼|해|겠[어다]))',
+  '( 좀)? (하자|하고|하기|하세요|하라|할게요?|할래요?|하고 싶어요?|가능[가-힣]{1,4}|부탁[가-힣]{0,4}|바람|바랍니다|요망|해야 (돼|해|겠[어다]))',
 )}$`;
 
 /** The end of a clause after a native verb such as 지워. */
 export const REQUEST = `${REQUEST_ENDING}$`;
 
 export const ADD_VERB = joinAlternatives(
-  `(추가|등록|저장|기록|입력|메모|표시|생성|기입)${DO_REQUEST}`,
-  `(잡아|넣어|적어)${REQUEST}|(잡|넣|적)(고|자)$`,
+  `(추가|등록|저장|기록|입력|메모|표시|생성|기입|반복)${DO_REQUEST}`,
+  `(잡아|넣어|적어)${REQUEST}|(잡|넣|적)(고|자|고 싶어요?|을래)$`,
 );
 
 export const MAKE_VERB = joinAlternatives(
