@@ -1,0 +1,1 @@
+export { ReminderEditorScreen as default } from '@/screens/reminder-editor-screen';

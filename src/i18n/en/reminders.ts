@@ -1,0 +1,46 @@
+export const reminders = {
+  title: 'Reminders',
+  add: 'Add a reminder',
+  filters: { upcoming: 'Upcoming', done: 'Done' },
+  statuses: { alerted: 'Alerted', done: 'Done' },
+  forEvent: 'For an event',
+  markDone: 'Mark done',
+  swipeHint: 'Swipe right to mark done, left to delete.',
+  empty: {
+    upcoming: {
+      title: 'No reminders coming up',
+      message: 'Tap the mic and say “Remind me to call Mom in 30 minutes”, or add one yourself.',
+    },
+    done: {
+      title: 'No past reminders',
+      message: 'Reminders move here once they alert you or you mark them done.',
+    },
+  },
+  toasts: { saved: 'Reminder saved', completed: 'Reminder done', deleted: 'Reminder deleted' },
+  editor: {
+    newTitle: 'New reminder',
+    editTitle: 'Edit reminder',
+    text: 'Remind me to',
+    textPlaceholder: 'Take medicine',
+    when: 'When',
+    date: 'Date',
+    time: 'Time',
+    presets: {
+      inAnHour: 'In 1 hour',
+      thisEvening: 'This evening',
+      tomorrowMorning: 'Tomorrow morning',
+    },
+    event: 'Event',
+    eventHint: 'Moving the event sets this reminder again.',
+    doneHint: 'This reminder is done. Pick a new time to be reminded again.',
+  },
+  banner: {
+    off: 'Notifications are off',
+    offMessage: 'Reminders are saved, but alerts won’t arrive.',
+    turnOn: 'Turn on',
+    inexact: 'Alerts may be late',
+    inexactMessage: 'Allow alarms and reminders to get them on time.',
+    settings: 'Settings',
+  },
+  notification: { channelName: 'Reminders', done: 'Done', snooze: 'Snooze {{minutes}} min' },
+};
