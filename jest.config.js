@@ -1,4 +1,10 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@core/(.*)$': '<rootDir>/core/$1' };
+const moduleNameMapper = {
+  // Jest 29 misreads chrono-node's export patterns.
+  '^chrono-node/en$': require.resolve('chrono-node/en'),
+  '^chrono-node/ko$': require.resolve('chrono-node/ko'),
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@core/(.*)$': '<rootDir>/core/$1',
+};
 const roots = [
   '<rootDir>/src',
   '<rootDir>/core',
@@ -54,7 +60,12 @@ function buildPlatformProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...nodeProject, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['**/*.test.ts', '!**/*.{emulator,s3}.test.ts'],
+    },
+    { ...nodeProject, displayName: 's3', testMatch: ['**/*.s3.test.ts'] },
     { ...nodeProject, displayName: 'emulator', testMatch: ['**/*.emulator.test.ts'] },
     buildPlatformProject('ios'),
     buildPlatformProject('android'),

@@ -11,6 +11,8 @@ export const MAX_SEARCH_TOKEN_COUNT = 4_000;
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_PHOTO_SIZE_BYTES = 10 * 1024 * 1024;
 export const MAX_MEETING_DURATION_SEC = 3 * 60 * 60;
+export const MAX_SEGMENT_DURATION_SEC = 5 * 60;
+export const MAX_MEETING_LIST_ITEM_COUNT = 100;
 export const MAX_MEETING_AUDIO_FILE_COUNT = 200;
 
 export const FREE_DAILY_MESSAGE_LIMIT = 30;

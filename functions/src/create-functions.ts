@@ -1,7 +1,9 @@
 import { type AccountDependencies, createAccountFunctions } from './account/account-functions';
 import { type ChatDependencies, createChatFunctions } from './chat/chat-functions';
-import { createMediaFunctions, type MediaDependencies } from './media/media-functions';
-import { createMeetingFunctions, type MeetingDependencies } from './meetings/meeting-functions';
+import type { MediaDependencies } from './media/media-dependencies';
+import { createMediaFunctions } from './media/media-functions';
+import type { MeetingDependencies } from './meetings/meeting-dependencies';
+import { createMeetingFunctions } from './meetings/meeting-functions';
 import { createReminderFunctions, type ReminderDependencies } from './reminders/reminder-functions';
 
 export type Dependencies = AccountDependencies &

@@ -1,16 +1,8 @@
-import { Picker } from '@react-native-picker/picker';
-import { StyleSheet } from 'react-native';
-
-import { COLORS, RADII, TEXT_STYLES } from '@/constants/theme';
-
+import { OptionPicker, type OptionPickerProps } from './option-picker';
 import { PickerSheet } from './picker-sheet';
 import { useSheets } from './sheet-host';
 
-interface OptionRequest {
-  title: string;
-  options: { value: string; label: string }[];
-  value: string;
-}
+type OptionRequest = Pick<OptionPickerProps, 'options' | 'value'> & { title: string };
 
 /** Returns a function that opens the phone's option picker and resolves to the chosen value, or null. */
 export function useOptionPicker(): (request: OptionRequest) => Promise<string | null> {
@@ -23,31 +15,8 @@ export function useOptionPicker(): (request: OptionRequest) => Promise<string | 
         initialValue={value}
         onConfirm={closeSheet}
         renderPicker={(selectedValue, onChange) => (
-          <Picker
-            aria-label={title}
-            selectedValue={selectedValue}
-            onValueChange={onChange}
-            dropdownIconColor={COLORS.textMuted}
-            style={styles.picker}
-            itemStyle={styles.item}
-          >
-            {options.map((option) => (
-              <Picker.Item key={option.value} {...option} />
-            ))}
-          </Picker>
+          <OptionPicker label={title} options={options} value={selectedValue} onChange={onChange} />
         )}
       />
     ));
 }
-
-const styles = StyleSheet.create({
-  picker: {
-    ...TEXT_STYLES.input,
-    minHeight: 52,
-    paddingHorizontal: 12,
-    borderRadius: RADII.card,
-    backgroundColor: COLORS.surfaceElevated,
-    color: COLORS.text,
-  },
-  item: { color: COLORS.text, fontSize: TEXT_STYLES.bodyLarge.fontSize },
-});

@@ -1,0 +1,16 @@
+import { onRequest } from 'firebase-functions/https';
+
+import { createFunctions } from '../../../functions/src/create-functions';
+import { failExpiredMeetingRuns } from '../../../functions/src/meetings/meeting-run';
+import { sendDueReminders } from '../../../functions/src/reminders/send-due-reminders';
+import { createDevDependencies } from './dev-dependencies';
+import { serveMedia } from './serve-media';
+
+/** The emulator never fires schedules, so the dev runner and the tests call this. */
+const runSchedules = onRequest(async (_request, response) => {
+  const dependencies = createDevDependencies();
+  await Promise.all([sendDueReminders(dependencies), failExpiredMeetingRuns(dependencies)]);
+  response.end();
+});
+
+module.exports = { ...createFunctions(createDevDependencies), runSchedules, serveMedia };

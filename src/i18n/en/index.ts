@@ -1,0 +1,13 @@
+export { account } from './account';
+export { calendar } from './calendar';
+export { chat } from './chat';
+export { common } from './common';
+export { diary } from './diary';
+export { images } from './images';
+export { meetings } from './meetings';
+export { photos } from './photos';
+export { privacy } from './privacy';
+export { reminders } from './reminders';
+export { settings } from './settings';
+export { sync } from './sync';
+export { tasks } from './tasks';

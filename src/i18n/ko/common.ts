@@ -1,0 +1,47 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: '도란',
+  add: '추가',
+  allDay: '하루 종일',
+  back: '뒤로',
+  cancel: '취소',
+  close: '닫기',
+  confirm: '확인',
+  delete: '삭제',
+  discard: '버리기',
+  dismiss: '창 닫기',
+  edit: '수정',
+  loading: '불러오는 중',
+  minimize: '내리기',
+  offline: '오프라인 상태예요',
+  openSettings: '설정 열기',
+  retry: '다시 시도',
+  save: '저장',
+  today: '오늘',
+  undo: '되돌리기',
+  mood: '기분',
+  moods: { '1': '최악', '2': '별로', '3': '보통', '4': '좋음', '5': '최고' },
+  tabs: { chat: '대화', calendar: '캘린더', diary: '일기', tasks: '할 일', records: '기록' },
+  validation: {
+    required: '내용을 입력해 주세요',
+    tooLong: '{{maximum}}자까지 쓸 수 있어요',
+    endBeforeStart: '종료가 시작보다 빠를 수 없어요',
+    timePassed: '이미 지난 시간이에요',
+    emptyEntry: '글, 기분, 사진 중 하나는 남겨 주세요',
+  },
+  discardChanges: {
+    title: '수정한 내용을 버릴까요?',
+    message: '아직 저장하지 않은 내용이 있어요.',
+    keepEditing: '계속 쓰기',
+  },
+  crash: {
+    title: '문제가 생겼어요',
+    message: '저장한 내용은 그대로 있어요. 화면을 다시 열어 주세요.',
+  },
+  notFound: {
+    title: '없는 페이지예요',
+    message: '오래된 링크일 수 있어요.',
+    action: '대화로 가기',
+  },
+};

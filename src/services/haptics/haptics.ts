@@ -1,0 +1,5 @@
+export interface Haptics {
+  playImpact(): void;
+  playSuccess(): void;
+  playWarning(): void;
+}

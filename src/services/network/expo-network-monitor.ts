@@ -1,0 +1,12 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+
+import type { NetworkMonitor } from './network-monitor';
+
+export const expoNetworkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    const reportState = (state: NetworkState): void => listener(state.isConnected !== false);
+    void getNetworkStateAsync().then(reportState);
+    const subscription = addNetworkStateListener(reportState);
+    return () => subscription.remove();
+  },
+};
