@@ -1,3 +1,5 @@
+import { onDocumentDeleted, onDocumentUpdated } from 'firebase-functions/firestore';
+
 import {
   createUploadUrlRequestSchema,
   GENERATE_IMAGE_TIMEOUT_SEC,
@@ -6,22 +8,17 @@ import {
 } from '@core/api/media';
 
 import { defineUserCallable } from '../common/callable';
+import { deleteUnusedMedia } from './delete-unused-media';
 import { generateImage } from './generate-image';
-import { defineMediaCleanup } from './media-cleanup';
 import type { MediaDependencies } from './media-dependencies';
 import { createUploadUrl, getMediaUrls } from './media-urls';
 
 export type { MediaDependencies };
 
+const ENTRY_TRIGGER_OPTIONS = { document: 'users/{userId}/diaryEntries/{id}', retry: true };
+const IMAGE_TRIGGER_OPTIONS = { document: 'users/{userId}/generatedImages/{id}', retry: true };
+
 export function createMediaFunctions(getDependencies: () => MediaDependencies): object {
-  const photoCleanup = defineMediaCleanup(
-    getDependencies,
-    'diaryEntries',
-    (entry) => entry.photoKeys,
-  );
-  const imageCleanup = defineMediaCleanup(getDependencies, 'generatedImages', (image) => [
-    image.imageKey,
-  ]);
   return {
     createUploadUrl: defineUserCallable(
       getDependencies,
@@ -34,8 +31,14 @@ export function createMediaFunctions(getDependencies: () => MediaDependencies): 
       memory: '512MiB',
       concurrency: 20,
     }),
-    deleteEntryPhotos: photoCleanup.onDelete,
-    deleteRemovedPhotos: photoCleanup.onUpdate,
-    deleteImageFile: imageCleanup.onDelete,
+    deleteEntryPhotos: onDocumentDeleted(ENTRY_TRIGGER_OPTIONS, ({ data }) =>
+      deleteUnusedMedia(getDependencies().mediaStore, data),
+    ),
+    deleteRemovedPhotos: onDocumentUpdated(ENTRY_TRIGGER_OPTIONS, ({ data }) =>
+      deleteUnusedMedia(getDependencies().mediaStore, data?.before, data?.after),
+    ),
+    deleteImageFile: onDocumentDeleted(IMAGE_TRIGGER_OPTIONS, ({ data }) =>
+      deleteUnusedMedia(getDependencies().mediaStore, data),
+    ),
   };
 }

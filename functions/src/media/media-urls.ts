@@ -2,33 +2,25 @@ import { HttpsError } from 'firebase-functions/https';
 
 import type { RequestOf, ResponseOf } from '@core/api/callables';
 import { MAX_PHOTO_SIZE_BYTES } from '@core/limits';
-import { type MediaKind, type ParsedMediaKey, parseMediaKey } from '@core/records/media-key';
+import { type ParsedMediaKey, parseMediaKey } from '@core/records/media-key';
 
 import { reserveQuota } from '../common/quota';
 import { UserRepository } from '../common/repository';
 import type { MediaDependencies } from './media-dependencies';
 
-// Above three hours at 128 kbit/s.
-const MAX_AUDIO_SIZE_BYTES = 200 * 1024 * 1024;
-
-interface UploadPolicy {
-  maxSizeBytes: number;
-  contentTypesByExtension: Record<string, string>;
-}
+// Three hours of audio take about 45 MB.
+const MAX_AUDIO_SIZE_BYTES = 128 * 1024 * 1024;
 
 // `images` has no policy: only the server writes generated images.
-const UPLOAD_POLICIES: Partial<Record<MediaKind, UploadPolicy>> = {
-  photos: { maxSizeBytes: MAX_PHOTO_SIZE_BYTES, contentTypesByExtension: { jpg: 'image/jpeg' } },
-  audio: {
-    maxSizeBytes: MAX_AUDIO_SIZE_BYTES,
-    contentTypesByExtension: {
-      aac: 'audio/aac',
-      m4a: 'audio/mp4',
-      wav: 'audio/wav',
-      webm: 'audio/webm',
-    },
+const UPLOAD_POLICIES = [
+  {
+    kind: 'photos',
+    extension: 'jpg',
+    contentType: 'image/jpeg',
+    maxSizeBytes: MAX_PHOTO_SIZE_BYTES,
   },
-};
+  { kind: 'audio', extension: 'aac', contentType: 'audio/aac', maxSizeBytes: MAX_AUDIO_SIZE_BYTES },
+] as const;
 
 function requireOwnKey(userId: string, key: string): ParsedMediaKey {
   const parsedKey = parseMediaKey(userId, key);
@@ -43,15 +35,14 @@ export async function createUploadUrl(
   { key, sizeBytes }: RequestOf<'createUploadUrl'>,
 ): Promise<ResponseOf<'createUploadUrl'>> {
   const { kind, extension } = requireOwnKey(userId, key);
-  const policy = UPLOAD_POLICIES[kind];
-  const contentType = policy?.contentTypesByExtension[extension];
-  if (!contentType)
+  const policy = UPLOAD_POLICIES.find(
+    (candidate) => candidate.kind === kind && candidate.extension === extension,
+  );
+  if (!policy)
     throw new HttpsError('invalid-argument', `A .${extension} file cannot be uploaded to ${kind}`);
-  if (sizeBytes >= policy.maxSizeBytes)
-    throw new HttpsError(
-      'invalid-argument',
-      `sizeBytes ${sizeBytes} is not below ${policy.maxSizeBytes}`,
-    );
+  const { contentType, maxSizeBytes } = policy;
+  if (sizeBytes >= maxSizeBytes)
+    throw new HttpsError('invalid-argument', `sizeBytes ${sizeBytes} is not below ${maxSizeBytes}`);
 
   const repository = new UserRepository(firestore, userId);
   await reserveQuota(repository, await repository.getProfile(), 'uploadCount', getNow());

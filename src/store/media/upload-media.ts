@@ -15,7 +15,8 @@ interface MediaUpload {
 /** `rejected` is permanent: the file is missing, empty, too large or of an unsupported type. */
 type UploadResult = 'uploaded' | 'rejected' | 'aborted';
 
-async function attemptUpload(
+/** Rejects if the transfer fails. */
+export async function attemptUpload(
   { api, files }: Services,
   { key, signal, onProgress }: MediaUpload,
 ): Promise<UploadResult | 'failed'> {
@@ -29,7 +30,7 @@ async function attemptUpload(
 }
 
 /** Resolves after `delayMs`, or earlier when the device reconnects or `signal` aborts. */
-function waitForRetry(
+export function waitForRetry(
   network: NetworkMonitor,
   delayMs: number,
   signal: AbortSignal,
