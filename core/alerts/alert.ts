@@ -9,12 +9,14 @@ import { addLocalDays, toInstant, toLocalDate } from '../scheduling/local-time';
 
 export const SNOOZE_DURATION_MIN = 10;
 
-/** One occurrence of a reminder, as a notification. */
-export const alertSchema = z.object({
-  reminderId: z.string(),
+/** One firing of a reminder. A snooze or a new time makes another. */
+export const occurrenceSchema = z.object({ reminderId: z.string(), fireAt: instantSchema });
+export type Occurrence = z.infer<typeof occurrenceSchema>;
+
+/** The notification for an occurrence. */
+export const alertSchema = occurrenceSchema.extend({
   userId: z.string(),
   sourceEventId: z.string().nullable(),
-  fireAt: instantSchema,
   /** The language of the notification's buttons. */
   language: languageSchema,
   title: z.string(),
@@ -57,10 +59,7 @@ export function buildAlert(
   };
 }
 
-export function isSameOccurrence(
-  first: Pick<Alert, 'reminderId' | 'fireAt'>,
-  second: Pick<Alert, 'reminderId' | 'fireAt'>,
-): boolean {
+export function isSameOccurrence(first: Occurrence, second: Occurrence): boolean {
   return first.reminderId === second.reminderId && first.fireAt === second.fireAt;
 }
 

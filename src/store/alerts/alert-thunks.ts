@@ -10,7 +10,7 @@ import { enqueueMutations, flushMutationQueue } from '../queue/queue-thunks';
 import { selectHasPendingMutation, selectRecord } from '../record-selectors';
 import type { RootState } from '../root-reducer';
 import type { AppThunk } from '../types';
-import { getAlertLedger } from './alert-ledger';
+import { AlertLedger } from './alert-ledger';
 import { enqueueAlertTask } from './alert-task-queue';
 
 /** Whether this phone knows that the reminder was finished, deleted or moved since `alert`. */
@@ -49,14 +49,13 @@ export function receivePush(alert: Alert): AppThunk<Promise<void>> {
     enqueueAlertTask(async () => {
       if (selectIsObsolete(getState(), alert)) return;
       const { notifications } = services;
-      const ledger = getAlertLedger(services);
-      const entries = (await ledger.read()) ?? [];
+      const ledger = new AlertLedger(services);
       const pendingAlerts = await notifications.listPendingAlerts();
       const isPending = pendingAlerts.some((pending) => isSameOccurrence(pending, alert));
-      if (!isPending && entries.some((entry) => isSameOccurrence(entry, alert))) return;
+      if (!isPending && (await ledger.hasOccurrence(alert))) return;
 
       await notifications.cancelAlert(alert.reminderId);
       await notifications.displayAlert(alert);
-      await ledger.write([...entries, { reminderId: alert.reminderId, fireAt: alert.fireAt }]);
+      await ledger.addOccurrences([alert]);
     });
 }

@@ -16,7 +16,7 @@ import {
 } from '../record-selectors';
 import type { RootState } from '../root-reducer';
 import type { AppThunk } from '../types';
-import { getAlertLedger } from './alert-ledger';
+import { AlertLedger } from './alert-ledger';
 import { enqueueAlertTask } from './alert-task-queue';
 import { registerPushToken } from './push-token-thunks';
 
@@ -61,8 +61,7 @@ async function applyState(
   const displayedAlerts = await notifications.listDisplayedAlerts();
   const state = getState();
   const now = services.getNow();
-  const windowStart = getAlertWindowStart(now);
-  const query = buildActiveRemindersQuery(windowStart);
+  const query = buildActiveRemindersQuery(getAlertWindowStart(now));
   const activeReminders = createQuerySelector(query)(state);
   const plan = planAlerts({ activeReminders, pendingAlerts, displayedAlerts, now });
 
@@ -83,13 +82,8 @@ async function applyState(
   );
   const failedAlerts = await scheduleAlerts(notifications, missingAlerts);
 
-  const ledger = getAlertLedger(services);
-  const firedEntries =
-    (await ledger.read())?.filter(({ fireAt }) => windowStart <= fireAt && fireAt <= now) ?? [];
-  const scheduledEntries = upcomingAlerts
-    .filter((alert) => !failedAlerts.includes(alert))
-    .map(({ reminderId, fireAt }) => ({ reminderId, fireAt }));
-  await ledger.write([...firedEntries, ...scheduledEntries]);
+  const scheduledAlerts = upcomingAlerts.filter((alert) => !failedAlerts.includes(alert));
+  await new AlertLedger(services).addOccurrences(scheduledAlerts, cancelledIds);
 }
 
 /** Makes the phone's alarms and notifications match the store's reminders. Never rejects. */
@@ -110,6 +104,6 @@ export function refreshAlerts(): AppThunk<Promise<void>> {
 export function clearAlerts(services: Services): Promise<void> {
   return enqueueAlertTask(async () => {
     await services.notifications.cancelAllAlerts();
-    await getAlertLedger(services).write(null);
+    await new AlertLedger(services).clear();
   });
 }

@@ -4,7 +4,14 @@ import { buildDayOffset } from '../date-expressions';
 import type { TimeExpression } from '../time-expression';
 import type { Captures, Surroundings, TimeRule } from '../time-grammar';
 import { DAY_NAME, MONTH_AND_DAY, DAY_AND_MONTH, ORDINAL_SUFFIX, STANDS_ALONE } from './patterns';
-import { AMOUNT_UNITS, DAY_PARTS, MERIDIEMS, MOVE_VERBS, STREET_TYPES } from './vocabulary';
+import {
+  AMOUNT_UNITS,
+  CORRECTION_WORDS,
+  DAY_PARTS,
+  MERIDIEMS,
+  MOVE_VERBS,
+  STREET_TYPES,
+} from './vocabulary';
 
 const FRACTION_MINUTES: Record<string, number> = { quarter: 15, half: 30 };
 
@@ -18,6 +25,7 @@ const AFTER_AT =
 const AFTER_DEADLINE_WORD = /\b(?:by|around|before|after|until|till|make (?:it|that)) $/;
 const AFTER_SET_FOR = /\b(?:alarm|reminder|appointment|meeting|set|it|scheduled) for $/;
 const AFTER_MOVE_TO = buildPattern`\b${MOVE_VERBS}\b[^.]* to $`;
+const AFTER_OPENING_CORRECTION = buildPattern`^(?:${CORRECTION_WORDS}[ ,.]+){1,4}$`;
 const AFTER_DAY = buildPattern`(?:${DAY_NAME}|\b${DAY_PARTS}),? $`;
 const AFTER_RANGE_WORD = /\b(?:from|between) $/;
 const BEFORE_RANGE_END = /^ ?(?:-|to|until|till|through|and) ?\d{1,2}(?::\d\d)?/;
@@ -50,7 +58,13 @@ function isHourPosition({ before, after }: Surroundings): boolean {
   if (BEFORE_RANGE_END.test(after) && (AFTER_RANGE_WORD.test(before) || AFTER_DAY.test(before))) {
     return STANDS_ALONE.test(after.replace(BEFORE_RANGE_END, ''));
   }
-  const leads = [AFTER_DEADLINE_WORD, AFTER_SET_FOR, AFTER_MOVE_TO, AFTER_DAY];
+  const leads = [
+    AFTER_DEADLINE_WORD,
+    AFTER_SET_FOR,
+    AFTER_MOVE_TO,
+    AFTER_OPENING_CORRECTION,
+    AFTER_DAY,
+  ];
   return STANDS_ALONE.test(after) && leads.some((lead) => lead.test(before));
 }
 

@@ -17,6 +17,7 @@ import {
   DAY_PARTS,
   HOLIDAYS,
   MONTHS,
+  NAMED_WEEKDAYS,
   PERIOD_OFFSETS,
   PERIOD_UNITS,
   WEEKDAY_HOMONYMS,
@@ -35,6 +36,7 @@ const namedDayRule: TimeRule = {
   read: ([name = '']) => ({ date: buildDayOffset(Number(DAY_OFFSETS[name])) }),
 };
 
+const NAMED_WEEKDAY = buildPattern`(?<!\ba )\b${NAMED_WEEKDAYS}$`;
 const AFTER_SUBJECT = /\b(?:i|we|he|she|they|and|the) $/;
 
 const weekdayRule: TimeRule = {
@@ -43,6 +45,7 @@ const weekdayRule: TimeRule = {
     date: buildWeekday(Number(WEEKDAY_NAMES[name]), WEEKDAY_MODIFIERS[word]),
   }),
   isTentative: ([determiner, modifier, name = ''], { before, after }) => {
+    if (NAMED_WEEKDAY.test(before + name)) return true;
     if (determiner || modifier || !WEEKDAY_HOMONYMS.includes(name)) return false;
     if (AFTER_SUBJECT.test(before)) return true;
     return !AFTER_DATE_PREPOSITION.test(before) && !BEFORE_TIME_OF_DAY.test(after);

@@ -51,6 +51,10 @@ export const WEEKDAY_NAMES: Record<string, number> = {
 /** Weekday abbreviations that are also ordinary words. */
 export const WEEKDAY_HOMONYMS = ['mon', 'wed', 'sat', 'sun'];
 
+/** Names that contain a weekday without meaning its next occurrence. */
+export const NAMED_WEEKDAYS = splitWords(`good friday, black friday, cyber monday, ash wednesday,
+  palm sunday, easter sunday, easter monday`);
+
 export const DAY_OFFSETS: Record<string, number> = { yesterday: -1, today: 0, tomorrow: 1 };
 export const TOMORROW_SPELLINGS = splitWords('tomorow, tommorow, tommorrow, tmrw, tmr, tmw');
 
