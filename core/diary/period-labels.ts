@@ -1,16 +1,23 @@
 import { parseISO } from 'date-fns';
 
-import type { DateFormatter } from '../formatting/date-formatter';
+import type { DateFormatter, DateStyle } from '../formatting/date-formatter';
+import type { LocalDate } from '../records/fields';
 import type { DateRange } from '../scheduling/local-time';
 import type { MoodScale } from './mood-trend';
 
-function formatRange(
-  formatter: DateFormatter,
-  range: DateRange,
-  style: 'monthDay' | 'monthYear',
+function formatEnds(
+  { startDate, endDate }: DateRange,
+  formatEnd: (date: LocalDate) => string,
 ): string {
-  const labels = [range.startDate, range.endDate].map((date) => formatter.formatDate(date, style));
-  return [...new Set(labels)].join(' – ');
+  return [...new Set([formatEnd(startDate), formatEnd(endDate)])].join(' – ');
+}
+
+function formatRange(formatter: DateFormatter, range: DateRange, style: DateStyle): string {
+  return formatEnds(range, (date) => formatter.formatDate(date, style));
+}
+
+function formatYear(date: LocalDate): string {
+  return String(parseISO(date).getFullYear());
 }
 
 /** "Yesterday", "Jan 4 – Jan 10" or "January 2027". */
@@ -23,9 +30,16 @@ export function formatPeriod(
   return formatRange(formatter, period, scale === 'week' ? 'monthDay' : 'monthYear');
 }
 
-/** "November 2026 – January 2027". The axis gives the days. */
-export function formatChartRange(formatter: DateFormatter, range: DateRange): string {
-  return formatRange(formatter, range, 'monthYear');
+/** The two lines above a chart: "Nov 16 – Jan 10" and "2026 – 2027". */
+export function formatChartRange(
+  formatter: DateFormatter,
+  scale: MoodScale,
+  range: DateRange,
+): [string, string] {
+  return [
+    formatRange(formatter, range, scale === 'month' ? 'month' : 'monthDay'),
+    formatEnds(range, formatYear),
+  ];
 }
 
 /** The two lines under a point: "8" and "Fri", "4" and "Jan", or "Jan" and "2027". */
@@ -34,11 +48,10 @@ export function formatAxisLabel(
   scale: MoodScale,
   { startDate }: DateRange,
 ): [string, string] {
-  const calendarDate = parseISO(startDate);
   const month = formatter.formatDate(startDate, 'shortMonth');
-  if (scale === 'month') return [month, String(calendarDate.getFullYear())];
+  if (scale === 'month') return [month, formatYear(startDate)];
   return [
-    String(calendarDate.getDate()),
+    String(parseISO(startDate).getDate()),
     scale === 'week' ? month : formatter.formatDate(startDate, 'weekday'),
   ];
 }

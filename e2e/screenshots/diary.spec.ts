@@ -51,7 +51,7 @@ defineScreenshots('diary search', async ({ page, language, t, captureScreen }) =
 
   await setOffline(page, true);
   await searchField.fill(OFFLINE_KEYWORDS[language]);
-  await page.getByText(t('diary.incompleteList.uncached')).waitFor();
+  await page.getByText(t('sync.incompleteList.uncached')).waitFor();
   await captureScreen('diary-search-offline');
   await getButton(page, t('common.back')).click();
   await captureScreen('diary-timeline-offline');
@@ -75,6 +75,7 @@ defineScreenshots('mood trends', async ({ page, language, t, captureScreen }) =>
   await captureScreen('mood-gaps');
   await openTab(page, t('diary.trends.scales.week'));
   await getButton(page, /^Read \d|읽기$/).click();
+  await page.getByRole('img', { name: t('photos.photo', { position: 2, total: 2 }) }).waitFor();
   await captureScreen('mood-period-entries', { isMain: true });
 });
 

@@ -34,6 +34,7 @@ function PagedTrend({ scale, today, earliestMoodDate }: PagedTrendProps): ReactE
   const [pageIndex, setPageIndex] = useState(0);
   const range = getChartRange(scale, today, pageIndex);
   const { periods, records, status, retry } = useMoodPeriods(range);
+  const [rangeTitle, rangeYears] = formatChartRange(formatter, scale, range);
   const isEarliestPage = earliestMoodDate !== undefined && range.startDate <= earliestMoodDate;
 
   return (
@@ -45,9 +46,14 @@ function PagedTrend({ scale, today, earliestMoodDate }: PagedTrendProps): ReactE
           isDisabled={isEarliestPage}
           onPress={() => setPageIndex(pageIndex + 1)}
         />
-        <AppText aria-live="polite" variant="action" className="flex-1 text-center">
-          {formatChartRange(formatter, range)}
-        </AppText>
+        <View accessible aria-live="polite" className="flex-1 items-center">
+          <AppText variant="action" className="text-center">
+            {rangeTitle}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {rangeYears}
+          </AppText>
+        </View>
         <IconButton
           icon="chevron-forward"
           label={t('diary.trends.later')}

@@ -9,6 +9,9 @@ import type { DiaryValues } from '@core/diary/diary-draft';
 
 import { OriginalTranscript } from './original-transcript';
 
+/** A mood or a photo clears the empty-entry error, which the text field holds. */
+const REVALIDATE_TEXT = { deps: 'polishedText' } as const;
+
 interface DiaryFieldsProps {
   control: Control<DiaryValues>;
   rawText: string;
@@ -23,9 +26,9 @@ export function DiaryFields({
   onAttachingChange,
 }: DiaryFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { field: mood } = useController({ control, name: 'mood' });
+  const { field: mood } = useController({ control, name: 'mood', rules: REVALIDATE_TEXT });
   const { field: text } = useController({ control, name: 'polishedText' });
-  const { field: photos } = useController({ control, name: 'photoKeys' });
+  const { field: photos } = useController({ control, name: 'photoKeys', rules: REVALIDATE_TEXT });
 
   return (
     <>

@@ -1,52 +1,24 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListFooter, type ListFooterProps } from '@/components/sync/list-footer';
 import { QueryBoundary } from '@/components/sync/query-boundary';
-import { Banner } from '@/components/ui/banner';
 import { Section } from '@/components/ui/section';
-import { Skeleton } from '@/components/ui/skeleton';
 import { GUTTER } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
-import type { QueryStatus } from '@/store/record-selectors';
+import { useToday } from '@/hooks/use-today';
 import type { SearchTerm } from '@core/diary/diary-search';
 import type { DiaryEntry } from '@core/records/diary-entry';
+import { countDaysBetween } from '@core/scheduling/local-time';
 
 import { DiaryEntryCard } from './diary-entry-card';
-
-interface ListStatusProps {
-  /** Anything but `ready` means that entries may be missing. */
-  status: QueryStatus;
-  onRetry: () => void;
-}
-
-function ListFooter({ status, onRetry }: ListStatusProps): ReactElement | null {
-  const { t } = useTranslation();
-  switch (status) {
-    case 'ready':
-      return null;
-    case 'loading':
-      return <Skeleton cardCount={1} />;
-    case 'uncached':
-      return <Banner icon="cloud-offline-outline" title={t('diary.incompleteList.uncached')} />;
-    case 'error':
-      return (
-        <Banner
-          icon="alert-circle-outline"
-          color="danger"
-          title={t('diary.incompleteList.error')}
-          actions={[{ label: t('common.retry'), onPress: onRetry }]}
-        />
-      );
-  }
-}
 
 function getMonthKey(entry: DiaryEntry | undefined): string | undefined {
   return entry?.date.slice(0, 'YYYY-MM'.length);
 }
 
-interface DiaryListProps extends ListStatusProps {
+interface DiaryListProps extends ListFooterProps {
   /** Newest first. */
   entries: DiaryEntry[];
   emptyState: ReactElement;
@@ -68,17 +40,20 @@ export function DiaryList({
   onEndReached,
 }: DiaryListProps): ReactElement {
   const formatter = useDateFormatter();
+  const today = useToday();
+
+  /** Leaves out the year, which is in the month heading. */
+  function formatTitle({ date }: DiaryEntry): string {
+    const hasRelativeName = Math.abs(countDaysBetween(today, date)) <= 1;
+    return hasRelativeName ? formatter.formatDay(date) : formatter.formatDate(date, 'long');
+  }
 
   function renderEntry({ item: entry, index }: ListRenderItemInfo<DiaryEntry>): ReactElement {
     const startsMonth = getMonthKey(entry) !== getMonthKey(entries[index - 1]);
     return (
       <View className="gap-2 pb-3">
         {startsMonth && <Section title={formatter.formatDate(entry.date, 'monthYear')} />}
-        <DiaryEntryCard
-          entry={entry}
-          title={formatter.formatDay(entry.date, 'long')}
-          searchTerms={searchTerms}
-        />
+        <DiaryEntryCard entry={entry} title={formatTitle(entry)} searchTerms={searchTerms} />
       </View>
     );
   }

@@ -123,7 +123,7 @@ export function MoodChart({
             onPress={() => onSelect(index)}
           />
         ))}
-        {plotWidth > 0 && selectedIndex >= 0 && (
+        {plotWidth > 0 && (
           <MoodLine
             periods={periods}
             selectedIndex={selectedIndex}

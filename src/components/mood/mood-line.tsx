@@ -7,14 +7,13 @@ import { type MoodPeriod, roundMood } from '@core/diary/mood-trend';
 import { MOODS } from '@core/records/diary-entry';
 
 /** LineChart draws this far below the top of its own view. */
-const LINE_CHART_TOP_INSET = 10;
+const LINE_CHART_TOP_INSET = 8;
 /** Each mood lies in the middle of one of five equal rows, so the axis runs from 0.5 to 5.5. */
 const AXIS_MINIMUM = 0.5;
 const POINT_RADIUS = 4.5;
 const SELECTED_POINT_RADIUS = 7;
 
 interface MoodLineProps {
-  /** At least one has a mood. */
   periods: MoodPeriod[];
   selectedIndex: number;
   width: number;
@@ -22,19 +21,27 @@ interface MoodLineProps {
 }
 
 /** Draws each period's mean in the middle of its column. The line passes over periods without one. */
-export function MoodLine({ periods, selectedIndex, width, height }: MoodLineProps): ReactElement {
+export function MoodLine({
+  periods,
+  selectedIndex,
+  width,
+  height,
+}: MoodLineProps): ReactElement | null {
   const columnWidth = width / periods.length;
-  const points = periods.map(({ meanMood }, index) => {
-    if (meanMood === null) return { value: undefined };
+  const means = periods.flatMap(({ meanMood }, columnIndex) =>
+    meanMood === null ? [] : { meanMood, columnIndex },
+  );
+  const points = means.map(({ meanMood, columnIndex }, index) => {
+    const nextColumnIndex = means[index + 1]?.columnIndex ?? periods.length;
     return {
       value: meanMood,
+      spacing: (nextColumnIndex - columnIndex) * columnWidth,
       dataPointColor: COLORS[`mood${roundMood(meanMood)}`],
-      dataPointRadius: index === selectedIndex ? SELECTED_POINT_RADIUS : POINT_RADIUS,
+      dataPointRadius: columnIndex === selectedIndex ? SELECTED_POINT_RADIUS : POINT_RADIUS,
     };
   });
-  // LineChart would extrapolate missing values at either end.
-  const firstIndex = points.findIndex(({ value }) => value !== undefined);
-  const lastIndex = points.findLastIndex(({ value }) => value !== undefined);
+  const firstColumnIndex = means[0]?.columnIndex;
+  if (firstColumnIndex === undefined) return null;
 
   return (
     <View
@@ -43,11 +50,11 @@ export function MoodLine({ periods, selectedIndex, width, height }: MoodLineProp
       style={{ top: -LINE_CHART_TOP_INSET }}
     >
       <LineChart
-        data={points.slice(firstIndex, lastIndex + 1)}
+        data={points}
         width={width}
         height={height}
         spacing={columnWidth}
-        initialSpacing={(firstIndex + 0.5) * columnWidth}
+        initialSpacing={(firstColumnIndex + 0.5) * columnWidth}
         endSpacing={0}
         yAxisOffset={AXIS_MINIMUM}
         maxValue={MOODS.length}

@@ -11,10 +11,6 @@ export const diary = {
     message: 'Say how your day went, and {{assistantName}} writes it down for you.',
     action: 'Talk about today',
   },
-  incompleteList: {
-    uncached: 'Showing only the entries saved on this phone',
-    error: 'Couldn’t load more entries',
-  },
   draft: {
     unfinished: 'You have an unsaved entry',
     continue: 'Continue',

@@ -13,10 +13,6 @@ export const diary: typeof english = {
     message: '오늘 하루를 {{assistantName}}에게 들려주면 일기로 정리해 드려요.',
     action: '오늘 이야기하기',
   },
-  incompleteList: {
-    uncached: '이 휴대폰에 저장된 일기만 보여요',
-    error: '일기를 더 불러오지 못했어요',
-  },
   draft: {
     unfinished: '쓰다 만 일기가 있어요',
     continue: '이어 쓰기',

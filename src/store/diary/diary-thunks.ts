@@ -12,17 +12,19 @@ import { selectCache } from '../record-selectors';
 import type { AppThunk } from '../types';
 import { draftRemoved, selectDraft } from './diary-drafts-slice';
 
-export function createDiaryEntry(values: DiaryValues): AppThunk<Promise<void>> {
+export function createDiaryEntry(
+  values: DiaryValues & Partial<Pick<DiaryEntry, 'id' | 'rawText'>>,
+): AppThunk<Promise<void>> {
   return (dispatch, _getState, { services, userId }) => {
     const now = services.getNow();
     const entry = {
-      ...values,
       id: services.createId(),
       userId,
       rawText: '',
       createdAt: now,
       updatedAt: now,
       searchTokens: [],
+      ...values,
     };
     return dispatch(enqueueMutations([buildCreateMutation('diaryEntries', entry)]));
   };
