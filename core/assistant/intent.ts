@@ -1,3 +1,4 @@
+import { minutesInYear } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { moodSchema } from '../records/diary-entry';
@@ -6,6 +7,9 @@ import { timeExpressionSchema } from './time/time-expression';
 
 const recordTypeSchema = z.enum(['event', 'reminder', 'task', 'diary']);
 export type RecordType = z.infer<typeof recordTypeSchema>;
+
+/** The bound keeps a model's output inside the range of `Date`. */
+const minutesSchema = z.number().min(-minutesInYear).max(minutesInYear).nullish();
 
 const timeSchema = timeExpressionSchema.nullish();
 
@@ -31,7 +35,7 @@ export const intentSchema = z.discriminatedUnion('kind', [
     title: z.string(),
     time: timeSchema,
     location: z.string().nullish(),
-    reminderOffsetMin: z.int().nullish(),
+    reminderOffsetMin: minutesSchema,
   }),
   z.object({
     kind: z.literal('createReminder'),
@@ -39,7 +43,7 @@ export const intentSchema = z.discriminatedUnion('kind', [
     time: timeSchema,
     isAlarm: z.boolean().nullish(),
     /** Minutes before `time`, or before the event that `title` names: "an hour before the dentist" is 60. */
-    leadMin: z.number().nullish(),
+    leadMin: minutesSchema,
   }),
   z.object({
     kind: z.literal('createTask'),
@@ -59,10 +63,10 @@ export const intentSchema = z.discriminatedUnion('kind', [
     title: z.string().nullish(),
     time: timeSchema,
     /** Signed minutes from the record's current time: "push it back an hour" is 60. */
-    shiftMin: z.number().nullish(),
+    shiftMin: minutesSchema,
     location: z.string().nullish(),
     priority: prioritySchema.nullish(),
-    reminderOffsetMin: z.int().nullish(),
+    reminderOffsetMin: minutesSchema,
   }),
   z.object({
     kind: z.literal('complete'),

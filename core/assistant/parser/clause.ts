@@ -1,7 +1,7 @@
+import type { Intent } from '../intent';
 import { mergeTimeExpressions } from '../time/merge-time-expressions';
 import type { TimeExpression } from '../time/time-expression';
 import { applyCorrections } from './apply-corrections';
-import { detectMood } from './detect-mood';
 import { listMaskedTimes, type MaskedTime, type TimesByPlaceholder } from './mask-times';
 import { applyFirstRewrite, PLACEHOLDER, removeAffixes } from './patterns';
 import type { Signals, Vocabulary } from './vocabulary';
@@ -10,6 +10,9 @@ const JOINED_PLACEHOLDER_PATTERN = new RegExp(
   `(?=${PLACEHOLDER})|(?<=${PLACEHOLDER})(?=[\\w가-힣])`,
   'g',
 );
+
+/** Small talk is recognised for a whole utterance, never for a clause. */
+export type IntentKind = Exclude<Intent['kind'], 'smallTalk'>;
 
 /** What all clauses of one utterance share. */
 export interface ParseContext {
@@ -59,35 +62,8 @@ export function createClause(
   };
 }
 
-/** Whether the clause names an exact moment: a clock time or an offset from now. */
-export function hasExactTime({ time }: Clause): boolean {
-  return Boolean(time?.clock ?? time?.offsetMin);
-}
-
 /** The minutes in "an hour before", or null when the clause has no such phrase. */
 export function getLeadMin({ times }: Clause): number | null {
   const distanceMin = times.find(({ role }) => role === 'lead')?.distanceMin;
   return distanceMin ? -distanceMin : null;
-}
-
-export function countWords({ text }: Clause): number {
-  return text.split(' ').length;
-}
-
-export function hasFeeling({ text, vocabulary }: Clause): boolean {
-  return detectMood(text, vocabulary) !== null;
-}
-
-/** Whether the clause tells the assistant to write or change a record. */
-export function isCommand(clause: Clause): boolean {
-  return clause.hasSignal(
-    'addCommand',
-    'remindCommand',
-    'notifyCommand',
-    'tellCommand',
-    'updateCommand',
-    'completeCommand',
-    'deleteCommand',
-    'imageCommand',
-  );
 }

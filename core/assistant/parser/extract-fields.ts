@@ -1,6 +1,5 @@
 import type { Intent, IntentOf } from '../intent';
-import type { IntentKind } from './classify-intent';
-import type { Clause } from './clause';
+import type { Clause, IntentKind } from './clause';
 import { extractEvent, extractReminder, extractTask } from './extract-creation';
 import { extractDiaryEntry, extractDiaryText } from './extract-diary-entry';
 import { extractQuery, extractTarget } from './extract-reference';

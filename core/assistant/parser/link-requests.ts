@@ -1,5 +1,5 @@
-import type { IntentKind } from './classify-intent';
-import { type Clause, countWords, createClause, hasFeeling, isCommand } from './clause';
+import { type Clause, createClause, type IntentKind } from './clause';
+import { countWords, hasFeeling, isCommand } from './clause-traits';
 import { type ClassifiedClause, isNarrative } from './split-clauses';
 
 export interface Request {

@@ -1,5 +1,6 @@
-import { classifyIntent, type IntentKind } from './classify-intent';
-import { type Clause, createClause, hasExactTime, isCommand, type ParseContext } from './clause';
+import { classifyIntent } from './classify-intent';
+import { type Clause, createClause, type IntentKind, type ParseContext } from './clause';
+import { hasExactTime, isCommand } from './clause-traits';
 import { getDateDirection } from './date-direction';
 import { extractFields } from './extract-fields';
 

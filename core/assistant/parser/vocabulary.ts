@@ -30,6 +30,7 @@ export interface SpeechVocabulary {
 /** Verbs addressed to the assistant. */
 export interface CommandSignals {
   diaryCommand: RegExp;
+  taskCommand: RegExp;
   imageCommand: RegExp;
   deleteCommand: RegExp;
   completeCommand: RegExp;
@@ -126,6 +127,8 @@ export interface ReferenceVocabulary {
   /** Groups `target` and `value`. */
   relocations: readonly RegExp[];
   shiftDirections: PatternTable<1 | -1>;
+  /** A time phrase that asks for a change by itself. */
+  newTime: RegExp;
   /** Shows that a time range is the new value, and not the old time followed by the new one. */
   newRange: RegExp;
   /** Shows that a lead is for an event's reminder, and does not move the event. */

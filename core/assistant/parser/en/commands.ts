@@ -2,6 +2,7 @@ import { AMOUNT, compileEnglish, GAP, LEAD, TIME } from '../patterns';
 import type { CommandSignals } from '../vocabulary';
 import {
   ALARM,
+  AMBIGUOUS_CHORE_VERB,
   CALENDAR,
   CONTAINER,
   DELETE_VERB,
@@ -17,7 +18,8 @@ import {
 
 const PICTURE =
   '(image|picture|drawing|illustration|painting|sketch|portrait|wallpaper|logo|photo)';
-const DISCARD = '(drop|trash|ditch|nix|eliminate|kill|purge|forget|skip|abort|throw (away|out))';
+const DISCARD =
+  '(drop|trash|ditch|nix|eliminate|kill|purge|forget|skip|abort|nuke|destroy|dump|omit|exclude|throw (away|out))';
 const SET = '(set|setup|create|make|add|schedule|put|start|keep|turn on|activate|enable)';
 const DONE = '(done|complete|completed|finished)';
 const WRITE = '(add|write|save|put|record|log|note|make|create|start)( down)?';
@@ -30,18 +32,22 @@ export const commandSignals: CommandSignals = {
     `^${WRITE} (an? |my )?(new )?${DIARY}( that| saying)?`,
     `(and )?${WRITE} (this|that|it) (to|in|into|as) (my |the |a )?${DIARY}$`,
   ),
+  taskCommand: compileEnglish(
+    `^((add|create|make) (an? )?(\\w+ ){0,2}|new )(task|to-?do)(?! list)`,
+    '^(task|to-?do)(?=:)',
+  ),
   imageCommand: compileEnglish(
     '^(draw|sketch|illustrate|doodle)(?! (up|out|the (curtains|blinds)|a bath|blood)\\b)',
     '^paint (me|an?)',
     `^(generate|create|make|design|render|produce)( me)? (an? |some )?(\\w+ ){0,2}${PICTURE}s?`,
   ),
   deleteCommand: compileEnglish(
-    `^(${TIME} )?(\\w+ly )?${DELETE_VERB}(?!${GAP}(membership|subscription))`,
+    `^(${TIME} )?(\\w+ly )?${DELETE_VERB}s?(?!${GAP}(membership|subscription))`,
     `(${RECORD}|${PLAN}|${CALENDAR}|${LIST})\\b${GAP} ${DELETE_VERB}( (it|them|that|this)( all)?)?$`,
     `${DELETE_VERB} (it|them|that|this) (from|off) ${CONTAINER}`,
     `^(take|get|knock|edit|strike|scratch|pull|cut) ${GAP}(off|out|from)( of| from)? ${CONTAINER}`,
     `^${DISCARD} (?!off)${GAP}(${RECORD}|${PLAN}|${LIST}|${CALENDAR})(?<! (at|to) (the )?\\w+)`,
-    `^(empty|clean|reset|blank|nuke|free up)( out| up| off)? (everything \\w+ )?${CONTAINER}`,
+    `^(empty|clean|reset|blank|free up)( out| up| off)? ((all|everything) ${GAP})?${CONTAINER}`,
     `^make ${GAP}(blank|empty|clear)\\b${GAP}(${CALENDAR}|${LIST})`,
     `^make ${GAP}(${CALENDAR}|${LIST}) ${GAP}(blank|empty|clear|cleared)`,
     `^((turn|switch|shut|take) off|stop|disable|deactivate|silence|dismiss|unset) ${GAP}${RECORD}`,
@@ -54,6 +60,7 @@ export const commandSignals: CommandSignals = {
     `^(deleted|removed) (the|my|all) ${GAP}${RECORD}$|^no more ${GAP}${RECORD}|^free up (my )?${TIME}`,
     "^(don't|do not|no need to|stop) (wake|waking|remind|reminding|alert) me",
     `(take|get|strike|scratch) (it|them|that) (off|out)( of)? ${CONTAINER}`,
+    `^(open|go to|check|find) ${GAP} ${DELETE_VERB} ${GAP}(${RECORD}|${PLAN})`,
   ),
   completeCommand: compileEnglish(
     `^(mark|set|flag) ${GAP}(${DONE}|off)( (on|in|from) ${CONTAINER})?$|^mark (as )?${DONE}`,
@@ -83,7 +90,7 @@ export const commandSignals: CommandSignals = {
     `(^|(?<=(please|and|so|to|,|${TIME}|${PLAN}) ))${SET} ${GAP}(${REMINDER}|${ALARM})`,
     `^(an? |new )?(reminder|alarm|timer)(?! list)|^${TIME} (alarm|timer|reminder)|^wake up ${TIME}`,
     `^i (need|want|have) to (wake|get|be) up ${TIME}`,
-    `(need|want|like|give me|send me|^have|^get|how about) an? (\\w+ ){0,2}(${REMINDER}|${ALARM})`,
+    `(need|want|like|give me|send me|^have|^get|^open|how about) an? (\\w+ ){0,2}(${REMINDER}|${ALARM})`,
     "make sure (that )?i (remember|don't forget)|^remember to remind me",
   ),
   notifyCommand: compileEnglish(
@@ -99,6 +106,7 @@ export const commandSignals: CommandSignals = {
     `(added|posted|placed|put|go|goes) (to|on|in) ${CONTAINER}`,
     `^(on|to|in) ${CONTAINER},? (please )?(add|put|include)`,
     `^mark ${TIME} (down )?(as|for)|^update ${CONTAINER} with`,
+    `^get ${GAP} (on|onto|into) ${CONTAINER}|^send ${GAP}(meeting|calendar) invit(e|ation)`,
   ),
   makeCommand: compileEnglish(
     `^(${TIME},? )?(set|setup|create|make|put|book|arrange|plan|organi[sz]e|reserve|block|fix)`,
@@ -115,7 +123,7 @@ export const commandSignals: CommandSignals = {
     '^(increase|decrease|raise|lower|reduce|tune|brew|sing|listen)',
     '^(buy|get|order|book|send|call|text|email|bring|take|keep|teach|update|write) (me|us)',
     "^i( want| need| would like|'d like| have) to (know|hear|listen|see (if|what|the)|find|learn)",
-    `^(order|book|clean|write|send|email|text|cancel)(?!${GAP}(${TIME}|priority|urgent))`,
-    `^(email|text|send|reply) ${GAP}(that|saying|and (say|tell|ask))|^complain`,
+    `^${AMBIGUOUS_CHORE_VERB}(?!${GAP}(${TIME}|priority|urgent))`,
+    `^(email|text)(?! ${PLAN})|^(send|reply) ${GAP}(that|saying)|^(complain|compose|(un)?lock)`,
   ),
 };

@@ -81,7 +81,7 @@ export const fields: FieldVocabulary = {
     `with an? ${AMOUNT} ${NOTIFICATION}`,
   ),
   location: compileEnglish(
-    `(?<!^|(look|looking|arrive|good|stay) )(at|in(?= ${GAP}${VENUE}\\b)|on(?= (zoom|teams|skype)\\b)) (?<location>[\\w'][^,\\uE000-\\uF8FF]{0,60}?)${LOCATION_END}`,
+    `(?<!^|(look|looking|arrive|good|stay|be) )(at|in(?= ${GAP}${VENUE}\\b)|on(?= (zoom|teams|skype)\\b)) (?<location>[\\w'][^,\\uE000-\\uF8FF]{0,60}?)${LOCATION_END}`,
   ),
   quotedTitle: compileEnglish(`${TITLE_OPENER} (?<title>.+)`),
   timeConnector: compileEnglish(
@@ -95,11 +95,11 @@ export const fields: FieldVocabulary = {
   ),
   titleAffix: compileEnglish(
     `^(${ADD_VERB}|give me|send me|i need|i want|i'd like|i would like) ${NEW_RECORD}( for me)?`,
-    `^${NEW_RECORD}(?=$|[:,]| (to|for|about|that))|^new ${NEW_RECORD}|^(task|to-?do|reminder)`,
+    `^note to self|^${NEW_RECORD}(?=$|[:,]| (to|for|about|that))|^new ${NEW_RECORD}|^(task|to-?do|reminder)`,
     '^(remind|notify|alert|ping|nudge|warn|tell) (me|us)|^let me know|^(wake|get) me( up)?',
     "^(don't|do not) (let me )?forget|^remember|^make sure( i)?|^so (that )?i (don't|do not) forget",
-    '^(add|schedule|pencil( in)?|jot down|note( down| to self)|block( off| out)?( time)?|include)',
-    `^(create|make|set( up)?|arrange|plan|put( in| down)?|mark|save)(?= ${GAP}${PLAN})|^be (reminded|notified|alerted)`,
+    '^(add|schedule|pencil( in)?|jot down|note down|block( off| out)?( time)?|include)',
+    `^(create|make|set( up)?|arrange|plan|mark|save)(?= ${GAP}${PLAN})|^put( in| down)?(?! (the|out|away|on) )|^be (reminded|notified|alerted)`,
     "^((i|we)('ve| would)? )?((really|still|also|just) )?((need|have|got|ought|want) to|gotta|must)",
     "^(i|we)( also)?( should|('ve| have)? (booked|scheduled)| have got|'ve got| have| got|'ll be|'ll| will be| will| need)|^there('s| is)",
     "^(i|we)('m|'re| am| are)( also)?( having| going( to( the)?| for)?| doing)?|^having",
@@ -108,7 +108,7 @@ export const fields: FieldVocabulary = {
     '(and|is|for|at|from|to|the|an?|with|by|due|instead|too|sometime)$',
   ),
   eventTitleAffix: compileEnglish(
-    "^(book(?! (club|launch|fair|signing))|put( in| down)?|let's|have|the|my|an?)(?= )",
+    "^(book(?! (club|launch|fair|signing))( me| us)?|put|let's|have|the|my|an?)(?= )",
   ),
   titleRewrites: [[/^["'“](.*?)["'”]?$/, '$1']],
   imagePromptAffix: compileEnglish(

@@ -16,7 +16,7 @@ import {
 const AUXILIARY = '(is|are|was|were|am|do|does|did|will|would|can|could|should|has|have)';
 const PLURAL_RECORD = '(events|appointments|meetings|plans|reminders|alarms|tasks|to[- ]?dos)';
 const SELECTOR = `(my|all|any|upcoming|pending|open|next|current|overdue|${TIME}( ?'s)?)`;
-const ARRANGED = '(planned|scheduled|booked|lined up|coming up|due|overdue|pending)';
+const ARRANGED = '(planned|scheduled|set|booked|lined up|coming up|due|overdue|pending)';
 
 export const questionSignals: QuestionSignals = {
   question: compileEnglish(
@@ -34,13 +34,14 @@ export const questionSignals: QuestionSignals = {
     '^(show|tell|read|list|check|give|display|view|see|hear|find|search|open|repeat|recite|say)',
     '^(provide|confirm|describe|summari[sz]e|recap|recall|speak|state|name|inform|brief|verify)',
     '^((pull|bring) up|look|(go|run|walk me) (over|through|down)|let me (know|see|hear)|update me)',
-    "^i( want| need| would like|'d like) to (know|hear|see|check|find out)|^i (wonder|forg[eo]t wh\\w+)",
+    "^i(( want| need| would like|'d like) to| wanna) (know|hear|see|check|find out)|^i (wonder|forg[eo]t wh\\w+)",
     `^${RECALL_REQUEST}`,
     `^(get|review) (me )?(my|all|the) ${GAP}(${PLURAL_RECORD}|${CALENDAR}|${LIST})`,
+    '^(refresh|jog) my memory|^catch me up',
   ),
   generalQuestion: compileEnglish(
     'how (do|can|should|would) (i|you|we)|how to|(where|can|should) i (go|get|buy|find|cook|wear)',
-    'near(by| me| here)|around (me|here)|area|in (my |the )?(town|city)|local|downtown|best|costs?',
+    'near(by| me| here)|around (me|here)|area|in (my |the )?(town|city)|local|downtown|best|costs?|ideas|specials',
     `(events?|happening|going on)( ${TIME})? (in|at|around|near) (?!(my |the )?${CALENDAR})\\w+`,
     '(my|the|an) (order|package|delivery)|account|password|credit|balance|calories|steps|delayed',
   ),
@@ -57,7 +58,7 @@ export const questionSignals: QuestionSignals = {
     `(what'?s|what is|anything|something) (on|up|next|left|happening|going( on)?)( for)? ${TIME}$`,
     `^(what'?s|what is) (next|left|urgent|the plan|${TIME}$)|^anything (for )?${TIME}$|^is ${TIME} (free|open|clear)`,
     `(my (day|week|weekend|month|morning|afternoon|evening)|my ${TIME}|${TIME} look(ing)?)`,
-    `^what (should|must) i (do|work on)( first| next| ${TIME})$|^((what|how) about )?${TIME}$`,
+    `^what (should|must) i (do|work on)( first| next| ${TIME})$|^((what|how|tell me) about |show me )?${TIME}$`,
     `(did|have|had) (i|we)|(was i|were we)|last time (i|we)|what (i|we) (did|wrote|said)`,
     `my moods?|(i|i've) (been )?(feel|felt|feeling)|^(what happened|how was) ${TIME}$`,
     '(to|i|should) (remember|recall|forget)|(remind|reminded)( me)? (of|about|to)|asked you to',

@@ -25,6 +25,7 @@ export const references: ReferenceVocabulary = {
     [-1, compileEnglish('earlier|sooner|forward|up(?! to)')],
     [1, compileEnglish('later|back|postpone|delay|push|snooze|move|shift|bump')],
   ],
+  newTime: compileEnglish('^(no|actually)|not|instead'),
   newRange: compileEnglish(`(to|make it|make that|it's|be) ${TIME}$`),
   bulk: compileEnglish(
     'all|every|everything|events|appointments|meetings|plans|reminders|alarms|tasks|entries',
@@ -71,7 +72,7 @@ export const references: ReferenceVocabulary = {
     'an?|the|any|anything|some|something|all|every|everything|else|other|there|here|not|no|please',
     "am|is|are|was|were|be|been|do|does|did|doing|have|has|had|got|get|will|would|can|could|don't",
     'to|of|in|on|at|for|from|with|about|by|as|off|out|up|back|over|until|till|and|or|so|like|into',
-    'should|must|need|needs|want|wanted|supposed|know|see|saw|hear|tell|show|say|said|make|set|put',
+    'should|must|need|needs|want|wanted|supposed|know|see|saw|hear|tell|show|say|said|make|set|put|add',
     'go|going|went|gone|happen(ed|ing|s)?|look(s|ing)?|coming|planned|scheduled|booked|lined|left',
     'next|last|first|upcoming|current(ly)?|pending|due|overdue|still|already|just|now|yet|instead',
     'done|completed?|finish(ed)?|bought|deleted?|removed?|cancel(l?ed)?|moved|postponed|rescheduled',

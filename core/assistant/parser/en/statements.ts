@@ -13,14 +13,14 @@ const REGULAR_PAST =
 
 const FOREIGN_TOPIC = joinAlternatives(
   'weather|forecast|temperature|rain(ing|y)?|snow(ing)?|sunny|humid(ity)?|fog|degrees|sunset',
-  'news|headlines?|stocks?|shares|exchange rate|traffic|directions|recipes?|jokes?|time zones?',
-  'music(?! (class|lesson))|songs?|play ?lists?|albums?|radio|podcasts?|audio ?books?|episodes?',
-  'volume|lights?|lighting|lamps?|brightness|thermostat|sockets?|plug|vacuum cleaner|roomba',
-  '(?<!^)e-?mails?|inbox|contacts?|phone number|tweets?|twitter|facebook|instagram|apps|voicemail',
+  'news|headlines?|stocks?|shares|exchange rate|traffic|directions|recipes?|jokes?|time zones?|time in|eastern|pacific',
+  'music|songs?|play ?lists?|albums?|radio|podcasts?|audio ?books?|episodes?',
+  'volume|lights?(?! bulb)|the mood|lighting|lamps?|brightness|thermostat|sockets?|plug|(the|robot) vacuum|vacuum cleaner|roomba',
+  '(?<!^|(need|have|got) to )e-?mails?|inbox|contacts?|phone number|tweets?|twitter|facebook|instagram|apps|voicemail',
   'taxi|cab|uber|train (tickets?|times?|schedules?)|(bus|tv|movie) schedules?|take-?(away|out)',
   'stains?|\\d+ (plus|minus|times|and) \\d+|divided by|coffee (maker|machine)',
   `^(${DELETE_VERB}|${MOVE_VERB}) ${GAP}(order|account|password|history|cache|files?|photos?)`,
-  `(make|brew|start|prepare|set) ${GAP}coffee(?! with)|(this|that) (band|artist|singer|track|tune)`,
+  `(make|brew|start|prepare|set|have the) ?${GAP}coffee(?! with)|(this|that) (band|artist|singer|track|tune)`,
   `(book|reserve|buy|get) ${GAP}(train|ride)|(train|bus) (to|from) \\w+$|favou?rites|queue`,
 );
 
@@ -37,17 +37,20 @@ export const statementSignals: StatementSignals = {
     `(?<!^|\\ba |play )${LIST}(?! of)|my ${LIST}|${LIST} of things`,
   ),
   planNoun: compileEnglish(PLAN),
-  foreignTopic: compileEnglish(FOREIGN_TOPIC),
+  foreignTopic: compileEnglish(
+    `${FOREIGN_TOPIC}(?! ${PLAN})(?<!${PLAN} (about|with|to discuss) ${GAP})`,
+  ),
   planStatement: compileEnglish(
     `^(${TIME},? )?(i|we)( also)?( have| have got|'ve got| got) (an?|my|our|the|${PLAN})`,
     `^(${TIME},? )?(i|we)('m|'re| am| are|'ll be| will be)( also)? (?!feeling|being|getting)\\w+ing`,
-    `^(${TIME},? )?((i|we)('ll| will)|there('s| is) an?|meet|meeting|visit|visiting|see|seeing)`,
+    `^(${TIME},? )?((i|we)('ll| will)|(there|it)('s| is)(?= an?| \\w+'s)|meet|meeting|visit|visiting|see|seeing)`,
     `${PLAN}\\b${GAP} (is|starts|begins|will be|is scheduled for) ${TIME}`,
     `(is|are) (coming|visiting|arriving|landing)|(arrives|lands|leaves|comes|starts) ${TIME}`,
     `^(i|we)('ve| have)? (just )?(booked|scheduled) ${GAP}${TIME}$`,
   ),
   tentative: compileEnglish(
     'maybe|might|perhaps|probably|hope|hoping|hopefully|wish|thinking (of|about)|someday|if',
+    "(don't|do not|won't|no longer) (have|be)|(not|no) (going|meeting)",
   ),
   obligation: compileEnglish(
     `^(${TIME},? )?((i|we)('ve)? )?((really|still|also|just) )?((need|have|got|ought) to|gotta|must)`,
@@ -63,7 +66,7 @@ export const statementSignals: StatementSignals = {
   pastTense: compileEnglish(
     IRREGULAR_PAST,
     REGULAR_PAST,
-    '(?<=\\b(i|we|he|she|mom|dad) )(called|put|read|hit|cut|hurt)',
+    '(?<=\\b(i|we|he|she|mom|dad) )(called|put|set|read|hit|cut|hurt)',
   ),
   personalStory: compileEnglish(
     "i|i'(m|ve|d|ll)|im|we|we'(re|ve)|my|our|me|myself|family|friends?|kids|wife|husband",
@@ -72,10 +75,14 @@ export const statementSignals: StatementSignals = {
     `(an?|another|\\w+ing|good|great|bad|long|rough|busy|quiet|normal) (day|night|morning|evening|week)`,
     '^(feeling|good|great|bad|nice|lovely|what a)|^\\w+ing (time|with|to)',
   ),
-  narration: compileEnglish(`(i|we) (\\w+ly |just )?(${IRREGULAR_PAST}|${REGULAR_PAST})`),
+  narration: compileEnglish(
+    `(i|we) (\\w+ly |just )?(${IRREGULAR_PAST}|${REGULAR_PAST})`,
+    `^(the )?weather was|^(${IRREGULAR_PAST}|${REGULAR_PAST})`,
+  ),
   addressee: compileEnglish(
     "^\\w+ me|^i( want| need| would like|'d like)(?!.*\\. )|you|your",
     '(want|need) to (find|know|learn|hear)|^(post|tweet|email|text|send|reply|complain|tell|play)',
+    '^i (was wondering|wanna)|tweet|(where|how) can i',
   ),
   fullSentence: compileEnglish("i|i'm|you|it|it's|that's|is|are|am|will|was|were|not|don't"),
 };

@@ -4,7 +4,7 @@ export const CALENDAR = joinAlternatives('calend[ae]rs?|schedules?|agenda|planne
 export const EVENT = joinAlternatives('events?|appointments?|appts?|engagements?');
 export const ALARM = joinAlternatives('alarms?( clock)?|timers?|wake[- ]?up (call|alarm)s?');
 /** Recognisers often write "remainder" for "reminder". */
-export const REMINDER = joinAlternatives('rema?inders?');
+export const REMINDER = joinAlternatives('rema?inders?|(?<=my )(notifications|alerts)');
 export const TO_DO = joinAlternatives("to-?do'?s?|to do'?s|(?<=(my|a|the|new) )to do");
 export const TASK = joinAlternatives(`tasks?|chores?|errands?|${TO_DO}`);
 export const LIST = joinAlternatives('(check)?lists?');
@@ -25,17 +25,23 @@ export const PLAN = joinAlternatives(
   'party|parties|birthdays?|b-?day|anniversary|wedding|funeral|reunion|graduation|ceremony',
   'baby shower|get[- ]together|gathering|meet-?up|play ?date|date night|date with|book club',
   "dentist|dental|doctor'?s?|vet|clinic|check-?up|therapy|physio|surgery|haircut|massage|salon",
-  'class|classes|lessons?|lecture|exams?|practice|rehearsal|recital|tournament|inspection',
+  'class|classes|lessons?|lecture|exams?|practice|rehearsal|recording|recital|tournament|inspection',
   'gym|yoga|pilates|workout|tennis|golf|swim|hike|church|concert|flight|trip|vacation|day off',
+  `holiday(?= ${TIME})|visit`,
 );
 
-/** Verbs that open a chore and seldom a request to an assistant. */
+/** Verbs that open a chore, but as often a search or a request for another service. */
+export const AMBIGUOUS_CHORE_VERB = joinAlternatives(
+  'book|order|email|text|send|clean|write|organi[sz]e|prepare|draft|print|charge|fix|study',
+  '(phone|ring|iron|water|pack|sign|file|mail|ship|review|register)(?! (the|my) )',
+  'go to|get|take(?! out)|bring|reply to|cancel(?= .{0,30}(membership|subscription))',
+);
+
 export const CHORE_VERB = joinAlternatives(
-  'buy|pay|renew|return|submit|finish|fix|repair|replace|collect|pick up|drop off|take out',
-  'call|phone|ring|wash|iron|water|feed|mow|pack|print|sign|file|mail|ship|refill|charge',
-  'prepare|draft|review|study|revise|apply for|register|follow up|reply to|tidy|sort out',
-  'do (the|my|laundry|homework)|walk the|book|order|email|text|send|clean|write|organi[sz]e',
-  'cancel(?= .{0,30}(membership|subscription))',
+  'buy|pay(?! attention)|renew|return(?! to)|submit|finish|repair|replace|collect|refill|revise',
+  'pick up(?! where)|drop off|take out|call|wash|feed|mow|apply for|follow up|tidy|sort out',
+  '(phone|ring|iron|water|pack|sign|file|mail|ship|review|register|do|walk)(?= (the|my) )',
+  AMBIGUOUS_CHORE_VERB,
 );
 
 export const DELETE_VERB = joinAlternatives(

@@ -22,14 +22,10 @@ const PRIORITY = '(우선 순위|중요도)[는를가]?';
 const AS_ITEM = '( (일|거|걸|것|건)(이야|이니까|니까|야|으?로)?(?![가-힣]))?';
 const LOCATION_WORD = `(?!\\S*(랑|하고|[와과]|${PLAN}|${TIME}|,)\\s)\\S+\\s`;
 
-/** Endings of a reported command or an obligation, which follow the stem that a title keeps. */
-const QUOTED = '(?:라고|자고|기로|는\\s?(?:거|것|걸)[을를]?|도록)$';
-const VERB_STEM = '[하사가오보내주리기시우쓰끄켜치들널걸자타두꾸나빼개]';
-
 /** Turns a final verb into its noun form: 먹으라고, 먹어야 and 먹기로 all become 먹기. */
 const NOMINALIZATIONS: FieldVocabulary['titleRewrites'] = [
-  [/(?:으라고|기로)$/, '기'],
-  [new RegExp(`(${VERB_STEM})${QUOTED}`), '$1기'],
+  [compileKorean(`(?<=${PLAN})라고$|(?<!먹|붙|줄|끓)이라고$`), ''],
+  [/(?:으?라고|자고|기로|도록)$/, '기'],
   [/는\s?(?:거|것|걸)[을를]?$/, '기'],
   [/(?:해야|(?<=\S\S)(?:할|하고|해))$/, '하기'],
   [/봐야$|(?<=\s)(?:볼|봐|보러)$/, '보기'],
@@ -44,14 +40,13 @@ const NOMINALIZATIONS: FieldVocabulary['titleRewrites'] = [
   [/쳐야$/, '치기'],
   [/셔야$/, '시기'],
   [/(?<=[가사내자타나켜빼])야$|[아어]야$/, '기'],
-  [/(?<=\s)(?:갈|가고|간다|가요)$/, '가기'],
+  [/(?<=\s)(?:갈|가고|간다|가요|가자)$/, '가기'],
   [/먹[어고을]요?$/, '먹기'],
   [/만날$|만나[고요]?$/, '만나기'],
-  [/\s?이?라고$/, ''],
 ];
 
 const COMMAND = joinAlternatives(
-  ADD_VERB,
+  `(이?라고 )?${ADD_VERB}`,
   `(설정|세팅|셋팅|지정|리마인드|상기|기억)${DO_REQUEST}|(?<=예약)( 좀)? 해${REQUEST}`,
   `(?!(예약|계획|작성|준비)(하기)?$)${MAKE_VERB}`,
   `(알려|말해|얘기해|깨워|울려|띄워|(?<=알림 )보내|${WORD_START}해)${REQUEST}|${WORD_START}(줘|주세요|부탁해요?)$`,
@@ -97,7 +92,7 @@ export const fields: FieldVocabulary = {
       ),
     ],
   ],
-  deadline: compileKorean('(?<!(부터|에서).{0,20})까지|마감(?!일)|기한'),
+  deadline: compileKorean('(?<!(부터|에서).{0,20})까지(?!.{0,20}(가야|도착))|마감(?!일)|기한'),
   distancePhrase: compileKorean('(전|뒤|후)(에|으?로)?$'),
   alarm: compileKorean(ALARM, '깨워|기상|일어나야'),
   eventReminder: compileKorean(
@@ -109,6 +104,7 @@ export const fields: FieldVocabulary = {
   quotedTitle: compileKorean(`(?<title>(${LOCATION_WORD})?\\S+?) (이?라고|이?라는) (이름|제목)`),
   timeConnector: compileKorean(
     `(?<=${TIME}\\s)(에는?|으?로|[은는이가을를의]|까지|부터|마다|쯤에?|이?야|이에요|예요|인데)${WORD_END}`,
+    `(마감|기한)[은이]?(?= ${TIME} \\S)`,
   ),
   titleNoise: compileKorean(
     `${WORD_START}((내|나의|제) )?((${TASK}|쇼핑|장보기) )?${RECORD} (에다가?|에|으?로)${WORD_END}`,
@@ -118,16 +114,16 @@ export const fields: FieldVocabulary = {
   titleAffix: compileKorean(
     COMMAND,
     `^(새 )?${TASK}\\s(?!추가|등록)`,
-    `^(새 )?(${TASK}|${EVENT})( (추가|등록)( 해 줘)?${WORD_END}|(?=:))|^(나는?|난|내가|저는?|제가)\\s`,
+    `^(새 )?(${TASK}|${EVENT})( (추가|등록)( 해 줘)?${WORD_END}|(?=:))|^(나는?|난|내가|저는?|제가|이따가?)\\s`,
     `((새|새로운|반복) )?(${EVENT}|${REMINDER}|${ALARM}|${TASK})(이|도|으로)?$|\\s(하나|미리|다시|새로)$`,
     '(?<=야) (돼|되|해|한다|함|됨|된다|합니다|됩니다|겠[어다네]|지|[하되](는데|고)|[한된]다고|[하되]는 (거|것|걸))요?$',
     '(?<=기로) (했|함|하였|한)[가-힣]{0,3}$| 예정[가-힣]{0,4}$|\\s(거야|거예요|겁니다|거임)$',
     `((?<=${PLAN})[이가도])? (있(어|어요|다|다고|음|습니다|는데|고|거든|으니까|는 거)|(잡혔|잡았|생겼)[가-힣]{1,3})$`,
     `(?<=${PLAN})(이야|야|이에요|예요|입니다|인데|이고|이?랑|하고|[은는이가도]|했어요?)$`,
-    '(?<!가|마|노)[을를]$|(?<=[가-힣]{2})으로$| (에 (대한|대해서?|관해)|관련(해서)?|위한)$|\\s(에|의|로|이|가)$',
+    '(?<!가|마|노|먹)[을를]$|(?<=[가-힣]{2})으로$| (에 (대한|대해서?|관해)|관련(해서)?|위한)$|\\s(에|의|로|이|가)$',
     ' (잊지|까먹지) (마|말기|말자)$|(?<=기)도$',
   ),
-  eventTitleAffix: compileKorean('(?<=..)(이요|이야|이에요|입니다|이랑)$'),
+  eventTitleAffix: compileKorean('(?<=..)(이요|이야|이에요|[입합]니다|이랑|[이가]? 시작해요?)$'),
   titleRewrites: NOMINALIZATIONS,
   imagePromptAffix: compileKorean(
     `(그려|만들어)${REQUEST}|생성${DO_REQUEST}|^그려 줘`,

@@ -38,6 +38,7 @@ export const references: ReferenceVocabulary = {
     [-1, compileKorean('당[겨기]|일찍|빨리|앞으로')],
     [1, compileKorean('미[뤄루]|늦[춰추게]|뒤로|연기')],
   ],
+  newTime: compileKorean('로$|말고|아니'),
   newRange: compileKorean('부터'),
   bulk: compileKorean(
     `모든|모두|전부|전체|${WORD_START}(다|싹)\\s(?!했|끝|마)|(${RECORD}|${PLAN}|일) 들`,

@@ -9,7 +9,7 @@ const CLAUSE_BOUNDARY = joinAlternatives(
   '\\s(?=(그리고|그다음에?|그 다음에?|또|아 맞다|아 참)\\s)',
   '(?<=(잡|넣|적|주|놓|맞추|지우|옮기|바꾸|미루|(추가|등록|취소|삭제|설정|변경|완료)하)고)\\s',
   `(?<=줘|줘요|주세요|줄래|${PAST}(어|어요|다|고|는데)|습니다|야\\s?(돼|해|겠다))\\s`,
-  `\\s(?=${TIME})`,
+  `(?<!${TIME}\\s?(이?랑|하고|[과와]))\\s(?=${TIME})`,
 );
 
 export const speech: SpeechVocabulary = {
@@ -37,7 +37,7 @@ export const speech: SpeechVocabulary = {
   timeList: compileKorean(`${TIME}( (이?랑|하고|[과와]|그리고) ${TIME})+`),
   isVerbFinal: true,
   backReference: compileKorean(
-    '^(그거|그것|그걸|이거|이것)|(이름|제목)[을은]? .{0,20}(붙여|지어|으?로 해)',
+    '^(그거|그것|그걸|이거|이것|취소됐|못\\s)|(이름|제목)[을은]? .{0,20}(붙여|지어|으?로 해)',
   ),
   smallTalk: [
     [

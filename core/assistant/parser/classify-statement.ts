@@ -1,0 +1,93 @@
+import { chooseCreation, hasTaskField } from './choose-creation';
+import type { Clause, IntentKind } from './clause';
+import {
+  countWords,
+  hasExactTime,
+  hasFeeling,
+  isCommand,
+  isOffTopic,
+  isQuestion,
+} from './clause-traits';
+import { getDateDirection } from './date-direction';
+import { removePlaceholders } from './mask-times';
+
+/** Requests to an assistant are shorter than this; longer speech is someone telling a story. */
+const MIN_STORY_WORD_COUNT = 20;
+/** A shorter remark in the present tense needs a feeling word to be a diary entry. */
+const MIN_REFLECTION_WORD_COUNT = 10;
+const MAX_NOTE_WORD_COUNT = 12;
+const MAX_UNFAMILIAR_PLAN_WORD_COUNT = 4;
+
+/** Whether the time and the words together show a plan. The vaguer the time, the more words must show. */
+function isScheduled(clause: Clause): boolean {
+  const { time } = clause;
+  if (!time) return false;
+  if (hasExactTime(clause) || time.isAllDay) return true;
+  if (hasFeeling(clause) || clause.hasSignal('generalQuestion')) return false;
+  if (clause.hasSignal('planNoun') || hasTaskField(clause)) return true;
+
+  const isNamedDay = time.date?.kind === 'weekday' || time.date?.kind === 'calendar';
+  const isAhead = getDateDirection(time) === 'future';
+  if (clause.hasSignal('planStatement')) return isNamedDay || isAhead;
+  const isShort = countWords(clause) <= MAX_UNFAMILIAR_PLAN_WORD_COUNT;
+  return isShort && (isNamedDay || (isAhead && Boolean(time.dayPart)));
+}
+
+/** A plan or a chore that is only named: "Dentist Thursday at 2", "Buy milk". */
+function isNote(clause: Clause): boolean {
+  if (countWords(clause) > MAX_NOTE_WORD_COUNT || !removePlaceholders(clause.text)) return false;
+  if (clause.hasSignal('chore')) return true;
+  if (clause.hasSignal('pastTense') || !isScheduled(clause)) return false;
+  if (!clause.hasSignal('fullSentence')) return true;
+  return hasExactTime(clause) && (Boolean(clause.time?.date) || clause.hasSignal('planNoun'));
+}
+
+function classifyPlan(clause: Clause): IntentKind | null {
+  if (getDateDirection(clause.time) === 'past') return null;
+  const isDatedObligation = clause.hasSignal('obligation') && clause.time !== null;
+  if (isOffTopic(clause) && !isDatedObligation) return null;
+  if (clause.hasSignal('obligation')) return chooseCreation(clause);
+  if (clause.hasSignal('tentative')) return null;
+  if (clause.hasSignal('planStatement') && isScheduled(clause)) return 'createEvent';
+  return isNote(clause) ? chooseCreation(clause) : null;
+}
+
+/** "That was a great song" reacts to a service, whereas "I listened to songs" tells of the day. */
+function isAboutOwnLife(clause: Clause): boolean {
+  if (clause.hasSignal('addressee')) return false;
+  return !clause.hasSignal('foreignTopic') || clause.hasSignal('narration');
+}
+
+function isDescription(clause: Clause): boolean {
+  if (!isAboutOwnLife(clause) || countWords(clause) === 1) return false;
+  if (clause.hasSignal('pastTense')) return clause.hasSignal('personalStory') || hasFeeling(clause);
+  if (!clause.hasSignal('personalStory') || clause.hasSignal('foreignTopic')) return false;
+  if (hasFeeling(clause)) return true;
+  return countWords(clause) >= MIN_REFLECTION_WORD_COUNT && !clause.hasSignal('recordNoun');
+}
+
+/** A story that is plain even when it opens like a request: "Read a great book and loved it". */
+export function classifyStory(clause: Clause): IntentKind | null {
+  if (!clause.hasSignal('pastTense') || !clause.hasSignal('personalStory')) return null;
+  if (isQuestion(clause) || isCommand(clause)) return null;
+  const mentionsRecord = clause.hasSignal('recordNoun');
+  if (countWords(clause) >= MIN_STORY_WORD_COUNT) {
+    return mentionsRecord && clause.hasSignal('lookupCommand') ? null : 'createDiaryEntry';
+  }
+  return !mentionsRecord && isAboutOwnLife(clause) && hasFeeling(clause)
+    ? 'createDiaryEntry'
+    : null;
+}
+
+/** A clause that neither commands nor asks: a finished chore, a plan or a description of the day. */
+export function classifyStatement(clause: Clause): IntentKind | null {
+  if (isQuestion(clause) || clause.hasSignal('foreignCommand')) return null;
+  // "Open house Saturday at 2" only starts like a lookup.
+  const isTimedNote = hasExactTime(clause) && !clause.hasSignal('addressee');
+  if (clause.hasSignal('lookupCommand') && !isTimedNote) return null;
+
+  if (countWords(clause) >= MIN_STORY_WORD_COUNT) return 'createDiaryEntry';
+  const isChoreReport = clause.hasSignal('choreReport') && !clause.hasSignal('planStatement');
+  if (isChoreReport && isAboutOwnLife(clause)) return 'complete';
+  return classifyPlan(clause) ?? (isDescription(clause) ? 'createDiaryEntry' : null);
+}

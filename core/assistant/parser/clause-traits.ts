@@ -1,0 +1,36 @@
+import type { Clause } from './clause';
+import { detectMood } from './detect-mood';
+
+const SINGLE_QUESTION_PATTERN = /^(?:[^.!]|\.(?! [A-Z가-힣])){0,300}\?$/;
+
+export function countWords({ text }: Clause): number {
+  return text.split(' ').length;
+}
+
+/** Whether the clause names an exact moment: a clock time or an offset from now. */
+export function hasExactTime({ time }: Clause): boolean {
+  return Boolean(time?.clock ?? time?.offsetMin);
+}
+
+export function hasFeeling({ text, vocabulary }: Clause): boolean {
+  return detectMood(text, vocabulary) !== null;
+}
+
+/** Whether the clause tells the assistant to write or change a record. */
+export function isCommand(clause: Clause): boolean {
+  return (
+    clause.hasSignal('addCommand', 'remindCommand', 'notifyCommand', 'tellCommand') ||
+    clause.hasSignal('updateCommand', 'completeCommand', 'deleteCommand', 'imageCommand')
+  );
+}
+
+export function isQuestion(clause: Clause): boolean {
+  if (clause.hasSignal('question') || SINGLE_QUESTION_PATTERN.test(clause.sourceText)) return true;
+  return clause.hasSignal('impliedQuestion') && !hasExactTime(clause);
+}
+
+/** "Add this song to my favourites" is off topic, whereas "add buy a lamp" notes a chore. */
+export function isOffTopic(clause: Clause): boolean {
+  if (!clause.hasSignal('foreignTopic') || clause.hasSignal('recordNoun')) return false;
+  return !(clause.hasSignal('chore') && isCommand(clause));
+}
