@@ -14,6 +14,7 @@ const DATE_PATTERNS = {
   month: { en: 'MMMM', ko: 'M월' },
   shortMonth: { en: 'MMM', ko: 'M월' },
   monthYear: { en: 'MMMM y', ko: 'y년 M월' },
+  shortMonthYear: { en: 'MMM y', ko: 'y년 M월' },
   monthDay: { en: 'MMM d', ko: 'M월 d일' },
   short: { en: 'EEE, MMM d', ko: 'M월 d일 (EEE)' },
   shortWithYear: { en: 'EEE, MMM d, y', ko: 'y년 M월 d일 (EEE)' },

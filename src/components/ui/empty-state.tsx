@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './app-text';
 import { Button } from './button';
@@ -7,20 +7,30 @@ import { Glow } from './glow';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 
+const SHORT_WINDOW_HEIGHT = 700;
+
 interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
   action?: { label: string; icon?: IconName; onPress: () => void };
+  children?: ReactNode;
 }
 
 /** Fills the space where content would be, for the empty, error and offline states. */
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View className="grow justify-center">
-      <View className="items-center gap-2 px-4 py-12">
+      <View className={`items-center gap-2 px-4 ${isCompact ? 'py-0' : 'py-12'}`}>
         <Glow className="inset-x-0 -inset-y-6" />
-        <IconTile icon={icon} size={70} />
+        {!isCompact && <IconTile icon={icon} size={70} />}
         <AppText role="heading" variant="title" className="pt-3 text-center">
           {title}
         </AppText>
@@ -28,6 +38,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
           {message}
         </AppText>
         {action && <Button {...action} className="mt-3" />}
+        {children}
       </View>
     </View>
   );
