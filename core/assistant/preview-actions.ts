@@ -5,6 +5,7 @@ import { parseUtterance, type TimeSpan } from './parser/parse-utterance';
 import type { Outcome } from './planner/outcome';
 import { MAX_ACTION_COUNT, planActions } from './planner/plan-actions';
 import { buildEmptyContext, type Utterance } from './planner/plan-context';
+import { hasNewValue } from './planner/plan-update';
 import { getRecordTitle, type TypedRecord } from './planner/typed-record';
 
 interface IntentSummary {
@@ -90,5 +91,11 @@ export function previewActions(text: string, context: Omit<Utterance, 'text'>): 
       ];
     return summary ? [{ ...summary, record: null, timeSpans }] : [];
   });
-  return { actions, isComplete: outcomes.length > 0 && !outcomes.some(mayContinue) };
+  const lacksNewValue = parsedActions.some(
+    ({ intent }) => intent.kind === 'update' && !hasNewValue(intent),
+  );
+  return {
+    actions,
+    isComplete: outcomes.length > 0 && !lacksNewValue && !outcomes.some(mayContinue),
+  };
 }

@@ -1,12 +1,15 @@
 import type { EventTiming } from '../records/event';
 import type { Instant } from '../records/fields';
 import type { RecordQuery } from '../records/record-query';
+import { buildKeywordTokens } from '../records/search-tokens';
 import { getEventDateRange } from '../scheduling/event-timing';
 import { type DateRange, toInterval } from '../scheduling/local-time';
 import { buildEventsInRangeQuery } from './calendar';
 import { buildDoneTasksQuery } from './tasks';
 
 const MAX_COMPLETED_TASK_COUNT = 1_000;
+/** Firestore's limit for `array-contains-any`. */
+const MAX_DISJUNCTION_COUNT = 30;
 const MESSAGE_PAGE_SIZE = 200;
 
 /** Latest first. */
@@ -61,12 +64,13 @@ export function buildOverlapCandidatesQuery(
   };
 }
 
-/** Narrows `query` to the records that have the search token. */
-export function addTokenFilter(query: RecordQuery, token: string): RecordQuery {
+/** Narrows `query` to the records that have any of the word's search tokens. */
+export function addTokenFilter(query: RecordQuery, word: string): RecordQuery {
+  const tokens = buildKeywordTokens(word).slice(0, MAX_DISJUNCTION_COUNT);
   return {
     ...query,
     filters: [
-      { field: 'searchTokens', operator: 'array-contains', value: token },
+      { field: 'searchTokens', operator: 'array-contains-any', value: tokens },
       ...query.filters,
     ],
   };

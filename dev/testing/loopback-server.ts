@@ -57,3 +57,13 @@ export async function startLoopbackServer(
     },
   };
 }
+
+/** A `chat/completions` response whose message is `content`. */
+export function buildCompletionResponse(
+  content: string,
+  finishReason: string = 'stop',
+): LoopbackResponse {
+  return {
+    body: { choices: [{ message: { role: 'assistant', content }, finish_reason: finishReason }] },
+  };
+}

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
 import type { CallableName, ResponseOf } from '@core/api/callables';
-import type { CollectionName, RecordOf } from '@core/records/collections';
+import { type CollectionName, parseRecord, type RecordOf } from '@core/records/collections';
+import type { LocalDate } from '@core/records/fields';
 import { buildCreateMutation } from '@core/records/mutation';
+import type { UsageCounter } from '@core/records/usage-day';
 import type { UserProfile } from '@core/records/user-profile';
 import { buildProfile } from '@core/testing/builders';
 
@@ -74,6 +76,16 @@ export async function seedRecords<C extends CollectionName>(
       buildCreateMutation<CollectionName>(collection, { ...record, userId: user.userId }),
     ),
   );
+}
+
+export function seedUsage(
+  user: TestUser,
+  date: LocalDate,
+  counts: Partial<Record<UsageCounter, number>>,
+): Promise<void> {
+  return seedRecords(user, 'usageDays', [
+    parseRecord('usageDays', { ...counts, id: date, date, userId: user.userId }),
+  ]);
 }
 
 export function listRecords<C extends CollectionName>(

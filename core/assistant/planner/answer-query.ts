@@ -54,12 +54,17 @@ function listQueryTenses({ topic, keywords, tense }: Query): Tense[] {
 }
 
 export function buildQuerySearch(query: Query, context: PlanContext): RecordSearch {
+  const range = isOpenEnded(query) ? null : resolveQueryRange(query, context);
+  const today = getToday(context);
+  const includesToday = range !== null && range.startDate <= today && today <= range.endDate;
   const isAggregate = query.topic === 'mood' || query.topic === 'freeTime';
   return {
     types: listQueryTypes(query),
     keywords: isAggregate ? [] : query.keywords,
-    range: isOpenEnded(query) ? null : resolveQueryRange(query, context),
+    range,
     tenses: listQueryTenses(query),
+    includesOpenTasks:
+      includesToday && query.tense === 'future' && query.recordTypes.includes('task'),
   };
 }
 

@@ -16,9 +16,14 @@ export const DELETE_WORDS = buildWordSet(
   '삭제 삭제해 삭제해줘 삭제해주세요 지워 지워줘 지워주세요',
 );
 
-export const NO_WORDS = buildWordSet(
-  "no nope not don't cancel never mind nevermind forget stop keep leave skip neither none",
-  '아니 아니요 아니오 아뇨 아니야 아냐 취소 취소해 취소해줘 취소해주세요 취소할게 됐어 됐어요 그만 괜찮아 괜찮아요 놔둬 하지 지우지 삭제하지 하지마 마 마세요',
+export const NO_WORDS = buildWordSet('no nope', '아니 아니요 아니오 아뇨 아니야 아냐');
+
+/** Alone, these drop the question. With a "yes" or a record's name, they ask for a deletion. */
+export const CANCEL_WORDS = buildWordSet('cancel', '취소 취소해 취소해줘 취소해주세요 취소할게');
+
+export const DISMISS_WORDS = buildWordSet(
+  "not don't never mind nevermind forget stop keep leave skip neither none",
+  '됐어 됐어요 그만 괜찮아 괜찮아요 놔둬 하지 지우지 삭제하지 취소하지 하지마 마 마세요',
 );
 
 export const ALL_WORDS = buildWordSet('all both', '둘 둘다 다 전부 모두');

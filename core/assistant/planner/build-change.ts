@@ -65,13 +65,15 @@ export function buildChange(
   const refs = effectiveMutations.map(getMutationRef);
   const updatedRecords = applyMutations(records, effectiveMutations);
   const [subject] = refs.map((ref) => findRecord(updatedRecords, ref) ?? findRecord(records, ref));
-  if (!subject) return buildRejection('noChange');
 
   const changes = refs.map((ref) => ({
     collection: COLLECTION_BY_ACTION_TYPE[ref.type],
     id: ref.id,
     ...diffRecords(findRecord(records, ref)?.record, findRecord(updatedRecords, ref)?.record),
   }));
+  const isVisible = changes.some(({ after }) => after === null || Object.keys(after).length > 0);
+  if (!subject || !isVisible) return buildRejection('noChange');
+
   const isFinal = subject.type === 'diary' && action === 'deleted';
   return {
     kind: 'change',

@@ -69,10 +69,16 @@ export function getScheduledEvent(outcome: Outcome): CalendarEvent | null {
     : null;
 }
 
-function addConflicts(outcome: Outcome, records: TypedRecord[]): Outcome {
-  const event = getScheduledEvent(outcome);
-  if (!event || outcome.kind !== 'change') return outcome;
-  return { ...outcome, conflicts: findOverlappingEvents(event, listEvents(records)) };
+/** Of two events in one utterance that overlap, only the later one reports it. */
+function addConflicts(outcomes: Outcome[], records: TypedRecord[]): Outcome[] {
+  const scheduledEvents = outcomes.map(getScheduledEvent);
+  return outcomes.map((outcome, index) => {
+    const event = scheduledEvents[index];
+    if (!event || outcome.kind !== 'change') return outcome;
+    const laterIds = scheduledEvents.slice(index + 1).map((laterEvent) => laterEvent?.id);
+    const candidates = listEvents(records).filter(({ id }) => !laterIds.includes(id));
+    return { ...outcome, conflicts: findOverlappingEvents(event, candidates) };
+  });
 }
 
 /** Decides what each intent does. Pure: it reads only `initialContext` and writes nothing. */
@@ -86,5 +92,5 @@ export function planActions(intents: Intent[], initialContext: PlanContext): Pla
   }
   // Overlaps are checked last, so that swapping two events in one utterance reports none.
   const { records } = context;
-  return { outcomes: outcomes.map((outcome) => addConflicts(outcome, records)), records };
+  return { outcomes: addConflicts(outcomes, records), records };
 }

@@ -194,7 +194,7 @@ function planDiaryUpdate(intent: UpdateIntent, entry: DiaryEntry, context: PlanC
   );
 }
 
-function hasNewValue({
+export function hasNewValue({
   title,
   time,
   shiftMin,

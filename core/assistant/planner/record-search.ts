@@ -1,10 +1,10 @@
-import { buildKeywordTokens } from '../../records/search-tokens';
+import { buildKeywordTokens, splitWords } from '../../records/search-tokens';
 import { getEventDateRange } from '../../scheduling/event-timing';
 import type { DateRange } from '../../scheduling/local-time';
 import type { RecordType } from '../intent';
 import type { Tense } from '../time/time-resolution';
 import { getToday, type PlanContext } from './plan-context';
-import { getRecordDate, getRecordInstant, type TypedRecord } from './typed-record';
+import { getRecordDate, getRecordInstant, getRecordTitle, type TypedRecord } from './typed-record';
 
 /** What an intent looks for. It yields the Firestore queries and then filters their results. */
 export interface RecordSearch {
@@ -13,6 +13,8 @@ export interface RecordSearch {
   range: DateRange | null;
   /** The directions in which to read from now when there is no `range`. */
   tenses: Tense[];
+  /** Whether overdue and undated open tasks count as within `range`. */
+  includesOpenTasks?: boolean;
 }
 
 export interface SearchResult {
@@ -21,13 +23,18 @@ export interface SearchResult {
   isPartialMatch: boolean;
 }
 
+const KOREAN_COMPOUND_PATTERN = /^[가-힣]{3,}$/;
 const LAST_SORT_KEY = '9999';
 
 function isInRange(
   item: TypedRecord,
-  { startDate, endDate }: DateRange,
+  { range, includesOpenTasks }: RecordSearch,
   timeZone: string,
 ): boolean {
+  if (!range) return true;
+  const { startDate, endDate } = range;
+  if (includesOpenTasks && item.type === 'task')
+    return (item.record.dueDate ?? startDate) <= endDate;
   if (item.type === 'event') {
     const eventRange = getEventDateRange(item.record, timeZone);
     return eventRange.startDate <= endDate && eventRange.endDate >= startDate;
@@ -74,9 +81,14 @@ function sortByTime(records: TypedRecord[], timeZone: string): TypedRecord[] {
     .map(({ item }) => item);
 }
 
-export function hasKeyword({ record }: TypedRecord, keyword: string): boolean {
+export function hasKeyword(item: TypedRecord, keyword: string): boolean {
   const tokens = buildKeywordTokens(keyword);
-  return tokens.length > 0 && tokens.every((token) => record.searchTokens.includes(token));
+  if (tokens.length > 0 && tokens.every((token) => item.record.searchTokens.includes(token)))
+    return true;
+
+  // Speech recognition spaces Korean compounds either way, so 팀회의 must find 팀 회의.
+  const text = item.type === 'diary' ? item.record.polishedText : getRecordTitle(item);
+  return KOREAN_COMPOUND_PATTERN.test(keyword) && splitWords(text).join('').includes(keyword);
 }
 
 /** Keeps the records that have the most keywords. */
@@ -94,11 +106,11 @@ export function matchKeywords(records: TypedRecord[], keywords: string[]): Searc
 
 /** The loaded records of the search's types and range, earliest first. */
 export function listCandidates(
-  { types, range }: RecordSearch,
+  search: RecordSearch,
   { records, timeZone }: PlanContext,
 ): TypedRecord[] {
   const candidates = records.filter(
-    (item) => isListed(item, types) && (!range || isInRange(item, range, timeZone)),
+    (item) => isListed(item, search.types) && isInRange(item, search, timeZone),
   );
   return sortByTime(candidates, timeZone);
 }

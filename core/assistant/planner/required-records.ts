@@ -15,7 +15,7 @@ import {
 import { buildScheduledRemindersQuery } from '../../queries/reminders';
 import { buildDoneTasksQuery, buildOpenTasksQuery } from '../../queries/tasks';
 import type { RecordQuery } from '../../records/record-query';
-import { buildKeywordTokens, splitWords } from '../../records/search-tokens';
+import { splitWords } from '../../records/search-tokens';
 import type { DateRange } from '../../scheduling/local-time';
 import type { Intent, RecordType } from '../intent';
 import { buildQuerySearch } from './answer-query';
@@ -32,11 +32,17 @@ const EARLIEST_DATE = '0001-01-01';
 
 type QueriesByType = Record<RecordType, RecordQuery[]>;
 
-function buildRangeQueries(range: DateRange, timeZone: string): QueriesByType {
+function buildRangeQueries(
+  range: DateRange,
+  { includesOpenTasks }: RecordSearch,
+  timeZone: string,
+): QueriesByType {
   return {
     event: [buildEventsInRangeQuery(range, timeZone)],
     reminder: [buildRemindersInRangeQuery(range, timeZone)],
-    task: [buildTasksDueInRangeQuery(range), buildTasksCompletedInRangeQuery(range, timeZone)],
+    task: includesOpenTasks
+      ? [buildOpenTasksQuery()]
+      : [buildTasksDueInRangeQuery(range), buildTasksCompletedInRangeQuery(range, timeZone)],
     diary: [buildDiaryEntriesInRangeQuery(range)],
   };
 }
@@ -68,19 +74,18 @@ function buildNearestQueries({ tenses }: RecordSearch, context: PlanContext): Qu
 
 function buildSearchQueries(search: RecordSearch, context: PlanContext): RecordQuery[] {
   const queriesByType = search.range
-    ? buildRangeQueries(search.range, context.timeZone)
+    ? buildRangeQueries(search.range, search, context.timeZone)
     : buildNearestQueries(search, context);
   const queries = search.types.flatMap((type) => queriesByType[type]);
   if (search.keywords.length === 0) return queries;
 
-  // A query takes one token. With a query for each word, a common word cannot crowd out a rare one.
-  const tokens = splitWords(search.keywords.join(' '))
+  // With a query for each word, a common word cannot crowd out a rare one.
+  const words = splitWords(search.keywords.join(' '))
     .sort((first, second) => second.length - first.length)
-    .slice(0, MAX_QUERIED_WORD_COUNT)
-    .flatMap((word) => buildKeywordTokens(word).slice(0, 1));
+    .slice(0, MAX_QUERIED_WORD_COUNT);
   return queries.flatMap((query) =>
-    tokens.map((token) => ({
-      ...addTokenFilter(query, token),
+    words.map((word) => ({
+      ...addTokenFilter(query, word),
       limit: search.range ? query.limit : NEAREST_RECORD_COUNT,
     })),
   );

@@ -5,16 +5,15 @@ import { parseUtterance } from '../parser/parse-utterance';
 import { extractTimeAnswer, extractTimes } from '../time/extract-times';
 import { mergeTimeExpressions } from '../time/merge-time-expressions';
 import type { TimeExpression } from '../time/time-expression';
+import { ALL_WORDS, CANCEL_WORDS, DELETE_WORDS, NO_WORDS, YES_WORDS } from './answer-vocabulary';
 import {
-  ALL_WORDS,
-  DELETE_WORDS,
-  FILLER_WORDS,
-  LAST_WORDS,
-  NO_WORDS,
-  ORDINAL_WORDS,
-  YES_WORDS,
-} from './answer-vocabulary';
-import type { ClarificationOption, Conversation, PendingClarification } from './conversation';
+  consistsOf,
+  findChosenOption,
+  includesAny,
+  isCancellation,
+  listContentWords,
+} from './choose-option';
+import type { Conversation, PendingClarification } from './conversation';
 import { findTargets, pinTarget } from './find-targets';
 import { buildRejection, isTimedIntent, type Outcome } from './outcome';
 import type { PlanContext } from './plan-context';
@@ -23,45 +22,9 @@ import { findRecords, toRecordRef } from './typed-record';
 /** What a message means: intents to plan in `context`, or an outcome that needs no planning. */
 export type Interpretation = { intents: Intent[]; context: PlanContext } | { outcome: Outcome };
 
+const MAX_BARE_TIME_WORD_COUNT = 2;
 const TRAILING_PUNCTUATION_PATTERN = /[.!\s]+$/;
 const POLITE_ENDING_PATTERN = /(?<=[가-힣]{2})(이요|요|으로|로)$/;
-
-function listContentWords(text: string): string[] {
-  return splitWords(text).filter((word) => !FILLER_WORDS.has(word));
-}
-
-function consistsOf(words: string[], ...vocabularies: Set<string>[]): boolean {
-  return (
-    words.length > 0 &&
-    words.every((word) => vocabularies.some((vocabulary) => vocabulary.has(word)))
-  );
-}
-
-function isCancellation(text: string): boolean {
-  const words = listContentWords(text);
-  return (
-    words.some((word) => NO_WORDS.has(word)) && consistsOf(words, NO_WORDS, YES_WORDS, DELETE_WORDS)
-  );
-}
-
-/** The option that was tapped, repeated, or chosen by "yes" or "the second one". */
-function findChosenOption(
-  { field, intent, options }: PendingClarification,
-  text: string,
-): ClarificationOption | undefined {
-  const spelling = splitWords(text).join('');
-  const repeatedOption = options.find(({ label }) => splitWords(label).join('') === spelling);
-  if (repeatedOption) return repeatedOption;
-
-  const words = listContentWords(text);
-  if (field === 'confirmation') {
-    const vocabularies =
-      intent.kind === 'delete' ? [YES_WORDS, ALL_WORDS, DELETE_WORDS] : [YES_WORDS, ALL_WORDS];
-    return consistsOf(words, ...vocabularies) ? options[0] : undefined;
-  }
-  if (consistsOf(words, LAST_WORDS)) return options.at(-1);
-  return options[ORDINAL_WORDS.findIndex((vocabulary) => consistsOf(words, vocabulary))];
-}
 
 /** Separates the transcript's time phrases from its other content words. */
 function splitTimeAndWords({ transcript, language }: PlanContext): {
@@ -89,9 +52,12 @@ function splitTimeAndWords({ transcript, language }: PlanContext): {
 function readTimeAnswer(context: PlanContext): TimeExpression | null {
   const { time, words } = splitTimeAndWords(context);
   if (time) return words.length === 0 ? time : null;
-  return words.length <= 2
-    ? extractTimeAnswer(context.transcript, detectLanguage(context.transcript, context.language))
-    : null;
+  // A bare "evening" or "3" is a time here, unless it is part of something else: "good evening".
+  const { transcript, language } = context;
+  const isBare =
+    words.length <= MAX_BARE_TIME_WORD_COUNT &&
+    parseUtterance(transcript, language).actions.length === 0;
+  return isBare ? extractTimeAnswer(transcript, detectLanguage(transcript, language)) : null;
 }
 
 /** "Both", or a description that fits one of the offered records: "the Friday one". */
@@ -102,7 +68,7 @@ function applyRecordAnswer(
   if (!('target' in intent)) return null;
   const { time, words } = splitTimeAndWords(context);
   const keywords = words
-    .filter((word) => intent.kind !== 'delete' || !DELETE_WORDS.has(word))
+    .filter((word) => intent.kind !== 'delete' || !includesAny([word], DELETE_WORDS, CANCEL_WORDS))
     .map((word) => word.replace(POLITE_ENDING_PATTERN, ''));
   if (!time && consistsOf(keywords, ALL_WORDS)) return options.flatMap(({ intents }) => intents);
   if (!time && keywords.length === 0) return null;
@@ -117,25 +83,27 @@ function applyRecordAnswer(
     : null;
 }
 
-/** The transcript as a title, or null if it is a question or a complete request of its own. */
-function readTitleAnswer({ transcript, language }: PlanContext): string | null {
+/** The transcript as a title, with any time said along with it. Null if it is another kind of request. */
+function readTitleAnswer({
+  transcript,
+  language,
+}: PlanContext): { title: string; time?: TimeExpression | null } | null {
   const [action, ...otherActions] = parseUtterance(transcript, language).actions;
   if (otherActions.length > 0 || transcript.includes('?')) return null;
   if (!action) {
-    const title = transcript.replace(TRAILING_PUNCTUATION_PATTERN, '').trim();
-    return title.charAt(0).toUpperCase() + title.slice(1);
+    const text = transcript.replace(TRAILING_PUNCTUATION_PATTERN, '').trim();
+    return { title: text.charAt(0).toUpperCase() + text.slice(1) };
   }
   const { intent } = action;
-  const isBareTitle =
-    (intent.kind === 'createEvent' || intent.kind === 'createTask') && !intent.time;
-  return isBareTitle ? intent.title : null;
+  return intent.kind === 'createEvent' || intent.kind === 'createTask' ? intent : null;
 }
 
 function applyTitleAnswer({ intent }: PendingClarification, context: PlanContext): Intent[] | null {
-  const title = readTitleAnswer(context);
+  const { title, time } = readTitleAnswer(context) ?? {};
   if (!title) return null;
-  if (intent.kind === 'image') return [{ ...intent, prompt: title }];
-  return 'title' in intent ? [{ ...intent, title }] : null;
+  if (intent.kind === 'image') return time ? null : [{ ...intent, prompt: title }];
+  if (!isTimedIntent(intent)) return null;
+  return [{ ...intent, title, time: time ? mergeTimeExpressions(intent.time, time) : intent.time }];
 }
 
 interface ClarifiedRequest {
@@ -176,7 +144,7 @@ export function resumeClarification(
   const pending = conversation.pendingClarification;
   if (!pending) return null;
   // Also after the timeout, when "Cancel" would otherwise delete the record last discussed.
-  if (isCancellation(context.transcript)) return { outcome: buildRejection('cancelled') };
+  if (isCancellation(pending, context.transcript)) return { outcome: buildRejection('cancelled') };
 
   const request = applyAnswer(pending, context);
   if (!request) return null;

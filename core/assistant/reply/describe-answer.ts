@@ -46,6 +46,12 @@ function describeRecord(
     : phrases.scheduled(title, when, tense);
 }
 
+function describeLocation({ type, record }: TypedRecord, formatter: ReplyFormatter): string[] {
+  return type === 'event' && record.location
+    ? [formatter.phrases.answers.location(record.location)]
+    : [];
+}
+
 /** Names the first few records, so that the answer is complete when it is only heard. */
 function summarizeRecords(
   { records, range }: AnswerOf<'records'>,
@@ -105,8 +111,13 @@ function describeRecords(
     : [];
   const isListing =
     query.topic === 'list' && query.keywords.length === 0 && firstRecord.type !== 'diary';
-  if (records.length === 1 && !isListing)
-    return [...caveats, describeRecord(firstRecord, answer, tense, formatter)];
+  if (records.length === 1 && !isListing) {
+    return [
+      ...caveats,
+      describeRecord(firstRecord, answer, tense, formatter),
+      ...describeLocation(firstRecord, formatter),
+    ];
+  }
   return [
     ...caveats,
     describeRecordList(answer, tense, formatter),

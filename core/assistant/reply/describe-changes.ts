@@ -25,10 +25,8 @@ function describeChange(change: Change, formatter: ReplyFormatter): string {
   return action === 'updated' ? describeUpdate(change, formatter) : phrases[action](title);
 }
 
-function listEventWarnings(
-  { subject, conflicts, isReminderAdjusted }: Change,
-  formatter: ReplyFormatter,
-): string[] {
+function listEventWarnings(change: Change, formatter: ReplyFormatter): string[] {
+  const { action, subject, conflicts, isReminderAdjusted } = change;
   if (subject.type !== 'event') return [];
   const { grammar, changes: phrases } = formatter.phrases;
   const title = formatter.formatTitle(subject);
@@ -40,7 +38,10 @@ function listEventWarnings(
       phrases.overlap(title, grammar.formatList(conflicts.map((event) => quoteText(event.title)))),
     );
   }
-  if (isReminderAdjusted) {
+  if (
+    isReminderAdjusted ||
+    (action === 'updated' && hasChangedField(change, 'reminderOffsetMin'))
+  ) {
     warnings.push(
       offsetMin ? phrases.reminderAdjusted(title, offsetMin) : phrases.reminderOmitted(title),
     );

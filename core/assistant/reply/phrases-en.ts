@@ -137,12 +137,13 @@ export const ENGLISH_PHRASES: Phrases = {
     next: (title, when) => `Next up is ${title} ${toAdverbial(when)}.`,
     scheduled: (title, when, tense) =>
       `${title} ${tense === 'past' ? 'was' : 'is'} ${toAdverbial(when)}.`,
+    location: (location) => `The place is ${location}.`,
     openTask: (title, day) => (day ? `${title} is due ${day}.` : `${title} is on your task list.`),
     doneTask: (title, day) => `You finished ${title} ${toAdverbial(day)}.`,
     diaryMention: (keywords, day) =>
       keywords
         ? `Your diary mentions ${keywords} ${toAdverbial(day)}.`
-        : `You wrote in your diary ${toAdverbial(day)}.`,
+        : `Here’s your diary for ${day}.`,
     free: (when) => `You’re free ${toAdverbial(when)}.`,
     freeSlots: (slots, day) => `You’re free ${slots} ${toAdverbial(day)}.`,
     busy: (titles) => `You have ${titles} then.`,

@@ -1,7 +1,6 @@
+import { appendHonorific } from '../../formatting/korean-honorific';
 import { appendParticle } from './korean-particles';
 import type { Phrases } from './phrases';
-
-const HONORIFIC_PATTERN = /(님|씨)$/;
 
 const NOUNS = { event: '일정', reminder: '알림', task: '할 일', diary: '일기' };
 const PRIORITY_WORDS = { high: '높음', medium: '보통', low: '낮음' };
@@ -21,7 +20,7 @@ function joinWords(...words: string[]): string {
 
 export const KOREAN_PHRASES: Phrases = {
   grammar: {
-    formatUserName: (callName) => (HONORIFIC_PATTERN.test(callName) ? callName : `${callName}님`),
+    formatUserName: appendHonorific,
     addressUser: (sentence, userName) => `${userName}, ${sentence}`,
     formatClock: (hour, minute) =>
       joinWords(
@@ -140,11 +139,12 @@ export const KOREAN_PHRASES: Phrases = {
       tense === 'past'
         ? `${when} ${appendParticle(title, '이/가')} 있었어요.`
         : `${appendParticle(title, '은/는')} ${appendParticle(when, '이에요/예요')}.`,
+    location: (location) => `장소는 ${appendParticle(location, '이에요/예요')}.`,
     openTask: (title, day) =>
       `${appendParticle(title, '은/는')} ${day ? `${day}까지예요` : '할 일에 남아 있어요'}.`,
     doneTask: (title, day) => `${appendParticle(title, '은/는')} ${day} 완료했어요.`,
     diaryMention: (keywords, day) =>
-      keywords ? `${day} 일기에 ${keywords} 이야기가 있어요.` : `${day} 일기가 있어요.`,
+      keywords ? `${day} 일기에 ${keywords} 이야기가 있어요.` : `${day} 일기를 찾았어요.`,
     free: (when) => `${appendParticle(when, '은/는')} 비어 있어요.`,
     freeSlots: (slots, day) => `${appendParticle(day, '은/는')} ${slots} 비어 있어요.`,
     busy: (titles) => `그때는 ${titles} 일정이 있어요.`,

@@ -74,6 +74,7 @@ export interface Phrases {
     summary(items: string, hasMore: boolean): string;
     next(title: string, when: string): string;
     scheduled(title: string, when: string, tense: Tense): string;
+    location(location: string): string;
     openTask(title: string, day: string): string;
     doneTask(title: string, day: string): string;
     diaryMention(keywords: string, day: string): string;

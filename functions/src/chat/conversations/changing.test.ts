@@ -1,0 +1,179 @@
+import { buildDiaryEntry, buildEvent, buildReminder, buildTask } from '@core/testing/builders';
+
+import {
+  createKoreanChat,
+  createOngoingChat,
+  type InMemoryChat,
+} from '../../../../dev/testing/in-memory-chat';
+
+let chat: InMemoryChat;
+
+beforeEach(() => {
+  chat = createOngoingChat();
+});
+
+describe('a follow-up', () => {
+  it.each([
+    ['make it 4pm', { start: '2027-03-11T07:00:00.000Z', end: '2027-03-11T07:30:00.000Z' }],
+    ['move it to Friday', { start: '2027-03-12T05:00:00.000Z', end: '2027-03-12T05:30:00.000Z' }],
+    [
+      'push it back an hour',
+      { start: '2027-03-11T06:00:00.000Z', end: '2027-03-11T06:30:00.000Z' },
+    ],
+    ['make it 2 hours', { start: '2027-03-11T05:00:00.000Z', end: '2027-03-11T07:00:00.000Z' }],
+    ['rename it to Checkup', { title: 'Checkup', start: '2027-03-11T05:00:00.000Z' }],
+  ])('"%s" changes the event last discussed', async (text, expectedFields) => {
+    await chat.sendMessage('Dentist Thursday at 2pm for 30 minutes');
+
+    await chat.sendMessage(text);
+
+    expect(chat.listRecords('events')).toMatchObject([expectedFields]);
+  });
+
+  it('moves the reminder with its event', async () => {
+    await chat.sendMessage('Dentist Thursday at 2pm');
+
+    await chat.sendMessage('make it 4pm');
+
+    expect(chat.listRecords('reminders')).toMatchObject([{ fireAt: '2027-03-11T06:45:00.000Z' }]);
+  });
+
+  it('reaches past small talk', async () => {
+    chat = createKoreanChat();
+    await chat.sendMessage('목요일 오후 2시에 치과');
+    await chat.sendMessage('고마워');
+
+    expect((await chat.sendMessage('그거 취소해줘')).text).toBe('민아님, “치과”를 삭제했어요.');
+  });
+
+  it('says so when nothing was discussed', async () => {
+    chat.seedRecords('events', [buildEvent()]);
+
+    expect((await chat.sendMessage('delete that')).text).toContain('I couldn’t find that one');
+  });
+});
+
+describe('a record named in speech', () => {
+  beforeEach(() => {
+    chat.seedRecords('events', [
+      buildEvent({ reminderId: 'event-1-reminder', reminderOffsetMin: 15 }),
+    ]);
+    chat.seedRecords('reminders', [
+      buildReminder({ id: 'event-1-reminder', text: 'Dentist', sourceEventId: 'event-1' }),
+    ]);
+    chat.seedRecords('tasks', [buildTask()]);
+  });
+
+  it('cancels the reminder of a deleted event', async () => {
+    await chat.sendMessage('Cancel the dentist');
+
+    expect(chat.listRecords('reminders')).toMatchObject([{ status: 'cancelled' }]);
+  });
+
+  it('keeps an event whose reminder is deleted', async () => {
+    await chat.sendMessage('Delete the dentist reminder');
+
+    expect(chat.listRecords('events')).toMatchObject([
+      { reminderId: null, reminderOffsetMin: null },
+    ]);
+  });
+
+  it('prefers an upcoming event to a past one', async () => {
+    chat.seedRecords('events', [
+      buildEvent({
+        id: 'past',
+        start: '2027-01-05T05:00:00.000Z',
+        end: '2027-01-05T06:00:00.000Z',
+      }),
+    ]);
+
+    await chat.sendMessage('Cancel the dentist');
+
+    expect(chat.listRecords('events')).toMatchObject([{ id: 'past' }]);
+  });
+
+  it.each([
+    ['Make the report task urgent', { priority: 'high' }],
+    ['Move the report to Friday', { dueDate: '2027-03-12' }],
+    ['Mark the report as done', { status: 'done', completedAt: '2027-03-10T01:00:00.000Z' }],
+    ['I finished the report', { status: 'done' }],
+  ])('"%s" changes the task', async (text, expectedFields) => {
+    await chat.sendMessage(text);
+
+    expect(chat.listRecords('tasks')).toMatchObject([expectedFields]);
+  });
+
+  it('saves a report that matches no task in the diary', async () => {
+    expect((await chat.sendMessage('I paid the gas bill')).actionRefs).toMatchObject([
+      { type: 'diary', action: 'created' },
+    ]);
+  });
+
+  it('asks before acting on a partial match', async () => {
+    chat.seedRecords('events', [buildEvent({ id: 'lunch', title: 'Lunch with Amy' })]);
+
+    expect((await chat.sendMessage('Cancel lunch with Ben')).text).toBe(
+      'Should I delete “Lunch with Amy”?',
+    );
+  });
+});
+
+describe('a bulk deletion', () => {
+  beforeEach(() => {
+    chat.seedRecords('events', [
+      buildEvent({ id: 'first' }),
+      buildEvent({ id: 'second' }),
+      buildEvent({
+        id: 'friday',
+        start: '2027-03-12T01:00:00.000Z',
+        end: '2027-03-12T02:00:00.000Z',
+      }),
+    ]);
+  });
+
+  it('asks first', async () => {
+    expect((await chat.sendMessage('Delete all my events tomorrow')).text).toBe(
+      'Should I delete 2 events?',
+    );
+  });
+
+  it.each(['Delete', 'yes please', 'yes, delete them all', 'yes, cancel them', '응 지워줘'])(
+    'proceeds on "%s"',
+    async (answer) => {
+      await chat.sendMessage('Delete all my events tomorrow');
+
+      await chat.sendMessage(answer);
+
+      expect(chat.listRecords('events')).toMatchObject([{ id: 'friday' }]);
+    },
+  );
+
+  it.each(['Cancel', 'no', "don't delete them", 'okay, never mind', '지우지 마'])(
+    'stops on "%s"',
+    async (answer) => {
+      await chat.sendMessage('Delete all my events tomorrow');
+
+      await chat.sendMessage(answer);
+
+      expect(chat.listRecords('events')).toHaveLength(3);
+    },
+  );
+});
+
+describe('deleting a diary entry', () => {
+  beforeEach(() => chat.seedRecords('diaryEntries', [buildDiaryEntry({ date: '2027-03-09' })]));
+
+  it('asks first', async () => {
+    expect((await chat.sendMessage("Delete yesterday's diary")).text).toBe(
+      'Should I delete that diary entry? This can’t be undone.',
+    );
+  });
+
+  it('leaves nothing to undo', async () => {
+    await chat.sendMessage("Delete yesterday's diary");
+
+    expect((await chat.sendMessage('Yes')).actionRefs).toMatchObject([
+      { action: 'deleted', title: '', changes: [] },
+    ]);
+  });
+});
