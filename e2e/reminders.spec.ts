@@ -78,7 +78,7 @@ test('with notifications denied, a reminder still saves under a warning', async 
   await getButton(page, 'New reminder').click();
 
   await page.getByRole('textbox', { name: 'Remind me to' }).fill('Stretch');
-  await page.getByRole('radio', { name: 'Tomorrow morning' }).click();
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
   await getButton(page, 'Save').click();
 
   await expect(getButton(page, 'Stretch, 9:00 AM')).toBeVisible();

@@ -75,6 +75,7 @@ describe('getForwardReading in English', () => {
 
   it.each([
     ['from 11 to 1pm', '2027-03-10 11:00 13:00'],
+    ['at 5 to 6pm', '2027-03-10 17:00 18:00'],
     ['from 9 to 5 tomorrow', '2027-03-11 09:00 17:00'],
     ['Fri 10-11am', '2027-03-12 10:00 11:00'],
     ['between six and seven in the evening', '2027-03-10 18:00 19:00'],

@@ -20,7 +20,7 @@ function joinDates(first: DateExpression, second: DateExpression): DateExpressio
   return applyDateScope(first, second) ?? applyDateScope(second, first);
 }
 
-/** Joins neighbouring parts of one time, such as a date and a clock. Returns null if they conflict. */
+/** Joins two parts of one time, such as a date and a clock. Returns null if they conflict. */
 export function joinParts(first: TimeExpression, second: TimeExpression): TimeExpression | null {
   if (first.offsetMin || second.offsetMin) return null;
   const hasConflict = SINGLE_VALUE_FIELDS.some(

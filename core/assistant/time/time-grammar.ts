@@ -11,7 +11,7 @@ export interface Surroundings {
   after: string;
 }
 
-/** Replaces every match of `pattern`. Context goes in lookarounds, so that spans map back exactly. */
+/** Replaces every match of `pattern`. Context goes in lookarounds, to keep spans exact. */
 export interface TextRewrite {
   pattern: RegExp;
   replace: (captures: Captures) => string;

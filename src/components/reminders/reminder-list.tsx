@@ -42,7 +42,6 @@ export function ReminderList({ onAdd }: { onAdd: () => void }): ReactElement {
 
   return (
     <GroupedList
-      key={filter}
       items={isUpcoming ? upcoming.records : done.records}
       getHeading={getHeading}
       // The key stops a recycled row from inheriting another reminder's swipe position.

@@ -1,4 +1,3 @@
-import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,7 +27,6 @@ export function DueDateField({ value, onChange }: DueDateFieldProps): ReactEleme
     { label: t('tasks.editor.noDueDate'), date: null },
     { label: formatter.formatDay(today), date: today },
     { label: formatter.formatDay(tomorrow), date: tomorrow },
-    { label: t('tasks.editor.nextWeek'), date: addLocalDays(today, daysInWeek) },
   ];
 
   async function pickDueDate(): Promise<void> {

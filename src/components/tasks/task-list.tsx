@@ -41,7 +41,6 @@ export function TaskList({ onAdd }: { onAdd: () => void }): ReactElement {
 
   return (
     <GroupedList
-      key={filter}
       items={tasks}
       getHeading={getHeading}
       renderRow={(task) => <TaskRow task={task} showsDueDate={isOpen} />}

@@ -9,7 +9,7 @@ export const reminders = {
   empty: {
     upcoming: {
       title: 'No reminders coming up',
-      message: 'Tap the mic and say “Remind me to call Mom in 30 minutes”, or add one yourself.',
+      message: 'Tap the mic and say “Remind me to call Mom in 30 minutes”.',
     },
     done: {
       title: 'No past reminders',
@@ -27,8 +27,8 @@ export const reminders = {
     time: 'Time',
     presets: {
       inAnHour: 'In 1 hour',
-      thisEvening: 'This evening',
-      tomorrowMorning: 'Tomorrow morning',
+      thisEvening: 'Tonight',
+      tomorrowMorning: 'Tomorrow',
     },
     event: 'Event',
     eventHint: 'Moving the event sets this reminder again.',

@@ -8,7 +8,7 @@ export const tasks = {
   empty: {
     open: {
       title: 'Nothing to do',
-      message: 'Tap the mic and say “Add renew my passport, due Friday”, or add a task yourself.',
+      message: 'Tap the mic and say “Add renew my passport, due Friday”.',
     },
     done: { title: 'Nothing done yet', message: 'Tick an open task and it moves here.' },
   },
@@ -27,7 +27,6 @@ export const tasks = {
     due: 'Due',
     dueDate: 'Due date',
     noDueDate: 'None',
-    nextWeek: 'Next week',
     notes: 'Notes',
     notesPlaceholder: 'Add details',
     isDone: 'Done',

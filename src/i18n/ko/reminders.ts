@@ -11,8 +11,7 @@ export const reminders: typeof english = {
   empty: {
     upcoming: {
       title: '예정된 알림이 없어요',
-      message:
-        '마이크를 누르고 “30분 뒤에 엄마한테 전화하라고 알려 줘”라고 말하거나 직접 추가해 보세요.',
+      message: '마이크를 누르고 “30분 뒤에 엄마한테 전화하라고 알려 줘”라고 말해 보세요.',
     },
     done: { title: '지난 알림이 없어요', message: '이미 울렸거나 완료한 알림이 여기에 모여요.' },
   },

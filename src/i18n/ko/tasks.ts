@@ -10,7 +10,7 @@ export const tasks: typeof english = {
   empty: {
     open: {
       title: '남은 할 일이 없어요',
-      message: '마이크를 누르고 “금요일까지 여권 갱신 추가해 줘”라고 말하거나 직접 추가해 보세요.',
+      message: '마이크를 누르고 “금요일까지 여권 갱신 추가해 줘”라고 말해 보세요.',
     },
     done: { title: '아직 끝낸 일이 없어요', message: '할 일을 체크하면 여기에 모여요.' },
   },
@@ -29,7 +29,6 @@ export const tasks: typeof english = {
     due: '기한',
     dueDate: '마감일',
     noDueDate: '없음',
-    nextWeek: '다음 주',
     notes: '메모',
     notesPlaceholder: '자세한 내용을 적어 보세요',
     isDone: '완료',

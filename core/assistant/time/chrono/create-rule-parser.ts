@@ -6,7 +6,7 @@ import { getSurroundings, isValidExpression, TimePart } from './time-part';
 const ENDS_IN_NUMBER = /(?:[\d$#]|\d[.:/])$/;
 const STARTS_WITH_DIGIT = /^\d/;
 
-/** Adapts a rule to chrono-node's parser interface. A match never starts inside a word or number. */
+/** Adapts a rule to a chrono-node parser. A match never starts inside a word or number. */
 export function createRuleParser(rule: TimeRule, { startsWord }: TimeGrammar): Parser {
   return {
     pattern: () => rule.pattern,

@@ -1,7 +1,7 @@
 import { buildPattern } from '../build-pattern';
 import { addClockMinutes, buildClock } from '../clock-time';
 import { buildDayOffset } from '../date-expressions';
-import type { TimeExpression } from '../time-expression';
+import type { ClockTime, TimeExpression } from '../time-expression';
 import type { Captures, Surroundings, TimeRule } from '../time-grammar';
 import { DAY_NAME, MONTH_AND_DAY, DAY_AND_MONTH, ORDINAL_SUFFIX, STANDS_ALONE } from './patterns';
 import {
@@ -16,7 +16,8 @@ import {
 const FRACTION_MINUTES: Record<string, number> = { quarter: 15, half: 30 };
 
 const NUMERIC_CLOCK = /(\d{1,2})(?::(\d\d)(?::\d\d)?)?( oclock)?([ap]m)?( ?-?ish)?/;
-const CLOCK = buildPattern`(?:((?:12(?::00| oclock)? )?mid-?night)|${NUMERIC_CLOCK})(?![\w%°]|[.,:/]\d)`;
+const MIDNIGHT = /(?:12(?::00| oclock)? )?mid-?night/;
+const CLOCK = buildPattern`(?:(${MIDNIGHT})|${NUMERIC_CLOCK})(?![\w%°]|[.,:/]\d)`;
 const MINUTE_AMOUNT = /(?:a )?(quarter|half|\d{1,2})( minutes?)?/;
 
 const COUNTED_NOUN = buildPattern`^ (?:${AMOUNT_UNITS}s?|of|(?:\w+ )?${STREET_TYPES})\b`;
@@ -29,7 +30,8 @@ const AFTER_OPENING_CORRECTION = buildPattern`^(?:${CORRECTION_WORDS}[ ,.]+){1,4
 const AFTER_DAY = buildPattern`(?:${DAY_NAME}|\b${DAY_PARTS}),? $`;
 const AFTER_RANGE_WORD = /\b(?:from|between) $/;
 const BEFORE_RANGE_END = /^ ?(?:-|to|until|till|through|and) ?\d{1,2}(?::\d\d)?/;
-const BEFORE_DAY_PART = buildPattern`^,? (?:in the|this|at|${DAY_NAME}) (?:early |late )?(?:${DAY_PARTS}|[ap]m)\b`;
+const DAY_PART_LEAD = buildPattern`(?:in the|this|at|${DAY_NAME}) (?:early |late )?`;
+const BEFORE_DAY_PART = buildPattern`^,? ${DAY_PART_LEAD}(?:${DAY_PARTS}|[ap]m)\b`;
 const BEFORE_TONIGHT = /^,? tonight\b/;
 const AFTER_LABEL =
   /\b(?:table for|party of|room|gate|chapter|page|episode|season|number|take|buy) $/;
@@ -83,21 +85,26 @@ const minutesPastRule: TimeRule = {
     shiftClock(readClock(clock), FRACTION_MINUTES[amount] ?? Number(amount)),
 };
 
-const ROUND_MINUTES = ['5', '10', '15', '20', '25'];
+const ROUND_MINUTES = [5, 10, 15, 20, 25];
 const AFTER_POINT_WORD = /\b(?:at|for|by|around|it's|it is) $/;
 
-/** "A quarter to 8", "at five to eight". Without "at", "5 to 8" is a range. */
+/** "At five to eight" is 7:55, but "from 5 to 8" and "at 5 to 6pm" are ranges. */
+function isMinuteCount(amount: number, { hour, meridiem }: ClockTime, before: string): boolean {
+  if (!ROUND_MINUTES.includes(amount)) return false;
+  if (meridiem && amount > 12) return true;
+  return AFTER_POINT_WORD.test(before) && !(meridiem && hour === amount + 1);
+}
+
+/** "A quarter to 8", "ten minutes before noon". */
 const minutesToRule: TimeRule = {
   pattern: buildPattern`${MINUTE_AMOUNT} (?:to|till?|before|of) ${CLOCK}`,
   read: ([amount = '', unit, ...clock], { before }) => {
     const expression = readClock(clock);
-    const isPointInTime =
-      AFTER_POINT_WORD.test(before) || (Number(amount) > 12 && expression?.clock?.meridiem);
-    const isMinuteCount =
-      unit || amount in FRACTION_MINUTES || (ROUND_MINUTES.includes(amount) && isPointInTime);
-    return isMinuteCount
-      ? shiftClock(expression, -(FRACTION_MINUTES[amount] ?? Number(amount)))
-      : null;
+    if (!expression?.clock) return null;
+    const minuteCount = FRACTION_MINUTES[amount] ?? Number(amount);
+    const isExplicit = Boolean(unit) || amount in FRACTION_MINUTES;
+    if (!isExplicit && !isMinuteCount(minuteCount, expression.clock, before)) return null;
+    return shiftClock(expression, -minuteCount);
   },
 };
 

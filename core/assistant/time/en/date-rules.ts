@@ -108,6 +108,12 @@ const dateShiftRule: TimeRule = {
   },
 };
 
+const SPAN_DIRECTION = /(?:in )?(?:the )?(past|last|next)/;
+
+const MONTH_LEAD = /(?:(in|of|during|this|last|next) )?/;
+
+const NOT_BEFORE_DAY = buildPattern`(?!,? \d\d?(?:${ORDINAL_SUFFIX}|\b))`;
+
 const PERIOD_RULES: TimeRule[] = [
   {
     pattern: buildPattern`(?:the rest of |later |the )?(${PERIOD_OFFSETS}) (${PERIOD_UNITS})\b`,
@@ -136,7 +142,7 @@ const PERIOD_RULES: TimeRule[] = [
   },
   {
     // "The past 7 days", "the next two weeks".
-    pattern: buildPattern`(?:in )?(?:the )?(past|last|next) (?:(\d{1,3}|few) )?(${CALENDAR_UNITS})s?\b`,
+    pattern: buildPattern`${SPAN_DIRECTION} (?:(\d{1,3}|few) )?(${CALENDAR_UNITS})s?\b`,
     read: ([direction, amount, name = '']) => {
       const unit = CALENDAR_UNITS[name];
       if (!unit || (!amount && direction !== 'past')) return null;
@@ -145,12 +151,14 @@ const PERIOD_RULES: TimeRule[] = [
     },
   },
   {
-    pattern: buildPattern`(?:(in|of|during|this|last|next) )?(${MONTHS})(?: (\d{4}))?\b(?!,? \d\d?(?:${ORDINAL_SUFFIX}|\b))`,
+    pattern: buildPattern`${MONTH_LEAD}(${MONTHS})(?: (\d{4}))?\b${NOT_BEFORE_DAY}`,
     read: ([, name = '', year]) => ({ date: buildMonth(Number(MONTHS[name]), year) }),
     // April, May and June are also names.
     isTentative: ([lead, , year]) => !lead && !year,
   },
 ];
+
+const PERIOD_EDGE = /(?:the )?(end|start|beginning) of/;
 
 const PERIOD_END_RULES: TimeRule[] = [
   { pattern: /(?:the )?end of (?:the )?day\b|eod\b/, read: () => ({ date: buildDayOffset(0) }) },
@@ -159,7 +167,7 @@ const PERIOD_END_RULES: TimeRule[] = [
     read: ([next]) => ({ date: { kind: 'weekday', weekday: FRIDAY, weekOffset: next ? 1 : null } }),
   },
   {
-    pattern: buildPattern`(?:the )?(end|start|beginning) of (?:(?:the |this |(next) )?month|(${MONTHS}))\b`,
+    pattern: buildPattern`${PERIOD_EDGE} (?:(?:the |this |(next) )?month|(${MONTHS}))\b`,
     read: ([edge, next, name = '']) => {
       const ordinal = edge === 'end' ? LAST_ORDINAL : 1;
       return {

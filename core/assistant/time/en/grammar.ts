@@ -15,15 +15,19 @@ const QUALIFIERS = splitWords('about, around, approximately, exactly, like');
 const LINKING_WORDS = [...PREPOSITIONS, ...QUALIFIERS, ...splitWords('on, in, of, the, starting')];
 
 const ENDS_IN_WORD = /\w$/;
-const ADJACENT_GAP = buildPattern`^(?:'s|\.?,| ,| -| of the month| sharp)? (?!about |until |till )(?:${LINKING_WORDS} ){0,3}(?:@ ?)?$`;
+const PART_TAIL = /'s|\.?,| ,| -| of the month| sharp/;
+const LINK = buildPattern`(?!about |until |till )(?:${LINKING_WORDS} ){0,3}`;
+const ADJACENT_GAP = buildPattern`^${PART_TAIL}? ${LINK}(?:@ ?)?$`;
 const CORRECTION_GAP = buildPattern`^${CORRECTION}(?:${LINKING_WORDS} ){0,2}$`;
 const RANGE_GAP =
   /^(?: ?- ?| (?:to|until|till|til|through|thru) (?:the )?|,? (?:and )?end(?:s|ing) at )$/;
 const AFTER_BETWEEN = /\bbetween\b[^.]*$/;
 
 const LEAD_IN = /(?:(?:starting|beginning|sometime) )?/;
-const PHRASAL_VERB = /(?<!\b(?:stop|come|drop|swing|sleep|look|go) (?=by|over|around|after))/;
-const PREPOSITION = buildPattern`(?:\b${LEAD_IN}${PHRASAL_VERB}${PREPOSITIONS} |@ ?|\bstarting )(?:${QUALIFIERS} )?(?:the )?$`;
+const NOT_PHRASAL_VERB = /(?<!\b(?:stop|come|drop|swing|sleep|look|go) (?=by|over|around|after))/;
+const TIME_PREPOSITION = buildPattern`\b${LEAD_IN}${NOT_PHRASAL_VERB}${PREPOSITIONS} `;
+const QUALIFIER = buildPattern`(?:${QUALIFIERS} )?(?:the )?`;
+const PREPOSITION = buildPattern`(?:${TIME_PREPOSITION}|@ ?|\bstarting )${QUALIFIER}$`;
 const DATE_PREPOSITION = buildPattern`\b(?:${LEAD_IN}on (?:the )?|the )$`;
 // In "turn the oven on tomorrow" and "check in tomorrow", the preposition belongs to the verb.
 const TAKES_NO_ON =

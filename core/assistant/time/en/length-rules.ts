@@ -7,9 +7,11 @@ import { DAY_PARTS, MOVE_VERBS, UNIT_MINUTES, WEEKDAY_NAMES, WEEKDAYS } from './
 
 const AFTER_MOVE_VERB = buildPattern`\b${MOVE_VERBS}\b[^.]*$`;
 
+const COUNT = /a|\d{1,3}(?:\.\d{1,2})?/;
+
 /** A length with no preposition: "a 30-minute call", "push it back a week". */
 const bareDurationRule: TimeRule = {
-  pattern: buildPattern`(a|\d{1,3}(?:\.\d{1,2})?) (${UNIT_MINUTES})s?(?: (?:and )?(\d{1,2}) minutes)?\b`,
+  pattern: buildPattern`(${COUNT}) (${UNIT_MINUTES})s?(?: (?:and )?(\d{1,2}) minutes)?\b`,
   read: ([amount, unit = '', extraMinutes = '0']) => {
     const count = amount === 'a' ? 1 : Number(amount);
     return { durationMin: count * Number(UNIT_MINUTES[unit]) + Number(extraMinutes) };

@@ -14,5 +14,7 @@ export const MONTH_AND_DAY = buildPattern`\b${MONTH_NAMES}\.? ${DAY_NUMBER}`;
 export const DAY_AND_MONTH = buildPattern`\b${DAY_NUMBER} (?:of )?${MONTH_NAMES}`;
 export const CORRECTION = buildPattern`[ ,.…-]+(?:${CORRECTION_WORDS}[ ,.…-]+){1,4}`;
 
+const CLAUSE_END = / ?$| ?[,.!?;)-](?!\w)/;
+
 /** Tests the text after a number: no noun follows that the number could count. */
-export const STANDS_ALONE = buildPattern`^(?: ?$| ?[,.!?;)-](?!\w)| (?:${FUNCTION_WORDS}\b|${DAY_NAME}))`;
+export const STANDS_ALONE = buildPattern`^(?:${CLAUSE_END}| (?:${FUNCTION_WORDS}\b|${DAY_NAME}))`;

@@ -22,8 +22,8 @@ import {
 
 const COMPOUND_CARDINAL = buildPattern`\b(${TENS_WORDS})[ -]?(${DIGIT_WORDS})\b`;
 const ORDINAL = buildPattern`\b(?:(${TENS_WORDS})[ -]?)?(${ORDINAL_WORDS})\b`;
-// "The 3pm one" and "that one" are pronouns.
-const CARDINAL = buildPattern`\b(${CARDINAL_WORDS})\b(?<!(?:the|that|this|which|[ap]m|\dth) one(?! [ap]\.? ?m))`;
+const PRONOUN_ONE = /(?:the|that|this|which|[ap]m|\dth) one(?! [ap]\.? ?m)/;
+const CARDINAL = buildPattern`\b(${CARDINAL_WORDS})\b(?<!${PRONOUN_ONE})`;
 const FULL_DATE = buildPattern`(?:${MONTH_AND_DAY}|${DAY_AND_MONTH}),?`;
 const YEAR_IN_THOUSANDS = /\b2 thousand (?:and )?(\d\d)\b/;
 const YEAR_IN_PAIRS = buildPattern` 20 (?<=${FULL_DATE} 20 )([1-4]\d)\b`;
@@ -60,10 +60,12 @@ const HALF_OF_HOUR = buildPattern`(?<!\w)${HALF}[ -](?:of )?(?:an? )?hours?`;
 const COUPLE = /\b(?:a )?couple(?: of)?(?= (?:minute|hour|day|week|month)s)/;
 const ONE_UNIT = /\b(?:an?|another)(?= (?:minute|hour)\b)/;
 const AFTER_AMOUNT = /\bafter(?= (?:a|[\d.]{1,4}) (?:second|minute|hour|day|week)s?\b)/;
-const CORRECTED_AMOUNT = buildPattern`(?<=\d)(?=[,.]|$| to )(?<=(minutes|hours?)${CORRECTION}\d{1,3})`;
+const BARE_NUMBER_END = /(?<=\d)(?=[,.]|$| to )/;
+const CORRECTED_AMOUNT = buildPattern`${BARE_NUMBER_END}(?<=(minutes|hours?)${CORRECTION}\d{1,3})`;
 
+const AMOUNT_END = buildPattern`(?:\d|an?) ?${TIME_UNIT}`;
 // chrono-node backtracks exponentially over a run of amounts, so a long run is cut.
-const AMOUNT_RUN = buildPattern`(?=,? )(?<=(?:(?:\d|an?) ?${TIME_UNIT},? (?:and )?\d*){3}(?:\d|an?) ?${TIME_UNIT})`;
+const AMOUNT_RUN = buildPattern`(?=,? )(?<=(?:${AMOUNT_END},? (?:and )?\d*){3}${AMOUNT_END})`;
 
 const DURATION_REWRITES: TextRewrite[] = [
   { pattern: HOURS_AND_MINUTES, replace: ([minutes]) => ` hours ${minutes} minutes` },
@@ -96,12 +98,16 @@ const SPOKEN_MINUTES = buildPattern`(?:oh?|0)[ -](\d)|([0-5]\d)(?![\d:]| ${AMOUN
 const MONTH_WITHOUT_DAY = buildPattern`(?<!\d${ORDINAL_SUFFIX} (?:of )?)\b${MONTH_NAMES}`;
 const NOT_AFTER_DATE = buildPattern`(?<!(?:${MONTH_WITHOUT_DAY} |the |[:/-])\d{1,2}[ -])`;
 const MINUTES_AFTER_LEAD = buildPattern`(?<=\d) (?<=${CLOCK_LEAD}${HOUR} )${SPOKEN_MINUTES}\b`;
-const MINUTES_BEFORE_TAIL = buildPattern`(?<=${HOUR}) ${NOT_AFTER_DATE}${SPOKEN_MINUTES}(?=${CLOCK_TAIL}|$)`;
+const SPACE_AFTER_HOUR = buildPattern`(?<=${HOUR}) ${NOT_AFTER_DATE}`;
+const MINUTES_BEFORE_TAIL = buildPattern`${SPACE_AFTER_HOUR}${SPOKEN_MINUTES}(?=${CLOCK_TAIL}|$)`;
 // "Five-thirty". Up to 12, the second number ends a range instead.
 const HYPHEN_BEFORE_MINUTES = buildPattern`-(?=fifteen|oh?-|${TENS_WORDS})(?<=${CARDINAL_WORDS}-)`;
 const CLOCK_END = buildPattern`${CLOCK_TAIL}| ?$|[,.!?](?!\d)| ${FUNCTION_WORDS}\b`;
-const COMPACT_BEFORE_MERIDIEM = buildPattern`(?<![:/.])(${HOUR})\.?([0-5]\d)(?=[ap]m\b| in the ${DAY_PARTS})`;
-const COMPACT_AFTER_AT = buildPattern`(?<=\bat |alarm for )(${HOUR})\.?([0-5]\d)(?=${CLOCK_END})`;
+// "340" or "3.40".
+const COMPACT_CLOCK = buildPattern`(${HOUR})\.?([0-5]\d)`;
+const MERIDIEM_TAIL = buildPattern`[ap]m\b| in the ${DAY_PARTS}`;
+const COMPACT_BEFORE_MERIDIEM = buildPattern`(?<![:/.])${COMPACT_CLOCK}(?=${MERIDIEM_TAIL})`;
+const COMPACT_AFTER_AT = buildPattern`(?<=\bat |alarm for )${COMPACT_CLOCK}(?=${CLOCK_END})`;
 
 const CLOCK_REWRITES: TextRewrite[] = [
   { pattern: OCLOCK, replace: () => ' oclock' },

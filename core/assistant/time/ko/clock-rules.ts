@@ -38,9 +38,11 @@ const spokenClockRule: TimeRule = {
 
 const NUMBER_END = /(?=$|[,.!?](?!\d)| ?-|부터|에|까지|요)/;
 
+const MINUTES_OR_END = buildPattern`:(\d\d)(?!\d)|(?= ?[ap]m)|${NUMBER_END}`;
+
 /** "15:30", "3pm", and the bare hour of "오전 11부터" or "3-4시". */
 const numericClockRule: TimeRule = {
-  pattern: buildPattern`${PREFIX}(\d{1,2})(?::(\d\d)(?!\d)|(?= ?[ap]m)|${NUMBER_END})(?: ?([ap]m))?`,
+  pattern: buildPattern`${PREFIX}(\d{1,2})${MINUTES_OR_END}(?: ?([ap]m))?`,
   read: ([dayPart, meridiem, hour, minutes = '0', latinMeridiem]) =>
     readClock([dayPart, latinMeridiem ?? meridiem, hour], Number(minutes)),
   isTentative: ([dayPart, meridiem, , ...markers]) =>

@@ -10,7 +10,9 @@ import { KO_REWRITES } from './rewrites';
 import { CORRECTION_WORDS, PARTICLES } from './vocabulary';
 
 const ADJACENT_GAP = /^ ?날? ?(?:에는|에|엔|은|는|의|(?:로|으로)?부터)?,? ?$/;
-const CORRECTION_GAP = buildPattern`^(?:${PARTICLES}|[이가])?[ ,.…]*(?:${CORRECTION_WORDS}[ ,.…]*){1,3}$`;
+const PAUSE = /[ ,.…]*/;
+const CORRECTION = buildPattern`${PAUSE}(?:${CORRECTION_WORDS}${PAUSE}){1,3}`;
+const CORRECTION_GAP = buildPattern`^(?:${PARTICLES}|[이가])?${CORRECTION}$`;
 const RANGE_GAP = /^ ?(?:-|부터|에서부터|에서)(?: ?(?:다음 ?날|익일))? ?$/;
 const AND_GAP = /^(?:와|과|이?랑|하고) ?$/;
 const BEFORE_BETWEEN = /^ ?사이/;

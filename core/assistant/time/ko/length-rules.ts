@@ -90,10 +90,12 @@ const DAY_RULES: TimeRule[] = [
 
 const WEEKDAY_LIST = buildPattern`${WEEKDAYS}(?:요일)?(?:(?:,|과|이랑|하고)? ?${WEEKDAYS}(?:요일)?){0,6}`;
 
+const WEEKLY_ON_DAYS = buildPattern`(?:매주|격주) ?(${WEEKDAY_LIST})(?:마다)?${WORD_END}`;
+
 const REPEAT_RULES: TimeRule[] = [
   {
     // "매주 월수금", "화요일마다".
-    pattern: buildPattern`(?:매주|격주) ?(${WEEKDAY_LIST})(?:마다)?${WORD_END}|(${WEEKDAY_LIST})(?<=요일) ?마다`,
+    pattern: buildPattern`${WEEKLY_ON_DAYS}|(${WEEKDAY_LIST})(?<=요일) ?마다`,
     read: ([prefixedList, list = '']) => {
       const syllables = [...(prefixedList ?? list).replaceAll('요일', '')];
       const weekdays = syllables.flatMap((syllable) => WEEKDAYS[syllable] ?? []);

@@ -1,8 +1,11 @@
 import { buildPattern } from '../build-pattern';
 import { DAY_OFFSETS, DAY_PARTS, ENDINGS, PARTICLES, WEEKDAYS } from './vocabulary';
 
+const TIME_WORD_ENDING =
+  /요일|매[일주달월년]|\d ?[년월일시]|시간|부터|에서|[번음난] ?[주달]|[내작]년|올해/;
+
 /** Speech recognisers often omit spaces, so a time word may follow another one directly. */
-const PRECEDING_TIME_WORD = buildPattern`${DAY_OFFSETS}|${DAY_PARTS}|요일|매[일주달월년]|\d ?[년월일시]|시간|부터|에서|[번음난] ?[주달]|[내작]년|올해`;
+const PRECEDING_TIME_WORD = buildPattern`${DAY_OFFSETS}|${DAY_PARTS}|${TIME_WORD_ENDING}`;
 const FOLLOWING_TIME_WORD = buildPattern`${DAY_PARTS}|${WEEKDAYS}요일|정각|정오|자정`;
 
 export const WORD_START = buildPattern`(?<![가-힣])|(?<=${PRECEDING_TIME_WORD})`;

@@ -29,16 +29,21 @@ function replaceNativeNumber([tens = '', units, loneDigit = '']: Captures): stri
 
 const AMOUNT_TAIL = buildPattern` ?(?:${LATER}|${EARLIER}|동안|간|만 |정도|미[뤄루]|늦[춰추]|앞?당[겨기]|연기)`;
 const HOUR_UNIT = buildPattern`시(?:간|반|${SINO_NUMBER} ?분|${WORD_END})`;
-const NATIVE_AMOUNT = buildPattern`${NATIVE_START}${NATIVE_NUMBER}(?= ?(?:${HOUR_UNIT}|[주달]${AMOUNT_TAIL}))`;
+const NATIVE_UNIT = buildPattern`${HOUR_UNIT}|[주달]${AMOUNT_TAIL}`;
+const NATIVE_AMOUNT = buildPattern`${NATIVE_START}${NATIVE_NUMBER}(?= ?${NATIVE_UNIT})`;
+const CERTAIN_HOUR_START = buildPattern`${NATIVE_START}(?:(?<=${DAY_PARTS} ?)|(?!.시))`;
 // "일곱시알람" and "오후한시회의" are times, and "한시적" is not.
-const UNSPACED_NATIVE_HOUR = buildPattern`${NATIVE_START}(?:(?<=${DAY_PARTS} ?)|(?!.시))${NATIVE_NUMBER}(?=시)`;
+const UNSPACED_NATIVE_HOUR = buildPattern`${CERTAIN_HOUR_START}${NATIVE_NUMBER}(?=시)`;
 
+const SINO_UNIT = buildPattern`[월분초주년]|개월|${HOUR_UNIT}|일(?:간|${WORD_END})`;
 // One-syllable numerals begin many ordinary words (오일, 구분, 이월), so they need a time context.
-const LONG_SINO_AMOUNT = buildPattern`${SINO_START}(${SINO_TENS})(?= ?(?:[월분초주년]|개월|${HOUR_UNIT}|일(?:간|${WORD_END})))`;
-const SINO_MONTH = buildPattern`${SINO_START}(${SINO_DIGITS})(?= ?월(?: ?(?:\d|${SINO_NUMBER} ?일|첫|마지막|.째|말)|에|달|의))`;
+const LONG_SINO_AMOUNT = buildPattern`${SINO_START}(${SINO_TENS})(?= ?${SINO_UNIT})`;
+const MONTH_TAIL = buildPattern` ?(?:\d|${SINO_NUMBER} ?일|첫|마지막|.째|말)|에|달|의`;
+const SINO_MONTH = buildPattern`${SINO_START}(${SINO_DIGITS})(?= ?월${MONTH_TAIL})`;
 const SINO_DAY = buildPattern`${SINO_START}(?<=(?:[월달]|부터) ?)(${SINO_NUMBER})(?= ?일${WORD_END})`;
 const SINO_MINUTE = buildPattern`${SINO_START}(?<=\d ?시간? ?)(${SINO_NUMBER})(?= ?분)`;
-const SHORT_SINO_AMOUNT = buildPattern`${SINO_START}(?!이 일)(${SINO_DIGITS})(?= ?(?:주일|개월|[분초일주년]${AMOUNT_TAIL}))`;
+const LENGTH_UNIT = buildPattern`주일|개월|[분초일주년]${AMOUNT_TAIL}`;
+const SHORT_SINO_AMOUNT = buildPattern`${SINO_START}(?!이 일)(${SINO_DIGITS})(?= ?${LENGTH_UNIT})`;
 const SINO_YEAR = buildPattern`이천 ?(${SINO_TENS})(?= ?년)`;
 
 const ONE_DAY = buildPattern`하루(?<!오늘 하루)(?=${AMOUNT_TAIL})`;
