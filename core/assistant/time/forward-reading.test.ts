@@ -64,6 +64,7 @@ describe('getForwardReading in English', () => {
     ['in twenty five mins', '2027-03-10 10:25'],
     ['in a quarter of an hour', '2027-03-10 10:15'],
     ['in 2 and a 1/2 hours', '2027-03-10 12:30'],
+    ['remind me in 15 to stir', '2027-03-10 10:15'],
     ['in 1h30', '2027-03-10 11:30'],
     ['a couple of hours from now', '2027-03-10 12:00'],
     ['in 10 minutes, no, 20', '2027-03-10 10:20'],

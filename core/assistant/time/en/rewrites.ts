@@ -61,6 +61,7 @@ const COUPLE = /\b(?:a )?couple(?: of)?(?= (?:minute|hour|day|week|month)s)/;
 const ONE_UNIT = /\b(?:an?|another)(?= (?:minute|hour)\b)/;
 const AFTER_AMOUNT = /\bafter(?= (?:a|[\d.]{1,4}) (?:second|minute|hour|day|week)s?\b)/;
 const BARE_NUMBER_END = /(?<=\d)(?=[,.]|$| to )/;
+const IMPLIED_MINUTES = buildPattern`${BARE_NUMBER_END}(?<=\b(?:me|up|alarm|again) in \d{1,2})`;
 const CORRECTED_AMOUNT = buildPattern`${BARE_NUMBER_END}(?<=(minutes|hours?)${CORRECTION}\d{1,3})`;
 
 const AMOUNT_END = buildPattern`(?:\d|an?) ?${TIME_UNIT}`;
@@ -81,6 +82,7 @@ const DURATION_REWRITES: TextRewrite[] = [
   { pattern: /\b(?:a|1) fortnight\b/, replace: () => '2 weeks' },
   { pattern: AFTER_AMOUNT, replace: () => 'in' },
   { pattern: AMOUNT_RUN, replace: () => ';' },
+  { pattern: IMPLIED_MINUTES, replace: () => ' minutes' },
   { pattern: CORRECTED_AMOUNT, replace: ([unit]) => ` ${unit}` },
 ];
 
@@ -135,6 +137,9 @@ const HOUR_BEFORE_DATE = buildPattern`(?<=\d)(?= ${MONTH_AND_DAY}\b(?!:| oclock|
 const HOUR_AFTER_DATE = buildPattern` (?=\d\d\b(?!:))(?<=${FULL_DATE} )(?<!, ${MONTH_NAMES} )`;
 const FRACTION =
   /(?<!\b(?:on|by|due|until|from|to) |[\d/])(?:[123]\/[2348]|24\/7)(?![\d/]| at | \d)/;
+// "Clear my evening", but not "my evening class".
+const OWN_PERIOD = buildPattern`(?:${DAY_PARTS}|week|weekend|month)(?:$|[,.!?]| like| look)`;
+const MY_BEFORE_PERIOD = buildPattern`\bmy(?= ${OWN_PERIOD})(?<!(?:made|ruined|of) my)`;
 const MODAL_MAY = /\bmay(?= (?:be|have|not|need|want|i|we|you)\b)(?<!(?:of|in|\dth) may)/;
 
 const DATE_REWRITES: TextRewrite[] = [
@@ -145,6 +150,7 @@ const DATE_REWRITES: TextRewrite[] = [
   { pattern: HOUR_BEFORE_DATE, replace: () => ',' },
   { pattern: HOUR_AFTER_DATE, replace: () => ' at ' },
   { pattern: FRACTION, replace: () => 'fraction' },
+  { pattern: MY_BEFORE_PERIOD, replace: () => 'this' },
   { pattern: MODAL_MAY, replace: () => 'might' },
 ];
 

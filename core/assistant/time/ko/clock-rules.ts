@@ -2,7 +2,7 @@ import { buildPattern } from '../build-pattern';
 import { addClockMinutes, buildClock } from '../clock-time';
 import type { TimeExpression } from '../time-expression';
 import type { Captures, Surroundings, TimeRule } from '../time-grammar';
-import { AFTER_DATE, EARLIER, WORD_END } from './patterns';
+import { AFTER_DATE, EARLIER, MINUTE_UNIT, WORD_END } from './patterns';
 import { DAY_PARTS, MEAL_WORDS, MERIDIEMS, UNAMBIGUOUS_DAY_PARTS } from './vocabulary';
 
 const HALF_HOUR_MIN = 30;
@@ -10,7 +10,8 @@ const HALF_HOUR_MIN = 30;
 /** Captures a part of the day and a meridiem, as in "저녁 오후 5시". */
 const PREFIX = buildPattern`(?:(?:이른 |늦은 )?(${DAY_PARTS})(?:에| 일찍)? ?)?(?:(${MERIDIEMS}) ?)?`;
 const HOUR = /(\d{1,2}) ?시(?!간|즌|리즈|절)/;
-const MINUTES = buildPattern`(반| 반${WORD_END})| ?(\d{1,2}) ?분(?: ?\d{1,2} ?초)?| ?정각`;
+const SECONDS = / ?\d{1,2} ?초/;
+const MINUTES = buildPattern`(반| 반${WORD_END})| ?(\d{1,2}) ?${MINUTE_UNIT}${SECONDS}?| ?정각`;
 
 function readClock(
   [word = '', meridiemWord = word, hour = '']: Captures,

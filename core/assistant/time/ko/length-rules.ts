@@ -8,11 +8,11 @@ import {
   WORKING_WEEKDAYS,
 } from '../date-expressions';
 import type { Captures, TimeRule } from '../time-grammar';
-import { EARLIER, LATER, WORD_END } from './patterns';
+import { EARLIER, LATER, MINUTE_UNIT, WORD_END } from './patterns';
 import { CALENDAR_UNITS, DAY_OFFSETS, WEEKDAYS } from './vocabulary';
 
 const HOURS = /(\d{1,3}(?:\.\d)?) ?시간(?: ?(반)| ?(\d{1,2}) ?분)?/;
-const AMOUNT = buildPattern`${HOURS}|(\d{1,3}) ?분(?!기|의|께|이서)|(\d{1,3}) ?초`;
+const AMOUNT = buildPattern`${HOURS}|(\d{1,3}) ?${MINUTE_UNIT}|(\d{1,3}) ?초`;
 const FROM_NOW = /(?:(?:지금(?:으로)?부터|앞으로) )?/;
 const ROUGHLY = /(?: ?(?:정도|쯤|만))?/;
 

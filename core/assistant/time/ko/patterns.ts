@@ -15,5 +15,7 @@ export const WORD_END = buildPattern`(?![가-힣])|(?=${PARTICLES}|${ENDINGS}|${
 export const AT_WORD_START = buildPattern`$${WORD_START}`;
 export const AFTER_DATE = buildPattern`(?:${DAY_OFFSETS}|[요매평\d] ?일|날|주말)(?:에|은)? ?$`;
 
+/** Not the 분 of "3분기" or "3분의 1". */
+export const MINUTE_UNIT = /분(?!기(?!상|차)|의 ?\d|이서)/;
 export const LATER = buildPattern`(?:뒤|이?후)${WORD_END}|있다가?|지나서|지나면|이따가?|안에|이내|내에|내로`;
 export const EARLIER = buildPattern`전(?!까지)${WORD_END}`;
