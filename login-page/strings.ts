@@ -15,13 +15,13 @@ const en = {
   },
   views: {
     signIn: {
-      title: 'Welcome back',
-      subtitle: 'Sign in to pick up where you left off.',
+      title: 'Sign in to Doran',
+      subtitle: 'Pick up where you left off.',
       action: 'Sign in',
     },
     createAccount: {
       title: 'Create your account',
-      subtitle: 'One place for your diary, plans and to-dos.',
+      subtitle: 'One place for your diary and plans.',
       action: 'Create account',
     },
     resetPassword: {
@@ -67,8 +67,8 @@ const ko: typeof en = {
   },
   views: {
     signIn: {
-      title: '다시 만나 반가워요',
-      subtitle: '로그인하고 하던 이야기를 이어 가요.',
+      title: '도란에 로그인',
+      subtitle: '하던 이야기를 이어 가요.',
       action: '로그인',
     },
     createAccount: {

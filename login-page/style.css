@@ -59,6 +59,7 @@ header {
 }
 
 header p {
+  text-wrap: balance;
   color: var(--textMuted);
 }
 

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,6 +31,7 @@ export function useUpgrade(): Upgrade {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const router = useRouter();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const isOnline = useAppSelector(selectIsOnline);
@@ -46,7 +47,7 @@ export function useUpgrade(): Upgrade {
     if (result !== 'upgraded') return setFailure(result);
     haptics.playSuccess();
     showToast({ message: t('settings.premium.upgraded') });
-    router.dismissTo('/');
+    if (navigation.isFocused()) router.dismissTo('/');
   }
 
   function getNotice(): UpgradeNotice | null {

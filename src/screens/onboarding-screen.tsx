@@ -44,9 +44,12 @@ export function OnboardingScreen(): ReactElement {
   }
 
   const submitNames = form.handleSubmit(() => setStepName('permissions'));
-  const finishOnboarding = form.handleSubmit((names) =>
-    dispatch(createProfile({ ...names, language, timeZone })),
-  );
+  const finishOnboarding = form.handleSubmit(async (names) => {
+    for (const source of [services.speechRecognizer, services.notifications]) {
+      if ((await source.getPermission()) === 'undetermined') await source.requestPermission();
+    }
+    await dispatch(createProfile({ ...names, language, timeZone }));
+  });
 
   switch (stepName) {
     case 'region':
@@ -66,6 +69,7 @@ export function OnboardingScreen(): ReactElement {
         <OnboardingStep
           name="permissions"
           onBack={() => setStepName('names')}
+          isLoading={form.formState.isSubmitting}
           onContinue={finishOnboarding}
         >
           <PermissionCard name="microphone" source={services.speechRecognizer} />

@@ -57,8 +57,10 @@ export function SignInScreen(): ReactElement {
     <Screen footer={footer}>
       <View className="grow items-center justify-center py-5">
         <Glow opacity={0.3} />
-        <Logo size={72} />
-        <AppText role="heading" variant="hero" className="pb-2 pt-5">
+        <View className="pb-5">
+          <Logo size={72} />
+        </View>
+        <AppText role="heading" variant="hero" className="pb-2">
           {t('common.appName')}
         </AppText>
         <AppText variant="bodyLarge" color="textMuted" className="text-center">

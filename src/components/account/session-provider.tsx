@@ -1,6 +1,7 @@
 import { SplashScreen } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { AppLockGate } from '@/components/privacy/app-lock-gate';
 import { UserStoreProvider } from '@/components/sync/user-store-provider';
 import { useServices } from '@/hooks/use-services';
 import { SessionContext } from '@/hooks/use-session';
@@ -41,7 +42,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
   return (
     <SessionContext value={session}>
       <UserStoreProvider key={session.userId} userId={session.userId}>
-        {children}
+        <AppLockGate>{children}</AppLockGate>
         <ProfileLanguageSync />
       </UserStoreProvider>
     </SessionContext>

@@ -34,6 +34,7 @@ function StepIndicator({ step }: { step: number }): ReactElement {
 
 interface OnboardingStepProps {
   name: StepName;
+  isLoading?: boolean;
   onBack: () => void;
   onContinue: () => void;
   children: ReactNode;
@@ -42,6 +43,7 @@ interface OnboardingStepProps {
 /** The frame of one step: progress, heading and the button that leads on. */
 export function OnboardingStep({
   name,
+  isLoading,
   onBack,
   onContinue,
   children,
@@ -62,6 +64,7 @@ export function OnboardingStep({
       footer={
         <Button
           label={t(isLastStep ? 'account.onboarding.finish' : 'account.onboarding.continue')}
+          isLoading={isLoading}
           onPress={onContinue}
         />
       }
@@ -71,7 +74,7 @@ export function OnboardingStep({
         entering={FadeIn.duration(ANIMATION_DURATION_MS)}
         style={{ gap: 12 }}
       >
-        <View className="gap-1.5 pt-4">
+        <View className="gap-1.5 pb-1 pt-4">
           <AppText role="heading" variant="display">
             {t(`account.onboarding.${name}.title`)}
           </AppText>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LanguageOptions } from '@/components/account/language-options';
-import { TimeZoneRow } from '@/components/account/time-zone-row';
+import { useTimeZonePicker } from '@/components/account/use-time-zone-picker';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useSheets } from '@/components/ui/sheet-host';
@@ -14,6 +14,7 @@ import { useServices } from '@/hooks/use-services';
 import { useAppDispatch } from '@/hooks/use-store';
 import { updateProfile } from '@/store/account/profile-thunks';
 import type { Language } from '@core/records/fields';
+import { getTimeZoneCity } from '@core/time-zones/time-zone-options';
 
 export function GeneralSettings(): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +23,9 @@ export function GeneralSettings(): ReactElement {
   const dispatch = useAppDispatch();
   const profile = useProfile();
   const { status, requestPermission } = usePermission(notifications);
+  const selectTimeZone = useTimeZonePicker(profile.timeZone, (timeZone) =>
+    dispatch(updateProfile({ timeZone })),
+  );
 
   async function selectLanguage(): Promise<void> {
     const language = await openSheet<Language>(t('settings.language'), (closeSheet) => (
@@ -41,9 +45,11 @@ export function GeneralSettings(): ReactElement {
         value={LANGUAGE_NAMES[profile.language]}
         onPress={selectLanguage}
       />
-      <TimeZoneRow
-        timeZone={profile.timeZone}
-        onChange={(timeZone) => dispatch(updateProfile({ timeZone }))}
+      <ListRow
+        icon="globe-outline"
+        label={t('settings.timeZone')}
+        value={getTimeZoneCity(profile.timeZone, profile.language)}
+        onPress={selectTimeZone}
       />
       <ListRow
         icon={status === 'denied' ? 'notifications-off-outline' : 'notifications-outline'}

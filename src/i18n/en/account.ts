@@ -25,14 +25,14 @@ export const account = {
     signOutMessage: 'You can finish setting up the next time you sign in.',
     region: {
       title: 'Welcome to Doran',
-      subtitle: 'Choose the language you’ll speak, and check your time zone.',
+      subtitle: 'First, your language and time zone.',
     },
     names: { title: 'Let’s get acquainted', subtitle: 'You can change both names later.' },
     permissions: {
       title: 'Two last things',
-      subtitle: 'Both are optional, and you can change your mind later.',
+      subtitle: 'Doran works best with both.',
     },
-    localTime: 'It’s {{time}} there now. Your plans and reminders follow this clock.',
+    timeZoneHint: 'Your plans and reminders follow this clock.',
   },
   names: {
     assistantName: 'Your assistant’s name',
@@ -62,6 +62,6 @@ export const account = {
   timeZone: {
     search: 'Search by city or country',
     noMatch: 'No match. Try the nearest large city.',
-    useDevice: 'Use this phone’s: {{city}}',
+    useDevice: 'Match this phone ({{city}})',
   },
 };

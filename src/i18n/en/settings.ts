@@ -22,13 +22,13 @@ export const settings = {
   premium: {
     title: 'Premium',
     offer: {
-      title: 'Talk as much as you like',
-      subtitle: 'No daily limit, and help that comes first.',
+      title: 'Talk without limits',
+      subtitle: 'Say everything that’s on your mind.',
     },
     active: { title: 'You’re on Premium', subtitle: 'Thank you for supporting Doran.' },
     unlimited: {
       title: 'Unlimited conversations',
-      subtitle: 'The free plan has {{limit}} messages a day',
+      subtitle: 'Instead of {{limit}} messages a day',
     },
     prioritySupport: { title: 'Priority support', subtitle: 'Your requests are answered first' },
     imageLimit: 'Every plan includes {{limit}} images a day.',
@@ -48,7 +48,7 @@ export const settings = {
       },
       cancelled: { title: 'Purchase cancelled.', message: 'You weren’t charged.' },
       failed: {
-        title: 'The store couldn’t finish.',
+        title: 'Payment didn’t go through.',
         message: 'Check your payment method and try again.',
       },
       unavailable: {
@@ -78,7 +78,7 @@ export const settings = {
     priority: { title: 'Priority support', summary: 'Your request goes first' },
     replyAddress: 'We’ll reply to {{email}}',
     body: 'How can we help?',
-    placeholder: 'Tell us what happened, or what you’d like to see.',
+    placeholder: 'Describe a problem or share an idea',
     send: 'Send',
     sent: { title: 'Message sent', priorityTitle: 'Sent with priority' },
     offline: 'Your message stays here until you can send it.',
@@ -99,7 +99,7 @@ export const settings = {
   deleteAccount: {
     title: 'Delete account',
     heading: 'This can’t be undone',
-    message: 'Your account and everything in it will be deleted for good.',
+    message: 'Your account is deleted along with:',
     removed: {
       conversations: 'Conversations and settings',
       diary: 'Diary entries, moods and photos',

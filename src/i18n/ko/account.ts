@@ -28,23 +28,24 @@ export const account: typeof english = {
     continue: '다음',
     finish: '대화 시작하기',
     signOutMessage: '다음에 로그인해서 설정을 마칠 수 있어요.',
-    region: { title: '만나서 반가워요', subtitle: '대화할 언어를 고르고 시간대를 확인해 주세요.' },
+    region: { title: '만나서 반가워요', subtitle: '먼저 언어와 시간대를 확인해 주세요.' },
     names: { title: '이름을 정해 볼까요?', subtitle: '이름은 나중에 언제든 바꿀 수 있어요.' },
     permissions: {
       title: '거의 다 됐어요',
-      subtitle: '허용하지 않아도 쓸 수 있고, 나중에 바꿀 수도 있어요.',
+      subtitle: '두 가지를 허용하면 더 편하게 쓸 수 있어요.',
     },
-    localTime: '현재 {{time}} · 일정과 알림은 이 시간을 따라요.',
+    timeZoneHint: '일정과 알림은 이 시간을 따라요.',
   },
   names: {
     assistantName: '비서 이름',
     userCallName: '뭐라고 불러 드릴까요?',
     userCallNamePlaceholder: '이름이나 별명',
-    unnamedAssistant: '저',
+    unnamedAssistant: '비서',
     suggestions: ['보미', '하루', '노바', '솔'],
     greeting:
-      '{{userCallName}}님, 반가워요. 오늘 있었던 일은 언제든 {{assistantName}}에게 들려주세요.',
-    anonymousGreeting: '반가워요. 오늘 있었던 일은 언제든 {{assistantName}}에게 들려주세요.',
+      '{{userCallName, honorific}}, 반가워요. 저는 {{assistantName, copula}}. 오늘 있었던 일을 언제든 들려주세요.',
+    anonymousGreeting:
+      '반가워요. 저는 {{assistantName, copula}}. 오늘 있었던 일을 언제든 들려주세요.',
   },
   permissions: {
     allowed: '허용됨',
@@ -64,6 +65,6 @@ export const account: typeof english = {
   timeZone: {
     search: '도시나 나라로 검색',
     noMatch: '찾는 곳이 없어요. 가까운 큰 도시로 검색해 보세요.',
-    useDevice: '휴대폰 시간대 사용: {{city}}',
+    useDevice: '휴대폰에 맞추기 ({{city}})',
   },
 };

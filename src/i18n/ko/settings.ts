@@ -47,7 +47,7 @@ export const settings: typeof english = {
       },
       cancelled: { title: '구매를 취소했어요.', message: '요금은 청구되지 않았어요.' },
       failed: {
-        title: '스토어에서 처리하지 못했어요.',
+        title: '결제하지 못했어요.',
         message: '결제 수단을 확인하고 다시 시도해 주세요.',
       },
       unavailable: {

@@ -1,41 +1,51 @@
 import type { Services } from '@/services/services';
 import { getUserMediaPrefix } from '@core/records/media-key';
 
+import { clearPushToken } from '../alerts/push-token-thunks';
+import { clearAlerts } from '../alerts/reconcile-alerts';
 import { flushMutationQueue } from '../queue/queue-thunks';
 import { finishRecording } from '../recording/recording-thunks';
 import { clearUserStore, purgeUserStore } from '../store-registry';
 import type { AppThunk } from '../types';
 import { getDeletionState } from './deletion-state';
 
-const SIGN_OUT_FLUSH_TIMEOUT_MS = 5_000;
+const FINAL_SYNC_TIMEOUT_MS = 5_000;
+
+function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, timeoutMs);
+    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
 
 /** Removes what the phone shows of a user. Unsent data stays for that user's next sign-in. */
 async function clearLocalData(services: Services, userId: string): Promise<void> {
   await clearUserStore(services, userId);
-  await clearAlarmsAndMediaCache(services, userId);
+  await clearAlertsAndMediaCache(services, userId);
 }
 
 /** Removes everything that the phone holds of a user. */
 async function purgeLocalData(services: Services, userId: string): Promise<void> {
   await purgeUserStore(services, userId);
-  await clearAlarmsAndMediaCache(services, userId);
+  await clearAlertsAndMediaCache(services, userId);
   await services.files.deleteDirectory(getUserMediaPrefix(userId));
 }
 
-async function clearAlarmsAndMediaCache(services: Services, userId: string): Promise<void> {
+async function clearAlertsAndMediaCache(services: Services, userId: string): Promise<void> {
+  await clearAlerts(services);
   await services.fileCache.deleteDirectory(getUserMediaPrefix(userId));
 }
 
-// A failed cleanup must not leave the user signed in on a closed store.
+// A failed cleanup step must not keep the user signed in.
 function reportCleanupFailure(error: unknown): void {
-  console.warn('Removing local user data failed', error);
+  console.warn('Session cleanup failed', error);
 }
 
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, userId }) => {
     await dispatch(finishRecording());
-    const timeout = new Promise((resolve) => setTimeout(resolve, SIGN_OUT_FLUSH_TIMEOUT_MS));
-    await Promise.race([dispatch(flushMutationQueue()), timeout]);
+    const finalSync = dispatch(clearPushToken()).then(() => dispatch(flushMutationQueue()));
+    await waitWithTimeout(finalSync, FINAL_SYNC_TIMEOUT_MS).catch(reportCleanupFailure);
     await clearLocalData(services, userId).catch(reportCleanupFailure);
     await services.auth.signOut();
   };
