@@ -11,6 +11,12 @@ export type RecordType = z.infer<typeof recordTypeSchema>;
 /** The bound keeps a model's output inside the range of `Date`. */
 const minutesSchema = z.number().min(-minutesInYear).max(minutesInYear).nullish();
 
+/** Minutes before the event. 0 asks for no reminder. */
+const reminderOffsetSchema = minutesSchema;
+
+/** "That morning": when `time` has no date, it is the day of the record last discussed. */
+const isOnDiscussedDateSchema = z.boolean().nullish();
+
 const timeSchema = timeExpressionSchema.nullish();
 
 /** The record that an utterance refers to. With no id, keywords or time, it is the one last discussed. */
@@ -34,13 +40,15 @@ export const intentSchema = z.discriminatedUnion('kind', [
     kind: z.literal('createEvent'),
     title: z.string(),
     time: timeSchema,
+    isOnDiscussedDate: isOnDiscussedDateSchema,
     location: z.string().nullish(),
-    reminderOffsetMin: minutesSchema,
+    reminderOffsetMin: reminderOffsetSchema,
   }),
   z.object({
     kind: z.literal('createReminder'),
     title: z.string(),
     time: timeSchema,
+    isOnDiscussedDate: isOnDiscussedDateSchema,
     isAlarm: z.boolean().nullish(),
     /** Minutes before `time`, or before the event that `title` names: "an hour before the dentist" is 60. */
     leadMin: minutesSchema,
@@ -66,7 +74,7 @@ export const intentSchema = z.discriminatedUnion('kind', [
     shiftMin: minutesSchema,
     location: z.string().nullish(),
     priority: prioritySchema.nullish(),
-    reminderOffsetMin: minutesSchema,
+    reminderOffsetMin: reminderOffsetSchema,
   }),
   z.object({
     kind: z.literal('complete'),

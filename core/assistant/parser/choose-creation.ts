@@ -3,11 +3,14 @@ import { hasExactTime } from './clause-traits';
 import { unmaskTimes } from './mask-times';
 import { findTableValue } from './patterns';
 
+function hasDeadline({ text, vocabulary, timesByPlaceholder }: Clause): boolean {
+  return vocabulary.fields.deadline.test(unmaskTimes(text, timesByPlaceholder));
+}
+
 /** Whether the clause gives a priority or a deadline, which only tasks have. */
-export function hasTaskField({ text, vocabulary, timesByPlaceholder }: Clause): boolean {
-  const { priorities, deadline } = vocabulary.fields;
-  const hasPriority = findTableValue(priorities, text) !== undefined;
-  return hasPriority || deadline.test(unmaskTimes(text, timesByPlaceholder));
+export function hasTaskField(clause: Clause): boolean {
+  const priority = findTableValue(clause.vocabulary.fields.priorities, clause.text);
+  return priority !== undefined || hasDeadline(clause);
 }
 
 /** The record that suits a clause which adds one without asking for a reminder. */
@@ -17,9 +20,10 @@ export function chooseCreation(clause: Clause): IntentKind {
   if (clause.hasSignal('calendarCommand')) return 'createEvent';
 
   const isChore = clause.hasSignal('chore', 'obligation');
-  if (!isChore && clause.hasSignal('planNoun') && hasExactTime(clause)) return 'createEvent';
+  const isPlan = !isChore && clause.hasSignal('planNoun');
+  if (isPlan && clause.time && (hasExactTime(clause) || !hasDeadline(clause))) return 'createEvent';
   if (hasTaskField(clause)) return 'createTask';
-  if (!isChore) return clause.time || clause.hasSignal('planNoun') ? 'createEvent' : 'createTask';
+  if (!isChore) return clause.time || isPlan ? 'createEvent' : 'createTask';
 
   // A task has no time of day, so a timed chore becomes a record that keeps its time.
   if (clause.time?.offsetMin) return 'createReminder';

@@ -21,6 +21,7 @@ function isNewTime({ text, times: [phrase], vocabulary }: Clause): boolean {
 function classifyEdit(clause: Clause): IntentKind | null {
   if (clause.hasSignal('completeCommand')) return 'complete';
   if (isOffTopic(clause)) return null;
+  if (clause.vocabulary.references.reminderRemoval.test(clause.text)) return 'update';
   if (clause.hasSignal('deleteCommand')) return 'delete';
   return clause.hasSignal('updateCommand') || isNewTime(clause) ? 'update' : null;
 }

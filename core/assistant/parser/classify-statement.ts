@@ -48,8 +48,8 @@ function classifyPlan(clause: Clause): IntentKind | null {
   if (isOffTopic(clause) && !isDatedObligation) return null;
   if (clause.hasSignal('obligation')) return chooseCreation(clause);
   if (clause.hasSignal('tentative')) return null;
-  if (clause.hasSignal('planStatement') && isScheduled(clause)) return 'createEvent';
-  return isNote(clause) ? chooseCreation(clause) : null;
+  const isArrangement = clause.hasSignal('planStatement') && isScheduled(clause);
+  return isArrangement || isNote(clause) ? chooseCreation(clause) : null;
 }
 
 /** "That was a great song" reacts to a service, whereas "I listened to songs" tells of the day. */
@@ -87,7 +87,6 @@ export function classifyStatement(clause: Clause): IntentKind | null {
   if (clause.hasSignal('lookupCommand') && !isTimedNote) return null;
 
   if (countWords(clause) >= MIN_STORY_WORD_COUNT) return 'createDiaryEntry';
-  const isChoreReport = clause.hasSignal('choreReport') && !clause.hasSignal('planStatement');
-  if (isChoreReport && isAboutOwnLife(clause)) return 'complete';
+  if (clause.hasSignal('choreReport') && isAboutOwnLife(clause)) return 'complete';
   return classifyPlan(clause) ?? (isDescription(clause) ? 'createDiaryEntry' : null);
 }

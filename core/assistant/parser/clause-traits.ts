@@ -1,4 +1,4 @@
-import type { Clause } from './clause';
+import type { ClassifiedClause, Clause } from './clause';
 import { detectMood } from './detect-mood';
 
 const SINGLE_QUESTION_PATTERN = /^(?:[^.!]|\.(?! [A-Z가-힣])){0,300}\?$/;
@@ -33,4 +33,9 @@ export function isQuestion(clause: Clause): boolean {
 export function isOffTopic(clause: Clause): boolean {
   if (!clause.hasSignal('foreignTopic') || clause.hasSignal('recordNoun')) return false;
   return !(clause.hasSignal('chore') && isCommand(clause));
+}
+
+/** A diary entry, or a report such as "I paid the gas bill". */
+export function isNarrative({ kind, clause }: ClassifiedClause): boolean {
+  return kind === 'createDiaryEntry' || (kind === 'complete' && !isCommand(clause));
 }

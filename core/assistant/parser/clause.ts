@@ -33,6 +33,12 @@ export interface Clause extends ParseContext {
   hasSignal: (...names: (keyof Signals)[]) => boolean;
 }
 
+export interface ClassifiedClause {
+  clause: Clause;
+  /** Null when the clause is out of scope. */
+  kind: IntentKind | null;
+}
+
 export function mergeTimes(times: MaskedTime[]): TimeExpression | null {
   return times.reduce<TimeExpression | null>(
     (merged, { expression }) => mergeTimeExpressions(merged, expression),

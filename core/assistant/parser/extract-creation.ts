@@ -16,17 +16,20 @@ function restoreTimes(maskedText: string, times: MaskedTime[]): string {
 
 export function extractEvent(clause: Clause): IntentOf<'createEvent'> {
   const { vocabulary } = clause;
-  const text = removeMatches(clause.text, vocabulary.fields.eventReminder);
-  const location = vocabulary.fields.location.exec(text)?.groups?.location;
-  const title = extractTitle(text.replace(vocabulary.fields.location, ' '), vocabulary);
+  const { fields } = vocabulary;
+  const text = [fields.eventReminder, fields.noReminder, fields.discussedDate].reduce(
+    removeMatches,
+    clause.text,
+  );
+  const location = trimPunctuation(fields.location.exec(text)?.groups?.location ?? '');
+  const title = extractTitle(text.replace(fields.location, ' '), vocabulary) || location;
   return {
     kind: 'createEvent',
-    title: capitalizeText(
-      removeAffixes(title || (location ?? ''), vocabulary.fields.eventTitleAffix),
-    ),
+    title: capitalizeText(removeAffixes(title, fields.eventTitleAffix)),
     time: clause.time,
-    location: location ? trimPunctuation(location) : null,
-    reminderOffsetMin: getLeadMin(clause),
+    isOnDiscussedDate: fields.discussedDate.test(clause.text),
+    location: location || null,
+    reminderOffsetMin: fields.noReminder.test(clause.text) ? 0 : getLeadMin(clause),
   };
 }
 
@@ -34,23 +37,33 @@ export function extractEvent(clause: Clause): IntentOf<'createEvent'> {
  * A reminder has one moment and no length, so other time phrases belong to its text:
  * "remind me at 4 about the 5pm call", "remind me at 6 to walk for 20 minutes".
  */
-export function extractReminder(clause: Clause): IntentOf<'createReminder'> {
-  const { text, times, vocabulary } = clause;
+function listQuotedTimes({ times, sourceText, vocabulary }: Clause): MaskedTime[] {
+  const amounts = times.filter(({ role }) => role === 'amount');
+  if (vocabulary.speech.correction.test(sourceText)) return amounts;
   const moments = times.filter(
     ({ role, expression }) => role === 'time' && (expression.clock ?? expression.offsetMin),
   );
-  const amounts = times.filter(({ role }) => role === 'amount');
-  const isTimer =
-    amounts.length > 0 && amounts.length === times.length && vocabulary.fields.alarm.test(text);
-  const isCorrected = vocabulary.speech.correction.test(clause.sourceText);
-  const quotedTimes = isTimer ? [] : [...amounts, ...(isCorrected ? [] : moments.slice(1))];
+  return [...amounts, ...moments.slice(1)];
+}
+
+export function extractReminder(clause: Clause): IntentOf<'createReminder'> {
+  const { text, times, vocabulary } = clause;
+  const { alarm, wakeUp, discussedDate } = vocabulary.fields;
+  const isWakeUp = wakeUp.pattern.test(text);
+  const isAlarm = isWakeUp || alarm.test(text);
+  const isTimer = isAlarm && times.length === 1 && times[0]?.role === 'amount';
+  const quotedTimes = isTimer ? [] : listQuotedTimes(clause);
+  const ownTimes = times.filter((time) => time.role === 'time' && !quotedTimes.includes(time));
+  const title = extractTitle(
+    restoreTimes(removeMatches(text, discussedDate), quotedTimes),
+    vocabulary,
+  );
   return {
     kind: 'createReminder',
-    title: extractTitle(restoreTimes(text, quotedTimes), vocabulary),
-    time: isTimer
-      ? { offsetMin: clause.time?.durationMin }
-      : mergeTimes(times.filter((time) => time.role !== 'lead' && !quotedTimes.includes(time))),
-    isAlarm: vocabulary.fields.alarm.test(text),
+    title: isWakeUp ? title || wakeUp.title : title,
+    time: isTimer ? { offsetMin: clause.time?.durationMin } : mergeTimes(ownTimes),
+    isOnDiscussedDate: discussedDate.test(text),
+    isAlarm,
     leadMin: getLeadMin(clause),
   };
 }
@@ -61,15 +74,10 @@ export function extractTask({ text, times, vocabulary }: Clause): IntentOf<'crea
     (result, [, pattern]) => removeMatches(result, pattern),
     text,
   );
+  const quotedTimes = times.filter(({ role }) => role !== 'time');
   return {
     kind: 'createTask',
-    title: extractTitle(
-      restoreTimes(
-        titleText,
-        times.filter(({ role }) => role !== 'time'),
-      ),
-      vocabulary,
-    ),
+    title: extractTitle(restoreTimes(titleText, quotedTimes), vocabulary),
     time: mergeTimes(times.filter(({ role }) => role === 'time')),
     priority: findTableValue(priorities, text) ?? null,
   };

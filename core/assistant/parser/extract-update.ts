@@ -42,13 +42,11 @@ function findPriorityChange(clause: Clause): Change | null {
 }
 
 function findReminderChange(clause: Clause): Change | null {
-  const reminderOffsetMin = getLeadMin(clause);
-  if (reminderOffsetMin === null || !clause.vocabulary.references.reminderChange.test(clause.text))
-    return null;
-  return {
-    target: { ...extractTarget(clause.text, clause), recordType: 'event' },
-    reminderOffsetMin,
-  };
+  const { reminderChange, reminderRemoval } = clause.vocabulary.references;
+  const reminderOffsetMin = reminderRemoval.test(clause.text) ? 0 : getLeadMin(clause);
+  if (reminderOffsetMin === null || !reminderChange.test(clause.text)) return null;
+  const target = extractTarget(clause.text, clause);
+  return { target: { ...target, recordType: 'event' }, reminderOffsetMin };
 }
 
 function findShift(clause: Clause): Change | null {

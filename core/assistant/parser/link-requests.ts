@@ -1,6 +1,5 @@
-import { type Clause, createClause, type IntentKind } from './clause';
-import { countWords, hasFeeling, isCommand } from './clause-traits';
-import { type ClassifiedClause, isNarrative } from './split-clauses';
+import { type ClassifiedClause, type Clause, createClause, type IntentKind } from './clause';
+import { countWords, hasFeeling, isCommand, isNarrative } from './clause-traits';
 
 export interface Request {
   clause: Clause;

@@ -12,6 +12,7 @@ const MAX_PHRASE_COUNT = 0x800;
 const DAY_COUNTS = { day: 1, week: 7, month: 30, year: 365 };
 
 const PLACEHOLDER_PATTERN = new RegExp(PLACEHOLDER, 'g');
+const SPACED_PLACEHOLDER_PATTERN = new RegExp(` ?${PLACEHOLDER}`, 'g');
 const SPACE_RUN_PATTERN = / +/g;
 
 export interface MaskedTime extends TimePhrase {
@@ -61,7 +62,10 @@ export function maskTimes(text: string, phrases: TimePhrase[], { fields }: Vocab
     copiedLength = phrase.endIndex;
   });
   maskedText += text.slice(copiedLength);
-  return { maskedText: maskedText.replace(SPACE_RUN_PATTERN, ' ').trim(), timesByPlaceholder };
+  return {
+    maskedText: maskedText.replaceAll('\n', '\n ').replace(SPACE_RUN_PATTERN, ' ').trim(),
+    timesByPlaceholder,
+  };
 }
 
 export function listMaskedTimes(maskedText: string, times: TimesByPlaceholder): MaskedTime[] {
@@ -77,5 +81,5 @@ export function unmaskTimes(maskedText: string, times: TimesByPlaceholder): stri
 }
 
 export function removePlaceholders(maskedText: string): string {
-  return trimPunctuation(maskedText.replace(PLACEHOLDER_PATTERN, ' '));
+  return trimPunctuation(maskedText.replace(SPACED_PLACEHOLDER_PATTERN, ''));
 }

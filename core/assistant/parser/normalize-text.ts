@@ -12,7 +12,7 @@ function replaceWithSpaces(match: string): string {
 function compileVocativePattern(assistantName: string): RegExp {
   const name = assistantName.replace(REGEXP_SYNTAX_PATTERN, '\\$&');
   const opening = `(?<=^\\s{0,9}(?:(?:hey|hi|hello|ok|okay|헤이|안녕),? )?)${name}[아야]?(?:[,!.\\s]|$)`;
-  const closing = `(?<=, |thanks |thank you |morning |night |bye |고마워 |줘 )${name}[아야]?(?=[.!?]?$)`;
+  const closing = `(?<=, |thanks |thank you |morning |night |bye |고마워 |안녕 |잘 ?자 |줘 )${name}[아야]?(?=[.!?]?$)`;
   return new RegExp(`${opening}|${closing}`, 'gi');
 }
 

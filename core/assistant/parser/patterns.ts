@@ -10,6 +10,9 @@ export const PLACEHOLDER = '[\\uE000-\\uF7FF]';
 /** Pattern source for a run of any text. The bound keeps matching linear in the text's length. */
 export const GAP = '.{0,80}?';
 
+/** Like `GAP`, without crossing a time phrase. */
+export const UNTIMED_GAP = '[^\\uE000-\\uF7FF]{0,60}?';
+
 const UNNAMED_GROUP_PATTERN = /\((?!\?)/g;
 const WHITESPACE_PATTERN = /\s+/g;
 const LOWERCASE_START_PATTERN = /^[a-z](?![a-z]*[A-Z가-힣])/;

@@ -18,6 +18,8 @@ export interface SpeechVocabulary {
   clauseBoundary: RegExp;
   /** Matches two fragments joined by a line break when a word or a mark separates them. */
   connective: RegExp;
+  /** Tells a request inside a story from the story's own verbs: "I had to call and cancel dinner". */
+  directRequest: RegExp;
   /** Several times for one plan: "on Monday and on Friday". */
   timeList: RegExp;
   /** Whether a command follows its objects. */
@@ -101,6 +103,11 @@ export interface FieldVocabulary {
   /** A relative date that counts from another time, and not from today: "two days before". */
   distancePhrase: RegExp;
   alarm: RegExp;
+  /** A request to be woken, and its title, which also tells the time resolver that it is morning. */
+  wakeUp: { pattern: RegExp; title: string };
+  noReminder: RegExp;
+  /** The day of the record last discussed: "that morning". */
+  discussedDate: RegExp;
   /** A reminder request appended to an event: "and remind me an hour before". */
   eventReminder: RegExp;
   /** Group `location`. */
@@ -133,6 +140,8 @@ export interface ReferenceVocabulary {
   newRange: RegExp;
   /** Shows that a lead is for an event's reminder, and does not move the event. */
   reminderChange: RegExp;
+  /** Turns off the reminder of the event last discussed. */
+  reminderRemoval: RegExp;
   bulk: RegExp;
   /** Means every record when no keyword narrows it: "clear my calendar". */
   collection: RegExp;

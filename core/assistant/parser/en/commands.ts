@@ -33,7 +33,7 @@ export const commandSignals: CommandSignals = {
     `(and )?${WRITE} (this|that|it) (to|in|into|as) (my |the |a )?${DIARY}$`,
   ),
   taskCommand: compileEnglish(
-    `^((add|create|make) (an? )?(\\w+ ){0,2}|new )(task|to-?do)(?! list)`,
+    `^((add|create|make) (an? )?((new|urgent|\\w+ priority) )*|new )(task|to-?do)(?! list)`,
     '^(task|to-?do)(?=:)',
   ),
   imageCommand: compileEnglish(
@@ -82,6 +82,7 @@ export const commandSignals: CommandSignals = {
     "^(it|that)('s| is) (not |really |very )?(urgent|important|\\w+ priority)$",
     `^${REFERENCE} (is now|(is|was|got|has been|has)? ?(moved|pushed|postponed|rescheduled) to) ${TIME}`,
     `^remind me ${LEAD}( it| that| instead)?$`,
+    `^${MOVE_VERB} (my |the )?${TIME}$|^(it|that) (was|happened)( actually)? ${TIME}$`,
   ),
   remindCommand: compileEnglish(
     `^(${TIME},? )?(?!${RECALL_REQUEST})remind`,

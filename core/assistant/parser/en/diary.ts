@@ -6,14 +6,14 @@ const ELATED = joinAlternatives(
   'best (day|time|night)|(so|really|very|super) (happy|great|excited|proud)|brilliant|excellent',
 );
 const PLEASED = joinAlternatives(
-  'good|great|nice|lovely|fun|happy|glad|proud|pleased|grateful|thankful|blessed|relieved|joy',
+  'good|great|nice|lovely|fun|happy|glad|proud|pleased|grateful|thankful|blessed|relieved|relief|joy',
   'enjoy(ed|able|ing)?|love[ds]?|relax(ed|ing)|calm|peaceful|excit(ed|ing)|satisf(ied|ying)',
   'productive|refresh(ed|ing)|energi[sz]ed|delicious|laughed|(went|slept) (\\w+ )?well|better|blast|thank god',
 );
 const UNHAPPY = joinAlternatives(
   'bad|sad|upset|angry|annoy(ed|ing)|frustrat(ed|ing)|disappoint(ed|ing)|stress(ed|ful)?|lonely',
   'tir(ed|ing)|exhaust(ed|ing)|drain(ed|ing)|anxious|worried|nervous|scared|afraid|sick|unwell',
-  'rough|tough|bor(ed|ing)|overwhelm(ed|ing)|cried|argued|unhappy|ashamed|guilty|(feel|felt|feeling)( a bit)? down|pressure|headache',
+  'rough|tough|bor(ed|ing)|overwhelm(ed|ing)|cried|argued|unhappy|knackered|ashamed|guilty|(feel|felt|feeling)( a bit)? down|pressure|headache',
 );
 const MISERABLE = joinAlternatives(
   'terrible|awful|horrible|miserable|devastat(ed|ing)|heartbroken|depress(ed|ing)|worst|furious',

@@ -6,6 +6,7 @@ import {
   LEAD,
   PLACEHOLDER,
   TIME,
+  UNTIMED_GAP,
 } from '../patterns';
 import type { FieldVocabulary } from '../vocabulary';
 import {
@@ -23,7 +24,7 @@ import {
 
 const PRIORITY_OPENER = "((and )?(make it|mark it|it's|it is) )?((as|with|at|to) )?(an? )?";
 const ADD_VERB = '(add|schedule|create|put|set( up)?|make|insert|include|enter|save|mark|start)';
-const NOTIFICATION = `(${REMINDER}|${ALARM}|alert|notification)`;
+const NOTIFICATION = `(${REMINDER}|${ALARM}|alert|notification|nudge|heads[- ]up)`;
 const NEW_RECORD = `((an?|the|my|another) )?(new )?(calendar )?(${NOTIFICATION}|${TASK}|to do|event|note)`;
 const TITLE_OPENER = joinAlternatives(
   '((?<!\\b(i|we|he|she) )(called|named|titled|labell?ed)|(name|call|label|title) it)( as)?',
@@ -34,13 +35,18 @@ const VENUE = joinAlternatives(
   'room|office|hall|lobby|building|park|library|cafe|cafeteria|studio|gym|cent(er|re)|town',
 );
 
+const LOCATION_OPENER = joinAlternatives(
+  '(?<!^|(look|looking|arrive|good|stay|be) )at|on(?= (zoom|teams|skype)\\b)',
+  `(in|(?<=,))(?= (\\w+ ){0,3}${VENUE}\\b)`,
+);
+
 function compilePriority(level: string, ...synonyms: string[]): RegExp {
   const phrase = joinAlternatives(
     `(${level})[- ]priority`,
     `priority:? (to |is )?(${level})`,
     ...synonyms,
   );
-  return compileEnglish(`${PRIORITY_OPENER}${phrase}`, `(?<=priority ${GAP})to (${level})$`);
+  return compileEnglish(`${PRIORITY_OPENER}${phrase}`, `to (${level})$(?<=priority ${GAP})`);
 }
 
 export const fields: FieldVocabulary = {
@@ -49,7 +55,9 @@ export const fields: FieldVocabulary = {
     ['reminder', compileEnglish(`${REMINDER}|${ALARM}|to remember|remind me (of|about)$`)],
     [
       'task',
-      compileEnglish(`${TASK}|(?<!^)${LIST}(?! of)|${LIST} of \\w+$|(need|have|things|left) to do`),
+      compileEnglish(
+        `${TASK}|(?<!^)${LIST}(?! of)|${LIST} of \\w+$|(need|have|got|things|left) to do`,
+      ),
     ],
     ['event', compileEnglish(`${EVENT}|calend[ae]rs?|meetings|(to|from|clear) my ${CALENDAR}`)],
   ],
@@ -74,18 +82,19 @@ export const fields: FieldVocabulary = {
   ],
   deadline: compileEnglish('due|(?<!(stop|drop|swing|come) )by|no later than'),
   distancePhrase: compileEnglish('(before|beforehand|earlier|later|ahead|prior|in advance)$'),
-  alarm: compileEnglish(`${ALARM}|wake (me|up)|get (me )?up|be up`),
+  wakeUp: { pattern: compileEnglish('wake (me|up)|get (me )?up|be up'), title: 'Wake up' },
+  noReminder: compileEnglish(`(with no|without an?|no) ${NOTIFICATION}`),
+  discussedDate: compileEnglish('(on )?(that|the same) (day|morning|afternoon|evening|night)'),
+  alarm: compileEnglish(ALARM),
   eventReminder: compileEnglish(
-    `(?<=\\S ${GAP})(and )?(remind|alert|notify|ping) me ${LEAD}( it| that)?$`,
+    `(?<!^)(and )?(remind|alert|notify|ping) me ${LEAD}( it| that)?$`,
     `(with|and set|and add|and) an? ${NOTIFICATION} (for )?${LEAD}`,
     `with an? ${AMOUNT} ${NOTIFICATION}`,
   ),
-  location: compileEnglish(
-    `(?<!^|(look|looking|arrive|good|stay|be) )(at|in(?= ${GAP}${VENUE}\\b)|on(?= (zoom|teams|skype)\\b)) (?<location>[\\w'][^,\\uE000-\\uF8FF]{0,60}?)${LOCATION_END}`,
-  ),
+  location: compileEnglish(`${LOCATION_OPENER} (?<location>\\w${UNTIMED_GAP})${LOCATION_END}`),
   quotedTitle: compileEnglish(`${TITLE_OPENER} (?<title>.+)`),
   timeConnector: compileEnglish(
-    `((that |which )?(is|are|it's) )?(due( on| by)?|scheduled for|starts|starting|happening)(?= ${TIME})`,
+    `((that |which )?(is|are|it's|that's) )?(due( on| by)?|scheduled for|starts|starting|happening)(?= ${TIME})`,
     `(is|are|for|at|by|from|before|until|around|every)(?= ${TIME})|(?<=${TIME} ?)'s`,
   ),
   titleNoise: compileEnglish(
@@ -99,16 +108,16 @@ export const fields: FieldVocabulary = {
     '^(remind|notify|alert|ping|nudge|warn|tell) (me|us)|^let me know|^(wake|get) me( up)?',
     "^(don't|do not) (let me )?forget|^remember|^make sure( i)?|^so (that )?i (don't|do not) forget",
     '^(add|schedule|pencil( in)?|jot down|note down|block( off| out)?( time)?|include)',
-    `^(create|make|set( up)?|arrange|plan|mark|save)(?= ${GAP}${PLAN})|^put( in| down)?(?! (the|out|away|on) )|^be (reminded|notified|alerted)`,
+    `^(create|make|set( up)?|arrange|plan|mark|save)(?= ${GAP}${PLAN})|^(put|stick|throw)( in| down)?(?! (the|out|away|on) )|^be (reminded|notified|alerted)`,
     "^((i|we)('ve| would)? )?((really|still|also|just) )?((need|have|got|ought|want) to|gotta|must)",
     "^(i|we)( also)?( should|('ve| have)? (booked|scheduled)| have got|'ve got| have| got|'ll be|'ll| will be| will| need)|^there('s| is)",
     "^(i|we)('m|'re| am| are)( also)?( having| going( to( the)?| for)?| doing)?|^having",
-    '^(to|for|about|of|that|and|an?)',
+    '^(to|for|about|of|that|and|an?|probably|really)|^(something|it|this)$',
     `(and |so )?(remind me|(${ADD_VERB}|give me|send me) ${NEW_RECORD})$`,
     '(and|is|for|at|from|to|the|an?|with|by|due|instead|too|sometime)$',
   ),
   eventTitleAffix: compileEnglish(
-    "^(book(?! (club|launch|fair|signing))( me| us)?|put|let's|have|the|my|an?)(?= )",
+    "^(book(?! (club|launch|fair|signing))( me| us)?|put|stick|slot|let's|have|the|my|an?)(?= )|(?<!check |drop )in$",
   ),
   titleRewrites: [[/^["'“](.*?)["'”]?$/, '$1']],
   imagePromptAffix: compileEnglish(

@@ -24,7 +24,7 @@ export const questionSignals: QuestionSignals = {
     `^(${TIME},? )?${AUXILIARY}(n't)? (i|we|you|there|anyone|anything|someone)`,
     '^(is|are|does|will|has) |^(is|are|does|will|has)|^(was|were|did|can|should) (it|he|she|they)',
     `^(was|were) (the|my)|^did (the|\\w+ (send|email|call|reply|win))|^any(thing)?`,
-    `${AUXILIARY} i (have|free|busy)|what again$|(?<=^i have .*)(right|correct)$|(what|how) (should|do|can) i`,
+    `${AUXILIARY} i (have|free|busy)|what again$|^i have ${GAP} (right|correct)$|(what|how) (should|do|can) i`,
   ),
   impliedQuestion: compileEnglish(
     `^(${SELECTOR} )+(\\w+ ){0,2}?(${PLURAL_RECORD}|${CALENDAR}|${LIST})(( for)? ${TIME})?$`,
@@ -44,6 +44,7 @@ export const questionSignals: QuestionSignals = {
     'near(by| me| here)|around (me|here)|area|in (my |the )?(town|city)|local|downtown|best|costs?|ideas|specials',
     `(events?|happening|going on)( ${TIME})? (in|at|around|near) (?!(my |the )?${CALENDAR})\\w+`,
     '(my|the|an) (order|package|delivery)|account|password|credit|balance|calories|steps|delayed',
+    'christmas|easter|halloween|thanksgiving|sunrise|election|(next|last|first) (train|bus|holiday)',
   ),
   ownRecord: compileEnglish(
     `my( [\\w-]+){0,2} (${RECORD}|${CALENDAR}|${DIARY})|${TO_DO} ${LIST}|${REMINDER}|${ALARM}`,
@@ -63,7 +64,8 @@ export const questionSignals: QuestionSignals = {
     `my moods?|(i|i've) (been )?(feel|felt|feeling)|^(what happened|how was) ${TIME}$`,
     '(to|i|should) (remember|recall|forget)|(remind|reminded)( me)? (of|about|to)|asked you to',
     `(my|our|i|we|any|next|many) ${GAP}${PLAN}|${PLAN}\\b${GAP} (i|${TIME}|${ARRANGED})`,
-    `(when|where|what time|what day|how long|who|about|details)('?s)? ${GAP}${PLAN}`,
+    `(when|where|what time|what day|how long|who|about|details|(after|before|did) the)('?s)? ${GAP}${PLAN}`,
     `(when|what time|what day)('s| is| are| do| am) (my|i)|(is|are) ${GAP} due`,
+    `^(when|what time)('s| is) (the )?(?!it|${TIME})\\w+( \\w+)?( again)?$`,
   ),
 };

@@ -1,6 +1,15 @@
 import { compileEnglish, GAP, PLACEHOLDER, TIME } from '../patterns';
 import type { ReferenceVocabulary } from '../vocabulary';
-import { CALENDAR, DELETE_VERB, DIARY, LIST, MOVE_VERB, QUESTION_WORD, RECORD } from './words';
+import {
+  CALENDAR,
+  DELETE_VERB,
+  DIARY,
+  LIST,
+  MOVE_VERB,
+  QUESTION_WORD,
+  RECORD,
+  REMINDER,
+} from './words';
 
 const VALUE = '(?<value>.+)';
 const LOCATION = '(location|place|venue)';
@@ -12,7 +21,7 @@ export const references: ReferenceVocabulary = {
     compileEnglish(`^(change|update) (?<target>.+?) (name|title) to ${VALUE}`),
     compileEnglish(`^(call|name|rename) (?<target>it|that) ${VALUE}`),
     compileEnglish(
-      `^change (?<target>(?!.*${LOCATION}).+?) to (say )?(?!.*(${PLACEHOLDER}|priority|urgent|\\b(high|medium|low)$))${VALUE}`,
+      `^change (?<target>(?!.*${LOCATION}).+?) to (say )?(?!.*(${PLACEHOLDER}|((high|medium|low|top)[- ])?priority|urgent|\\b(high|medium|low)$))${VALUE}`,
     ),
   ],
   relocations: [
@@ -32,7 +41,11 @@ export const references: ReferenceVocabulary = {
   ),
   collection: compileEnglish(
     `^(?!${GAP}\\b(from|on|in|off|of|${RECORD}|item)\\b)${GAP}(${CALENDAR}|${LIST})`,
-    `^clear (my )?(${TIME}|day)`,
+    `^(clear|free up) (my )?(${TIME}|day|morning|afternoon|evening)`,
+  ),
+  reminderRemoval: compileEnglish(
+    `^(${DELETE_VERB}|turn|no|i don't)${GAP} ${REMINDER}( off)? (for|on|from) (it|that)$`,
+    `^no ${REMINDER}$`,
   ),
   reminderChange: compileEnglish('remind|reminder|alert|notification'),
   next: compileEnglish('next|upcoming'),
@@ -60,14 +73,15 @@ export const references: ReferenceVocabulary = {
   ],
   pastQuestion: compileEnglish(
     '(did|was|were)(?! (i|you) (set|add|schedule|ask|put|supposed|want|have to))|had|happened|been|wrote|felt|last|ago',
+    '(done|completed|finished) tasks',
   ),
   stopWord: compileEnglish(
     `(to do|to-do|shopping|grocery) ${LIST}|${RECORD}|${CALENDAR}|${LIST}|${DIARY}`,
-    'entry|entries|items?|things?|stuff|plans?|meetings|details?|info(rmation)?|locations?|ones?',
+    'entry|entries|items?|things?|stuff|plans?|meetings|details?|info(rmation)?|locations?|(?<!one on )ones?(?! on one)',
     `^(${DELETE_VERB}|${MOVE_VERB}|mark|check|tick|cross|take|turn|drop|bring|pull|read|open|find)`,
     '^(empty|clean|reset|stop|disable|dismiss|silence|scratch|strike|search|look|give|snooze|close)',
     '^(display|view|repeat|recite|provide|confirm|describe|summari[sz]e|recap|speak|let|run|review)',
-    `${QUESTION_WORD}|whether|if|many|much|long|times?|date|days?|week|again|ever|ago|since|often`,
+    `${QUESTION_WORD}|whether|if|many|much|long|time('?s)?|date|days?|week|again|same|ever|ago|since|often`,
     "i|i'(m|ve|d|ll)|me|my|mine|we|us|our|you|your|it|it's|its|them|that|that's|this|these|those",
     'an?|the|any|anything|some|something|all|every|everything|else|other|there|here|not|no|please',
     "am|is|are|was|were|be|been|do|does|did|doing|have|has|had|got|get|will|would|can|could|don't",
@@ -79,6 +93,7 @@ export const references: ReferenceVocabulary = {
     'later|earlier|sooner|forward|longer|shorter|recent(ly)?|lately|most|anymore|priority|urgent|important|actually|sorry|nope|oops|meant|wait|starts?',
     'free|busy|available|spare|moods?|feel|felt|feeling|write|wrote|remember|remind|mention(ed)?',
     "(?<=(am i|are we) )(meeting|seeing|having)|(?<=(i|we|last) )(meet|met|visit|eat|ate)|'s",
+    "(?<=my )(morning|afternoon|evening)|can't|won't|after|before|until|anyone",
   ),
   keywordRewrites: [
     [/^paid$/i, 'pay'],

@@ -21,7 +21,7 @@ const FOREIGN_TOPIC = joinAlternatives(
   'stains?|\\d+ (plus|minus|times|and) \\d+|divided by|coffee (maker|machine)',
   `^(${DELETE_VERB}|${MOVE_VERB}) ${GAP}(order|account|password|history|cache|files?|photos?)`,
   `(make|brew|start|prepare|set|have the) ?${GAP}coffee(?! with)|(this|that) (band|artist|singer|track|tune)`,
-  `(book|reserve|buy|get) ${GAP}(train|ride)|(train|bus) (to|from) \\w+$|favou?rites|queue`,
+  `(book|reserve|buy|get) ${GAP}(train|ride)|trains|buses|flights|movies|concerts|favou?rites|queue`,
 );
 
 const CHORE_DONE = joinAlternatives(
@@ -46,7 +46,7 @@ export const statementSignals: StatementSignals = {
     `^(${TIME},? )?((i|we)('ll| will)|(there|it)('s| is)(?= an?| \\w+'s)|meet|meeting|visit|visiting|see|seeing)`,
     `${PLAN}\\b${GAP} (is|starts|begins|will be|is scheduled for) ${TIME}`,
     `(is|are) (coming|visiting|arriving|landing)|(arrives|lands|leaves|comes|starts) ${TIME}`,
-    `^(i|we)('ve| have)? (just )?(booked|scheduled) ${GAP}${TIME}$`,
+    `^(i|we)('ve| have)? (just )?(booked|scheduled) ${GAP}${PLAN}${GAP}${TIME}$`,
   ),
   tentative: compileEnglish(
     'maybe|might|perhaps|probably|hope|hoping|hopefully|wish|thinking (of|about)|someday|if',
@@ -60,7 +60,7 @@ export const statementSignals: StatementSignals = {
   chore: compileEnglish(`^(${TIME},? )?(add |urgent:? )?${CHORE_VERB} (?!with |club )\\S+`),
   choreReport: compileEnglish(
     `^(i('ve|'m| have| am)? )?((just|already) )?${CHORE_DONE}( (?!and|but)[\\w'-]+){1,5}$`,
-    "^([\\w'-]+ ){1,4}(is|are) (all )?(done|finished|complete|completed|paid|sorted)( now)?$",
+    "^([\\w'-]+ ){1,4}(is|are) (all )?(done|finished|complete|completed|paid|sorted|booked|sent|fixed)( now)?$",
     "^([\\w'-]+ ){1,3}done$",
   ),
   pastTense: compileEnglish(

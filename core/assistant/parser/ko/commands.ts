@@ -56,6 +56,9 @@ export const commandSignals: CommandSignals = {
     `^장소[는를]? ${GAP}(으?로( 해${REQUEST})?|이?야)$|${AMOUNT}${GAP}(늘려|줄여)${REQUEST}`,
     `^(${PRONOUN} |알림[은을]? )?${LEAD} (미리 )?(알려|알림|해)`,
     `${PLAN}${GAP}${TIME}( 으?로)? (바뀌었|변경됐|미뤄졌|옮겨졌|당겨졌|연기됐)[가-힣]{1,3}$`,
+    `^${PRONOUN} ${TIME} (일이야|일이었어|였어|이?야)$`,
+    `^(미안|아니)\\S?,? ${TIME}( 이?야)?$|(기한|마감|날짜|시간)[은을]? ${TIME} 해${REQUEST}`,
+    `^((안 )?(급해|중요해)요? )?${PRONOUN}( (안 )?(급해|중요해)요?)?$(?<!^${PRONOUN})`,
   ),
   remindCommand: compileKorean(
     `(라고|다고|자고|하게|않게|도록) (${TIME} )?(나한테 |꼭 |좀 |다시 |미리 )*(알려|말해|얘기해|알림|알람|(?<=라고 )해${REQUEST})`,

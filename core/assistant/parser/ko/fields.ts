@@ -27,7 +27,7 @@ const NOMINALIZATIONS: FieldVocabulary['titleRewrites'] = [
   [compileKorean(`(?<=${PLAN})라고$|(?<!먹|붙|줄|끓)이라고$`), ''],
   [/(?:으?라고|자고|기로|도록)$/, '기'],
   [/는\s?(?:거|것|걸)[을를]?$/, '기'],
-  [/(?:해야|(?<=\S\S)(?:할|하고|해))$/, '하기'],
+  [/(?:해야|(?<=\S\S)(?:할|하고|해|한다))$/, '하기'],
   [/봐야$|(?<=\s)(?:볼|봐|보러)$/, '보기'],
   [/와야$/, '오기'],
   [/줘야$/, '주기'],
@@ -60,7 +60,7 @@ export const fields: FieldVocabulary = {
       'task',
       compileKorean(
         TASK,
-        `(?<!${EVENT} )${LIST}|해야 (할|하는|되는|돼|해|하)|(급한|중요한|밀린) 일|할 (거|게)\\s`,
+        `(?<!${EVENT} )${LIST}|해야 (할|하는|되는|돼|해|하)|(급한|중요한|밀린) 일|안 (한|끝낸) |(완료한|끝낸) (일|거)|할 (거|게)\\s`,
       ),
     ],
     ['event', compileKorean(EVENT, CALENDAR, '약속|예약')],
@@ -94,7 +94,10 @@ export const fields: FieldVocabulary = {
   ],
   deadline: compileKorean('(?<!(부터|에서).{0,20})까지(?!.{0,20}(가야|도착))|마감(?!일)|기한'),
   distancePhrase: compileKorean('(전|뒤|후)(에|으?로)?$'),
-  alarm: compileKorean(ALARM, '깨워|기상|일어나야'),
+  wakeUp: { pattern: compileKorean('깨워|일어나야'), title: '기상' },
+  noReminder: compileKorean('알림 없이'),
+  discussedDate: compileKorean(`${WORD_START}(그|같은) 날에?${WORD_END}`),
+  alarm: compileKorean(ALARM, '기상'),
   eventReminder: compileKorean(
     `(?<=([고데줘어,.]|니까)\\s)(알림은 )?${LEAD}( 미리)?( (알려|알림|알람|리마인드|말해|해).{0,10})?$`,
   ),
@@ -123,7 +126,9 @@ export const fields: FieldVocabulary = {
     '(?<!가|마|노|먹)[을를]$|(?<=[가-힣]{2})으로$| (에 (대한|대해서?|관해)|관련(해서)?|위한)$|\\s(에|의|로|이|가)$',
     ' (잊지|까먹지) (마|말기|말자)$|(?<=기)도$',
   ),
-  eventTitleAffix: compileKorean('(?<=..)(이요|이야|이에요|[입합]니다|이랑|[이가]? 시작해요?)$'),
+  eventTitleAffix: compileKorean(
+    '(?<=..)(이요|이야|이에요|[입합]니다|\\s한다|이랑|[이가]? 시작해요?)$',
+  ),
   titleRewrites: NOMINALIZATIONS,
   imagePromptAffix: compileKorean(
     `(그려|만들어)${REQUEST}|생성${DO_REQUEST}|^그려 줘`,

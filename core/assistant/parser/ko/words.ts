@@ -22,7 +22,7 @@ export const PLAN = joinAlternatives(
 
 /** Syllables that end in ㅆ and mark the past tense, which leaves out 있 and 겠. */
 export const PAST =
-  '[았었였했됐갔왔봤샀잤났탔줬썼섰냈췄쳤졌렸겼셨켰혔꼈녔몄볐폈텼뎠웠뒀놨꿨눴뤘팠랐렀빴뻤펐컸껐떴쌌짰찼땄깼뺐쐈댔랬맸샜쪘셌챘뗐쟀뵀]';
+  '[았었였했됐갔왔봤샀잤났탔줬썼섰냈췄쳤졌렸겼셨켰혔꼈녔몄볐폈텼뎠웠뒀놨꿨눴뤘팠랐렀빴뻤펐컸껐떴쌌짰찼땄깼뺐쐈댔랬맸샜쪘셌챘뗐쟀뵀땠]';
 
 /** What may follow a verb's stem in a request: "줘", "주세요", "줄 수 있니", "놔". */
 export const REQUEST_ENDING = joinAlternatives(
