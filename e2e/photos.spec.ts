@@ -79,6 +79,17 @@ test('an unreadable photo gets a message, and the others are kept', async ({ pag
 
   await pickPhotos(page, [Buffer.from('not an image'), createPng()]);
 
-  await expect(page.getByText('One photo couldn’t be added.')).toBeVisible();
+  await expect(page.getByText('A photo couldn’t be added.')).toBeVisible();
   await expect(page.getByText('Photos · 2 of 10')).toBeVisible();
+});
+
+test('a double tap in the viewer zooms the photo', async ({ page }) => {
+  await openEntryWithPhoto(page);
+  await getButton(page, 'Photo 1 of 1').click();
+  await page.getByRole('heading', { name: '1 of 1', exact: true }).waitFor();
+  const photo = getImage(page, 'Photo 1 of 1');
+
+  await photo.dblclick({ force: true });
+
+  await expect.poll(() => photo.boundingBox()).toMatchObject({ width: 975 });
 });

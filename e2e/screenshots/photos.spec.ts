@@ -27,9 +27,7 @@ defineScreenshots('diary photos', async ({ page, language, t, captureScreen }) =
 
   await page.getByText(polishedText).click();
   await getImage(page, t('photos.missing')).waitFor();
-  await pickPhotos(page, [Buffer.from('not an image')]);
-  await page.getByText(t('photos.unreadable.message')).scrollIntoViewIfNeeded();
-  await captureScreen('photos-unreadable', { isMain: true });
+  await captureScreen('photos-editor', { isMain: true });
 
   await getButton(page, t('photos.photo', { position: 2, total: 5 })).click();
   await page.getByText(t('photos.position', { position: 2, total: 5 })).waitFor();
@@ -39,6 +37,10 @@ defineScreenshots('diary photos', async ({ page, language, t, captureScreen }) =
   await captureScreen('photos-viewer-missing');
   await getButton(page, t('common.close')).click();
 
+  await pickPhotos(page, [Buffer.from('not an image')]);
+  await page.getByText(t('photos.unreadable')).waitFor();
+  await captureScreen('photos-unreadable');
+
   await setOffline(page, true);
   await pickPhotos(
     page,
@@ -46,7 +48,7 @@ defineScreenshots('diary photos', async ({ page, language, t, captureScreen }) =
   );
   await getImage(page, t('photos.photo', { position: 10, total: 10 })).waitFor();
   await getButton(page, t('photos.add')).click();
-  await page.getByText(t('photos.limitReached.message')).waitFor();
+  await page.getByText(t('photos.limitReached')).waitFor();
   await captureScreen('photos-limit');
 
   await getButton(page, t('common.save')).click();

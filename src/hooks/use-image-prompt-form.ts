@@ -2,6 +2,7 @@ import type { Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { requestImage } from '@/store/images/image-thunks';
+import type { ImageRequest } from '@/store/images/images-slice';
 import { generateImageRequestSchema } from '@core/api/media';
 
 import { useSchemaForm } from './use-schema-form';
@@ -13,11 +14,12 @@ const formSchema = generateImageRequestSchema.pick({ prompt: true });
 interface ImagePromptForm {
   control: Control<{ prompt: string }>;
   setPrompt: (prompt: string) => void;
+  generateImage: (prompt: string) => Promise<void>;
   submitPrompt: () => Promise<void>;
 }
 
 /** The prompt stays in the field until its image exists, so that a failure loses no text. */
-export function useImagePromptForm(): ImagePromptForm {
+export function useImagePromptForm(latestRequest: ImageRequest | undefined): ImagePromptForm {
   const { createId, haptics } = useServices();
   const dispatch = useAppDispatch();
   const { control, handleSubmit, getValues, reset } = useSchemaForm(formSchema, { prompt: '' });
@@ -28,7 +30,9 @@ export function useImagePromptForm(): ImagePromptForm {
 
   async function generateImage(prompt: string): Promise<void> {
     Keyboard.dismiss();
-    const isGenerated = await dispatch(requestImage({ imageId: createId(), prompt }));
+    // A retry keeps its id, so that a call whose response was lost is not counted twice.
+    const imageId = latestRequest?.prompt === prompt ? latestRequest.imageId : createId();
+    const isGenerated = await dispatch(requestImage({ imageId, prompt }));
     if (!isGenerated) return;
     haptics.playSuccess();
     if (getValues('prompt').trim() === prompt) setPrompt('');
@@ -37,6 +41,7 @@ export function useImagePromptForm(): ImagePromptForm {
   return {
     control,
     setPrompt,
+    generateImage,
     submitPrompt: handleSubmit(({ prompt }) => void generateImage(prompt)),
   };
 }

@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useToast } from '@/components/ui/toast-host';
 import { attachPhoto } from '@/store/photos/photo-thunks';
 import { draftPhotosDiscarded } from '@/store/photos/photos-slice';
 import { MAX_PHOTO_COUNT } from '@core/limits';
@@ -11,14 +13,11 @@ export interface PhotoAttachmentOptions {
   photoKeys: string[];
   onChange: (photoKeys: string[]) => void;
   /** Reports whether picked photos are still being encoded, and so are not in `photoKeys` yet. */
-  onAttachingChange?: (isAttaching: boolean) => void;
+  onAttachingChange: (isAttaching: boolean) => void;
 }
 
 interface PhotoAttachment {
   pendingCount: number;
-  /** Whether the last attempt to add photos went past `MAX_PHOTO_COUNT`. */
-  isOverLimit: boolean;
-  unreadableCount: number;
   addPhotos: () => Promise<void>;
   removePhoto: (photoKey: string) => void;
 }
@@ -28,19 +27,24 @@ export function usePhotoAttachment({
   onChange,
   onAttachingChange,
 }: PhotoAttachmentOptions): PhotoAttachment {
+  const { t } = useTranslation();
   const { photoPicker } = useServices();
   const dispatch = useAppDispatch();
+  const showToast = useToast();
   const [pendingUris, setPendingUris] = useState<string[]>([]);
-  const [isOverLimit, setIsOverLimit] = useState(false);
-  const [unreadableCount, setUnreadableCount] = useState(0);
+  const [isPicking, setIsPicking] = useState(false);
 
   function updatePendingUris(uris: string[]): void {
     setPendingUris(uris);
-    onAttachingChange?.(uris.length > 0);
+    onAttachingChange(uris.length > 0);
+  }
+
+  function reportLimit(): void {
+    showToast({ isError: true, message: t('photos.limitReached', { maxCount: MAX_PHOTO_COUNT }) });
   }
 
   const handleAttached = useEffectEvent((photoKey: string | null) => {
-    if (photoKey === null) setUnreadableCount(unreadableCount + 1);
+    if (photoKey === null) showToast({ isError: true, message: t('photos.unreadable') });
     else onChange([...photoKeys, photoKey]);
     updatePendingUris(pendingUris.slice(1));
   });
@@ -61,24 +65,20 @@ export function usePhotoAttachment({
 
   async function addPhotos(): Promise<void> {
     const freeCount = MAX_PHOTO_COUNT - photoKeys.length;
-    setUnreadableCount(0);
-    setIsOverLimit(freeCount === 0);
-    if (freeCount === 0) return;
-    try {
-      const uris = await photoPicker.pickPhotos(freeCount);
-      setIsOverLimit(uris.length > freeCount);
-      updatePendingUris(uris.slice(0, freeCount));
-    } catch {
-      // The picker rejects the whole selection when it cannot read one photo.
-      setUnreadableCount(1);
-    }
+    if (freeCount === 0) return reportLimit();
+    setIsPicking(true);
+    // The picker rejects the whole selection when it cannot read one photo.
+    const uris = await photoPicker.pickPhotos(freeCount).catch(() => null);
+    setIsPicking(false);
+    if (uris === null) return showToast({ isError: true, message: t('photos.pickFailed') });
+    if (uris.length > freeCount) reportLimit();
+    updatePendingUris(uris.slice(0, freeCount));
   }
 
   function removePhoto(photoKey: string): void {
-    setIsOverLimit(false);
     onChange(photoKeys.filter((key) => key !== photoKey));
     dispatch(draftPhotosDiscarded([photoKey]));
   }
 
-  return { pendingCount: pendingUris.length, isOverLimit, unreadableCount, addPhotos, removePhoto };
+  return { pendingCount: isPicking ? 1 : pendingUris.length, addPhotos, removePhoto };
 }

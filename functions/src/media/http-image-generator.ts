@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import type { ModelServerConfig } from '../model/http-language-model';
+import { postModelRequest } from '../model/post-model-request';
 import type { GenerationResult, ImageFile, ImageGenerator } from './image-generator';
 
 // Leaves time within GENERATE_IMAGE_TIMEOUT_SEC to moderate, store the image or release the quota.
@@ -21,26 +22,15 @@ const refusalResponseSchema = z.object({
   error: z.object({ code: z.enum(['content_policy_violation', 'moderation_blocked']) }),
 });
 
-function postGeneration(
-  { baseUrl, modelName, apiKey }: ModelServerConfig,
-  prompt: string,
-): Promise<Response> {
-  return fetch(`${baseUrl.replace(/\/$/, '')}/images/generations`, {
-    method: 'POST',
-    headers: {
-      'Content-Type': 'application/json',
-      ...(apiKey ? { Authorization: `Bearer ${apiKey}` } : {}),
-    },
-    body: JSON.stringify({
-      model: modelName,
-      // LocalAI reads the text after `|` as a negative prompt.
-      prompt: prompt.replaceAll('|', ' '),
-      n: 1,
-      size: IMAGE_SIZE,
-      response_format: 'b64_json',
-    }),
-    signal: AbortSignal.timeout(TIMEOUT_MS),
-  });
+function postGeneration(config: ModelServerConfig, prompt: string): Promise<Response> {
+  const body = {
+    // LocalAI reads the text after `|` as a negative prompt.
+    prompt: prompt.replaceAll('|', ' '),
+    n: 1,
+    size: IMAGE_SIZE,
+    response_format: 'b64_json',
+  };
+  return postModelRequest(config, 'images/generations', body, TIMEOUT_MS);
 }
 
 function decodeImage(body: unknown): ImageFile | null {

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 
 import { MediaImage } from '@/components/photos/media-image';
 import { Card } from '@/components/ui/card';
@@ -9,10 +9,15 @@ import { CardActions } from '@/components/ui/card-actions';
 import { useSaveToPhotos } from '@/hooks/use-save-to-photos';
 import type { GeneratedImage } from '@core/records/generated-image';
 
+// On a narrower screen, "Save to Photos" would wrap in the two-column grid.
+const MIN_FULL_LABEL_WIDTH = 360;
+
 export function ImageCard({ image }: { image: GeneratedImage }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const saveAction = useSaveToPhotos(image.imageKey);
+  const { width, fontScale } = useWindowDimensions();
+  const label = width / fontScale < MIN_FULL_LABEL_WIDTH ? t('common.save') : saveAction.label;
   return (
     <Card>
       <Pressable
@@ -23,7 +28,7 @@ export function ImageCard({ image }: { image: GeneratedImage }): ReactElement {
       >
         <MediaImage mediaKey={image.imageKey} label={image.prompt} />
       </Pressable>
-      <CardActions actions={[saveAction]} />
+      <CardActions actions={[{ ...saveAction, label }]} />
     </Card>
   );
 }

@@ -3,19 +3,26 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
 import { useAppDispatch } from '@/hooks/use-store';
-import { requestImage } from '@/store/images/image-thunks';
 import { type ImageRequest, imageRequestRemoved } from '@/store/images/images-slice';
 
 import { IMAGE_FAILURES } from './image-failures';
 
-export function ImageFailureBanner({ request }: { request: ImageRequest }): ReactElement | null {
+interface ImageFailureBannerProps {
+  request: ImageRequest;
+  onRetry: (prompt: string) => void;
+}
+
+export function ImageFailureBanner({
+  request,
+  onRetry,
+}: ImageFailureBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   if (request.status === 'generating') return null;
 
   const { isRetryable, ...appearance } = IMAGE_FAILURES[request.status];
   const action = isRetryable
-    ? { label: t('common.retry'), onPress: () => dispatch(requestImage(request)) }
+    ? { label: t('common.retry'), onPress: () => onRetry(request.prompt) }
     : { label: t('common.dismiss'), onPress: () => dispatch(imageRequestRemoved(request.imageId)) };
   return (
     <Banner

@@ -45,7 +45,7 @@ export function ImagePromptCard({
   } = useController({ control, name: 'prompt' });
 
   return (
-    <Card className="gap-1 px-4 pb-3">
+    <Card className="gap-2 px-4 pb-3">
       <AppTextInput
         ref={ref}
         multiline

@@ -10,7 +10,11 @@ import { GUTTER } from '@/constants/theme';
 import { useImagePromptForm } from '@/hooks/use-image-prompt-form';
 import { usePagedRecordQuery } from '@/hooks/use-paged-record-query';
 import { useAppSelector } from '@/hooks/use-store';
-import { type ImageRequest, selectImageRequests } from '@/store/images/images-slice';
+import {
+  type ImageRequest,
+  selectImageRequests,
+  selectLatestImageId,
+} from '@/store/images/images-slice';
 import { DAILY_IMAGE_LIMIT } from '@core/limits';
 import { buildRecentImagesQuery } from '@core/queries/images';
 import type { GeneratedImage } from '@core/records/generated-image';
@@ -56,7 +60,6 @@ function StudioEmptyState({
 }
 
 export function ImageStudio(): ReactElement {
-  const { control, setPrompt, submitPrompt } = useImagePromptForm();
   const {
     records: images,
     pageStatus,
@@ -67,7 +70,9 @@ export function ImageStudio(): ReactElement {
   const requests = useAppSelector(selectImageRequests).filter(
     ({ imageId }) => !images.some(({ id }) => id === imageId),
   );
-  const [latestRequest] = requests;
+  const latestImageId = useAppSelector(selectLatestImageId);
+  const latestRequest = requests.find(({ imageId }) => imageId === latestImageId);
+  const { control, setPrompt, generateImage, submitPrompt } = useImagePromptForm(latestRequest);
   const pendingRequests = requests.filter(({ status }) => status === 'generating');
   const items: GridItem[] = [...pendingRequests, ...images];
 
@@ -90,7 +95,7 @@ export function ImageStudio(): ReactElement {
             isGenerating={pendingRequests.length > 0}
             onSubmit={submitPrompt}
           />
-          {latestRequest && <ImageFailureBanner request={latestRequest} />}
+          {latestRequest && <ImageFailureBanner request={latestRequest} onRetry={generateImage} />}
         </View>
       }
       ListFooterComponent={

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
 import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
 import { COLORS } from '@/constants/theme';
@@ -87,8 +86,7 @@ function AddCell({ onPress }: { onPress: () => void }): ReactElement {
 export function PhotoGrid(options: PhotoAttachmentOptions): ReactElement {
   const { t } = useTranslation();
   const { photoKeys } = options;
-  const { pendingCount, isOverLimit, unreadableCount, addPhotos, removePhoto } =
-    usePhotoAttachment(options);
+  const { pendingCount, addPhotos, removePhoto } = usePhotoAttachment(options);
 
   return (
     <Section
@@ -108,21 +106,6 @@ export function PhotoGrid(options: PhotoAttachmentOptions): ReactElement {
         ))}
         {pendingCount === 0 && <AddCell onPress={addPhotos} />}
       </View>
-      {isOverLimit && (
-        <Banner
-          icon="images-outline"
-          title={t('photos.limitReached.title', { maxCount: MAX_PHOTO_COUNT })}
-          message={t('photos.limitReached.message')}
-        />
-      )}
-      {unreadableCount > 0 && (
-        <Banner
-          icon="alert-circle-outline"
-          color="danger"
-          title={t('photos.unreadable.title', { count: unreadableCount })}
-          message={t('photos.unreadable.message')}
-        />
-      )}
     </Section>
   );
 }

@@ -20,7 +20,7 @@ export const images = {
     },
     refused: {
       title: 'That can’t be drawn.',
-      message: 'Try another description. This one didn’t count.',
+      message: 'It didn’t count. Try another idea.',
     },
     limitReached: {
       title: 'You’ve reached today’s image limit.',

@@ -8,13 +8,7 @@ export const photos = {
   queued: 'Waiting to upload',
   missing: 'Image unavailable',
   uncached: 'Shown when you’re online',
-  limitReached: {
-    title: 'An entry holds up to {{maxCount}} photos.',
-    message: 'Remove one to add another.',
-  },
-  unreadable: {
-    title_one: 'One photo couldn’t be added.',
-    title_other: '{{count}} photos couldn’t be added.',
-    message: 'The file may be damaged, or your phone may be out of space.',
-  },
+  limitReached: 'An entry holds up to {{maxCount}} photos. Remove one to add another.',
+  unreadable: 'A photo couldn’t be added. It may be damaged, or your phone may be full.',
+  pickFailed: 'Those photos couldn’t be opened. Try adding them one at a time.',
 };

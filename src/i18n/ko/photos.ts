@@ -10,13 +10,7 @@ export const photos: typeof english = {
   queued: '업로드 대기 중',
   missing: '불러올 수 없어요',
   uncached: '연결되면 보여 드려요',
-  limitReached: {
-    title: '사진은 {{maxCount}}장까지 넣을 수 있어요.',
-    message: '더 넣으려면 한 장을 빼 주세요.',
-  },
-  unreadable: {
-    title_one: '사진 {{count}}장을 넣지 못했어요.',
-    title_other: '사진 {{count}}장을 넣지 못했어요.',
-    message: '파일이 손상됐거나 저장 공간이 부족할 수 있어요.',
-  },
+  limitReached: '사진은 {{maxCount}}장까지 넣을 수 있어요. 더 넣으려면 한 장을 빼 주세요.',
+  unreadable: '넣지 못한 사진이 있어요. 파일이 손상됐거나 저장 공간이 부족할 수 있어요.',
+  pickFailed: '선택한 사진을 열지 못했어요. 한 장씩 추가해 보세요.',
 };

@@ -12,9 +12,11 @@ export interface ImageRequest {
 interface ImagesState {
   /** Newest first. Not persisted: an image that finishes after the app closes arrives as a record. */
   requests: ImageRequest[];
+  /** The studio reports only this request's failure. Earlier failures stay on their Chat cards. */
+  latestImageId: string | null;
 }
 
-const initialState: ImagesState = { requests: [] };
+const initialState: ImagesState = { requests: [], latestImageId: null };
 
 export const imagesSlice = createSlice({
   name: 'images',
@@ -23,6 +25,7 @@ export const imagesSlice = createSlice({
     imageRequestChanged(state, { payload: request }: PayloadAction<ImageRequest>) {
       const otherRequests = state.requests.filter(({ imageId }) => imageId !== request.imageId);
       state.requests = [request, ...otherRequests];
+      state.latestImageId = request.imageId;
     },
     imageRequestRemoved(state, { payload: imageId }: PayloadAction<string>) {
       state.requests = state.requests.filter((request) => request.imageId !== imageId);
@@ -30,10 +33,12 @@ export const imagesSlice = createSlice({
   },
   selectors: {
     selectImageRequests: (state) => state.requests,
+    selectLatestImageId: (state) => state.latestImageId,
     selectImageRequestStatus: (state, imageId: string) =>
       state.requests.find((request) => request.imageId === imageId)?.status ?? null,
   },
 });
 
 export const { imageRequestChanged, imageRequestRemoved } = imagesSlice.actions;
-export const { selectImageRequests, selectImageRequestStatus } = imagesSlice.selectors;
+export const { selectImageRequests, selectLatestImageId, selectImageRequestStatus } =
+  imagesSlice.selectors;

@@ -25,6 +25,13 @@ export function deleteLocalPhoto(key: string): AppThunk<Promise<void>> {
   };
 }
 
+/** Deletes this device's downloaded copies. A trigger deletes the server's. */
+export function deleteCachedPhotos(keys: string[]): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { services }) => {
+    await Promise.all(keys.map((key) => services.fileCache.deleteFile(key)));
+  };
+}
+
 /** Uploads a queued photo, then moves its file to the cache so that it need not be downloaded. */
 export function uploadPhoto(key: string, signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
