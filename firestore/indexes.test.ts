@@ -11,6 +11,7 @@ const TIMING = { start: NOW, end: NOW, allDay: false, startDate: null, endDate: 
 
 /** Sample arguments for each builder in core/queries. */
 const BUILDER_ARGUMENTS: Record<string, unknown[]> = {
+  buildActiveRemindersQuery: [NOW],
   buildDiaryEntriesInRangeQuery: [RANGE],
   buildDiaryMessagesQuery: ['entry-1'],
   buildDiarySearchQuery: ['river', 10],
@@ -19,6 +20,7 @@ const BUILDER_ARGUMENTS: Record<string, unknown[]> = {
   buildEarliestMoodQuery: [],
   buildEventsInRangeQuery: [RANGE, 'UTC'],
   buildExportPageQuery: ['tasks', ''],
+  buildFinishedRemindersQuery: [10],
   buildMeetingsQuery: [10],
   buildMeetingTasksQuery: ['meeting-1'],
   buildOpenTasksQuery: [],

@@ -94,6 +94,14 @@ describe('commitBatch', () => {
     expect(await commitBatch(...creations)).toMatchObject({ status: 'committed' });
   });
 
+  it('applies two updates to one record in one batch', async () => {
+    await seedRecord('tasks');
+
+    await commitBatch(rename, buildUpdateMutation('tasks', buildTask(), { priority: 'low' }));
+
+    expect(await readServerRecord('tasks')).toMatchObject({ title: 'Slides', priority: 'low' });
+  });
+
   it('reports a batch that the rules deny as refused', async () => {
     expect(await commitBatch(buildCreateMutation('tasks', buildTask({ title: '' })))).toEqual({
       status: 'refused',

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { buildAgendaQueries } from '@core/queries/calendar';
+import { buildScheduledRemindersQuery } from '@core/queries/reminders';
 import { buildOpenTasksQuery } from '@core/queries/tasks';
 import { addLocalDays, getWeekStart } from '@core/scheduling/local-time';
 import { subscribeToQuery } from '@/store/cache/subscription-thunks';
@@ -11,7 +12,7 @@ import { useToday } from './use-today';
 
 const PREFETCHED_DAY_COUNT = 28;
 
-/** Keeps the open tasks and the coming weeks cached, so they open offline before their first visit. */
+/** Keeps what lies ahead cached, so that its screens open offline before their first visit. */
 export function useOfflinePrefetch(): void {
   const dispatch = useAppDispatch();
   const { timeZone } = useProfile();
@@ -19,7 +20,11 @@ export function useOfflinePrefetch(): void {
 
   useEffect(() => {
     const range = { startDate, endDate: addLocalDays(startDate, PREFETCHED_DAY_COUNT - 1) };
-    const queries = [buildOpenTasksQuery(), ...Object.values(buildAgendaQueries(range, timeZone))];
+    const queries = [
+      buildOpenTasksQuery(),
+      buildScheduledRemindersQuery(),
+      ...Object.values(buildAgendaQueries(range, timeZone)),
+    ];
     const unsubscribeCallbacks = queries.map((query) => dispatch(subscribeToQuery(query)));
     return () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
   }, [dispatch, startDate, timeZone]);

@@ -2,13 +2,14 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import type { CollectionName, RecordOf } from '@core/records/collections';
-import { evaluateQuery, matchesQuery } from '@core/records/evaluate-query';
+import { evaluateQuery } from '@core/records/evaluate-query';
 import { getRecordKey } from '@core/records/rebase-mutations';
 import type { RecordQuery } from '@core/records/record-query';
 import type { UserProfile } from '@core/records/user-profile';
 
 import type { CollectionCache, RecordsById } from './cache/collection-cache';
 import { coversQuery, getQueryKey } from './cache/query-coverage';
+import { findMatchingRecords } from './cache/record-index';
 import { getPendingRecords, type PendingRecords } from './queue/pending-records';
 import type { CacheState, RootState } from './root-reducer';
 import { selectIsOnline, selectSubscriptionStatus, selectUserId } from './session-slice';
@@ -57,15 +58,13 @@ export function selectProfile(state: RootState): UserProfile | null {
 }
 
 /**
- * Creates a memoized selector for the result of `query` with pending mutations applied. It scans
+ * Creates a memoized selector for the result of `query` with pending mutations applied. It searches
  * the cache only when the cache changes, so the cost of an edit does not grow with the history.
  */
 export function createQuerySelector<C extends CollectionName>(
   query: RecordQuery<C>,
 ): (state: RootState) => RecordOf<C>[] {
-  const findMatches = lruMemoize((records: RecordsById<C>) =>
-    Object.values(records).filter((record) => matchesQuery(record, query)),
-  );
+  const findMatches = lruMemoize((records: RecordsById<C>) => findMatchingRecords(records, query));
   const mergePending = lruMemoize(
     (matches: RecordOf<C>[], pending: PendingRecords<C>) => {
       const unchangedRecords = matches.filter(({ id }) => !pending.has(id));
@@ -116,4 +115,18 @@ export function selectRecordStatus(
 /** Whether the cache holds every record that matches `query`, beyond its limit too. */
 export function selectHasAllMatches(state: RootState, query: RecordQuery): boolean {
   return selectIsQueryCached(state, { ...query, limit: Infinity });
+}
+
+/** The distinct titles of the events, tasks, meetings and reminders that refused batches write. */
+export function selectRefusedTitles(state: RootState): string[] {
+  const { batches, refusedBatchIds } = state.queue;
+  const titles = batches
+    .filter(({ id }) => refusedBatchIds.includes(id))
+    .flatMap(({ mutations }) => mutations)
+    .flatMap(({ collection, id }) => selectRecord(state, collection, id) ?? [])
+    .flatMap((record) => {
+      if ('title' in record) return record.title;
+      return 'fireAt' in record ? record.text : [];
+    });
+  return [...new Set(titles)];
 }

@@ -3,28 +3,29 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
 import { useConfirmation } from '@/components/ui/use-confirmation';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppSelector, useAppStore } from '@/hooks/use-store';
 import {
   selectPendingBatchCount,
   selectRefusedBatchCount,
   selectSendFailureCount,
 } from '@/store/queue/queue-slice';
 import { discardRefusedBatches, retryRefusedBatches } from '@/store/queue/queue-thunks';
+import { selectRefusedTitles } from '@/store/record-selectors';
 import { selectHasStorageError, selectIsOnline } from '@/store/session-slice';
 
 function RefusalBanner({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const requestConfirmation = useConfirmation();
 
   async function handleDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('sync.discard.title'),
-      message: t('sync.discard.message'),
+      message: [t('sync.discard.message'), ...selectRefusedTitles(store.getState())].join('\n• '),
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await dispatch(discardRefusedBatches());
+    if (isConfirmed) await store.dispatch(discardRefusedBatches());
   }
 
   return (
@@ -33,7 +34,7 @@ function RefusalBanner({ count }: { count: number }): ReactElement {
       color="danger"
       title={t('sync.refusedCount', { count })}
       actions={[
-        { label: t('common.retry'), onPress: () => dispatch(retryRefusedBatches()) },
+        { label: t('common.retry'), onPress: () => store.dispatch(retryRefusedBatches()) },
         { label: t('common.discard'), onPress: handleDiscard },
       ]}
     />

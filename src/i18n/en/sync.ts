@@ -1,6 +1,6 @@
 export const sync = {
   offlineTitle: 'You’re offline.',
-  showingCache: 'Showing what’s saved on this phone.',
+  showingCache: 'Showing what’s saved.',
   pendingCount_one: '{{count}} change will sync later.',
   pendingCount_other: '{{count}} changes will sync later.',
   unreachableTitle: 'Can’t connect.',

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { AgendaKind } from '@core/scheduling/agenda';
+import { COLORS } from '@/constants/theme';
+
+export function KindDot({ kind }: { kind: AgendaKind }): ReactElement {
+  return (
+    <View className="h-[5px] w-[5px] rounded-full" style={{ backgroundColor: COLORS[kind] }} />
+  );
+}

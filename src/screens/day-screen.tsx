@@ -1,0 +1,67 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LocalDate } from '@core/records/fields';
+import { listAgendaKinds } from '@core/scheduling/agenda';
+import { getWeekRange } from '@core/scheduling/local-time';
+import { DayHeader } from '@/components/calendar/day-header';
+import { DaySections } from '@/components/calendar/day-sections';
+import { TodayButton } from '@/components/calendar/today-button';
+import { WeekStrip } from '@/components/calendar/week-strip';
+import { QueryBoundary } from '@/components/sync/query-boundary';
+import { SyncBanner } from '@/components/sync/sync-banner';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { useAgenda } from '@/hooks/use-agenda';
+import { useOpenMic } from '@/hooks/use-open-mic';
+import { useProfile } from '@/hooks/use-profile';
+import { useRecordParams } from '@/hooks/use-record-params';
+import { useToday } from '@/hooks/use-today';
+
+export function DayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const openMic = useOpenMic();
+  const { assistantName } = useProfile();
+  const today = useToday();
+  const { date = today } = useRecordParams();
+  // The week strip subscribes to the same range, so selecting another of its days reads nothing.
+  const { days, status, retry } = useAgenda(getWeekRange(date));
+  const dayWithRecords = days.find((day) => day.date === date && listAgendaKinds(day).length > 0);
+
+  // Without a date parameter, the screen follows today past midnight.
+  function selectDate(selectedDate: LocalDate): void {
+    router.setParams({ date: selectedDate === today ? undefined : selectedDate });
+  }
+
+  const header = (
+    <>
+      <DayHeader date={date} />
+      <WeekStrip selectedDate={date} onSelectDate={selectDate} />
+    </>
+  );
+  return (
+    <>
+      <Screen isTab header={header}>
+        <SyncBanner />
+        {dayWithRecords && <DaySections day={dayWithRecords} />}
+        <QueryBoundary status={status} onRetry={retry}>
+          {!dayWithRecords && (
+            <EmptyState
+              icon="sunny-outline"
+              title={t('calendar.empty.title')}
+              message={t('calendar.empty.message', { assistantName })}
+              action={{
+                label: t('calendar.empty.action'),
+                icon: 'mic',
+                onPress: () => openMic(date),
+              }}
+            />
+          )}
+        </QueryBoundary>
+      </Screen>
+      {date !== today && <TodayButton onPress={() => selectDate(today)} />}
+    </>
+  );
+}
