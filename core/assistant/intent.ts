@@ -90,6 +90,8 @@ export const intentSchema = z.discriminatedUnion('kind', [
     recordTypes: z.array(recordTypeSchema),
     keywords: z.array(z.string()),
     time: timeSchema,
+    /** "Where is it?" asks about the record last discussed. */
+    isAboutDiscussedRecord: z.boolean().nullish(),
     tense: z.enum(['past', 'future']),
   }),
   z.object({ kind: z.literal('image'), prompt: z.string() }),

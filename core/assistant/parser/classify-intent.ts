@@ -55,13 +55,15 @@ function isAboutWorld(clause: Clause): boolean {
 function classifyQuery(clause: Clause): IntentKind | null {
   const isInquiry = isQuestion(clause) || clause.hasSignal('lookupCommand');
   if (!isInquiry || isAboutWorld(clause)) return null;
+  if (clause.vocabulary.references.discussedQuestion.test(clause.text)) return 'query';
   return clause.hasSignal('recordNoun', 'agendaPhrase', 'ownRecord') ? 'query' : null;
 }
 
-/** Showing the records is the safe reading of any other mention of them. */
+/** Any other mention of the records shows them, unless it speaks of deleting them. */
 function classifyMention(clause: Clause): IntentKind | null {
-  if (clause.hasSignal('foreignCommand') || isAboutWorld(clause)) return null;
-  return clause.hasSignal('recordNoun') ? 'query' : null;
+  if (!clause.hasSignal('recordNoun') || isAboutWorld(clause)) return null;
+  if (clause.hasSignal('deleteWord')) return 'delete';
+  return clause.hasSignal('foreignCommand') && !clause.hasSignal('ownRecord') ? null : 'query';
 }
 
 /** In order of precedence. */

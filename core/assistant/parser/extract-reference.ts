@@ -35,7 +35,7 @@ export function extractTarget(
 }
 
 export function extractQuery(clause: Clause): IntentOf<'query'> {
-  const { queryTopics, pastQuestion } = clause.vocabulary.references;
+  const { queryTopics, pastQuestion, discussedQuestion } = clause.vocabulary.references;
   const { recordType, keywords, time } = extractTarget(clause.text, clause);
   const topic = findTableValue(queryTopics, clause.text) ?? 'list';
   const isPast =
@@ -49,6 +49,7 @@ export function extractQuery(clause: Clause): IntentOf<'query'> {
     recordTypes: recordType ? [recordType] : [],
     keywords: topic === 'mood' || topic === 'freeTime' ? [] : keywords,
     time,
+    isAboutDiscussedRecord: discussedQuestion.test(clause.text),
     tense: isPast ? 'past' : 'future',
   };
 }

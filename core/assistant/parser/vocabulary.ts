@@ -35,6 +35,8 @@ export interface CommandSignals {
   taskCommand: RegExp;
   imageCommand: RegExp;
   deleteCommand: RegExp;
+  /** A verb of deletion in any position. It counts only beside a record noun. */
+  deleteWord: RegExp;
   completeCommand: RegExp;
   updateCommand: RegExp;
   /** Always asks for a reminder. */
@@ -147,6 +149,8 @@ export interface ReferenceVocabulary {
   collection: RegExp;
   next: RegExp;
   queryTopics: PatternTable<IntentOf<'query'>['topic']>;
+  /** A question about the record last discussed: "where is it". */
+  discussedQuestion: RegExp;
   pastQuestion: RegExp;
   /** Words and phrases that identify no record. */
   stopWord: RegExp;

@@ -19,7 +19,7 @@ import {
 const PICTURE =
   '(image|picture|drawing|illustration|painting|sketch|portrait|wallpaper|logo|photo)';
 const DISCARD =
-  '(drop|trash|ditch|nix|eliminate|kill|purge|forget|skip|abort|nuke|destroy|dump|omit|exclude|throw (away|out))';
+  '(drop|trash|ditch|nix|eliminate|kill|purge|forget|skip|abort|disregard|nuke|destroy|dump|omit|exclude|throw (away|out))';
 const SET = '(set|setup|create|make|add|schedule|put|start|keep|turn on|activate|enable)';
 const DONE = '(done|complete|completed|finished)';
 const WRITE = '(add|write|save|put|record|log|note|make|create|start)( down)?';
@@ -55,13 +55,15 @@ export const commandSignals: CommandSignals = {
     `(${RECORD}|${PLAN}|${CALENDAR}) ${GAP}be (\\w+ly )?(deleted|removed|cancell?ed|cleared|silenced)`,
     `^i (need|want|would like) ${GAP}(deleted|removed|cancell?ed|cleared|erased|taken off)`,
     `^i (don't|do not|no longer|won't) (need|want) ${GAP}(${RECORD}|${LIST}|${CALENDAR})`,
-    `${PLAN}\\b.{0,30} (is|has been) (off|cancell?ed|called off)( ${TIME})?$`,
+    `^(?!inform|tell|let|email|text)(\\S+ ){1,5}(is|has been) (off|cancell?ed|called off)( ${TIME})?$`,
     '^(scratch|drop|undo) (it|that)$',
     `^(deleted|removed) (the|my|all) ${GAP}${RECORD}$|^no more ${GAP}${RECORD}|^free up (my )?${TIME}`,
     "^(don't|do not|no need to|stop) (wake|waking|remind|reminding|alert) me",
     `(take|get|strike|scratch) (it|them|that) (off|out)( of)? ${CONTAINER}`,
     `^(open|go to|check|find) ${GAP} ${DELETE_VERB} ${GAP}(${RECORD}|${PLAN})`,
+    "^(i )?(don't|no longer) need (it|that)( any ?more)?$",
   ),
+  deleteWord: compileEnglish(`${DELETE_VERB}(?<!(n't|not|never) ${GAP})`),
   completeCommand: compileEnglish(
     `^(mark|set|flag) ${GAP}(${DONE}|off)( (on|in|from) ${CONTAINER})?$|^mark (as )?${DONE}`,
     `^(check|tick|cross) (${GAP} )?off|^(cross out|tick)`,
@@ -97,7 +99,7 @@ export const commandSignals: CommandSignals = {
   notifyCommand: compileEnglish(
     '(notify|alert|ping|nudge|warn|buzz) me|be (notified|alerted)',
     `^(set|create|make|add|schedule|put|give|send|i need|i want) ${GAP}(alert|notification)s?`,
-    `(give|send) me ${GAP}(warning|heads[- ]up|nudge)|let me know when it('s| is) (time|${TIME})`,
+    `(give|send) me ${GAP}(warning|heads[- ]up|nudge)|(tell me|let me know) ${GAP}(${LEAD}|before (my|the))|let me know when it('s| is) (time|${TIME})`,
   ),
   tellCommand: compileEnglish(`^(${TIME} )?(tell me|let me know) (${TIME} )?(to|about|${LEAD})`),
   addCommand: compileEnglish(
@@ -126,5 +128,6 @@ export const commandSignals: CommandSignals = {
     "^i( want| need| would like|'d like| have) to (know|hear|listen|see (if|what|the)|find|learn)",
     `^${AMBIGUOUS_CHORE_VERB}(?!${GAP}(${TIME}|priority|urgent))`,
     `^(email|text)(?! ${PLAN})|^(send|reply) ${GAP}(that|saying)|^(complain|compose|(un)?lock)`,
+    '^(message|inform|tell|let) (?!me |us )\\w+|^(continue|replay|share|update|track|deliver)',
   ),
 };

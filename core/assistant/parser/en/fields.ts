@@ -56,7 +56,7 @@ export const fields: FieldVocabulary = {
     [
       'task',
       compileEnglish(
-        `${TASK}|(?<!^)${LIST}(?! of)|${LIST} of \\w+$|(need|have|got|things|left) to do`,
+        `${TASK}|(?<!^)${LIST}(?! of)|${LIST} of \\w+$|(need|have|got|things|left) to do|overdue`,
       ),
     ],
     ['event', compileEnglish(`${EVENT}|calend[ae]rs?|meetings|(to|from|clear) my ${CALENDAR}`)],
@@ -117,7 +117,8 @@ export const fields: FieldVocabulary = {
     '(and|is|for|at|from|to|the|an?|with|by|due|instead|too|sometime)$',
   ),
   eventTitleAffix: compileEnglish(
-    "^(book(?! (club|launch|fair|signing))( me| us)?|put|stick|slot|let's|have|the|my|an?)(?= )|(?<!check |drop )in$",
+    "^(book(?! (club|launch|fair|signing))( me| us)?|put|stick|slot|let's|have|the|an?)(?= )|(?<!-|check |drop )in$",
+    `^my(?= (?!birthday)${PLAN})`,
   ),
   titleRewrites: [[/^["'“](.*?)["'”]?$/, '$1']],
   imagePromptAffix: compileEnglish(

@@ -71,6 +71,9 @@ export const references: ReferenceVocabulary = {
       ),
     ],
   ],
+  discussedQuestion: compileEnglish(
+    "^(where|when|how long|what day|who)('s| is| was) (it|that)( with| again)?$",
+  ),
   pastQuestion: compileEnglish(
     '(did|was|were)(?! (i|you) (set|add|schedule|ask|put|supposed|want|have to))|had|happened|been|wrote|felt|last|ago',
     '(done|completed|finished) tasks',

@@ -29,7 +29,7 @@ export const speech: SpeechVocabulary = {
   padding: compileEnglish(
     `^(${GREETING}|ok(ay)?( google)?|${WAKE_WORD}|thanks|thank you|yeah|yes|alright|all right)`,
     '^(so|well|and|also|then|but|plus|oh|now|just|please|kindly|quickly|by the way|btw|like)',
-    '^(one more thing|after that|you know|you can|ugh|note that(?= i ))',
+    '^(one more thing|after that|you know|you can|ugh|morning(?=,)|note that(?= i ))',
     `^(no(?! more| need)|nope|wait|actually|sorry|oops)(?!,? ${TIME}$)`,
     `^${POLITE_REQUEST}`,
     `^(${INTENTION})(?= ${EDIT_VERB} ${GAP}${EDIT_OBJECT}| schedule | see (my|what|if) | get ${GAP}${CALENDAR}| hear | check my| go over)`,

@@ -1,4 +1,4 @@
-import { compileEnglish, GAP, joinAlternatives, TIME } from '../patterns';
+import { compileEnglish, GAP, joinAlternatives, TIME, UNTIMED_GAP } from '../patterns';
 import type { StatementSignals } from '../vocabulary';
 import { CALENDAR, CHORE_VERB, DELETE_VERB, DIARY, LIST, MOVE_VERB, PLAN, RECORD } from './words';
 
@@ -22,6 +22,10 @@ const FOREIGN_TOPIC = joinAlternatives(
   `^(${DELETE_VERB}|${MOVE_VERB}) ${GAP}(order|account|password|history|cache|files?|photos?)`,
   `(make|brew|start|prepare|set|have the) ?${GAP}coffee(?! with)|(this|that) (band|artist|singer|track|tune)`,
   `(book|reserve|buy|get) ${GAP}(train|ride)|trains|buses|flights|movies|concerts|favou?rites|queue`,
+  `^i (\\w+ly )?(love|like|enjoy|prefer|hate)(?! ${GAP}\\b(my|our|time|it)\\b)`,
+  'windy?|showers|storms?|umbrella|(quiet|silent) mode|sound|scores|gmail|status|complaint',
+  `(order|ordered|deliver) ${GAP}(food|pizza|sushi|lunch|dinner)|pick me up|find a train`,
+  `^add ${UNTIMED_GAP} to (the|my) \\w+$|^(days|date)( until)? ${TIME}$`,
 );
 
 const CHORE_DONE = joinAlternatives(
@@ -34,7 +38,7 @@ export const statementSignals: StatementSignals = {
   recordNoun: compileEnglish(
     `${RECORD}|${DIARY}|calend[ae]rs?|agenda|(my|our|${TIME}('s)?)( \\w+)? ${CALENDAR}`,
     `the schedule( for)?( ${TIME})?$|schedule for ${TIME}`,
-    `(?<!^|\\ba |play )${LIST}(?! of)|my ${LIST}|${LIST} of things`,
+    `(?<!^|\\ba |play )${LIST}(?! of)|my ${LIST}(?! of (\\w+ )?(contacts|songs))|${LIST} of things`,
   ),
   planNoun: compileEnglish(PLAN),
   foreignTopic: compileEnglish(
@@ -83,6 +87,7 @@ export const statementSignals: StatementSignals = {
     "^\\w+ me|^i( want| need| would like|'d like)(?!.*\\. )|you|your",
     '(want|need) to (find|know|learn|hear)|^(post|tweet|email|text|send|reply|complain|tell|play)',
     '^i (was wondering|wanna)|tweet|(where|how) can i',
+    '(that|this) one$|hear that|would love|put on|can i',
   ),
   fullSentence: compileEnglish("i|i'm|you|it|it's|that's|is|are|am|will|was|were|not|don't"),
 };

@@ -1,14 +1,19 @@
 import { joinAlternatives, TIME } from '../patterns';
 
-export const CALENDAR = joinAlternatives('calend[ae]rs?|schedules?|agenda|planner|itinerary');
-export const EVENT = joinAlternatives('events?|appointments?|appts?|engagements?');
-export const ALARM = joinAlternatives('alarms?( clock)?|timers?|wake[- ]?up (call|alarm)s?');
+/** Alternatives that start a word, so that `LIST` is not found in "playlist". */
+function joinWords(...sources: string[]): string {
+  return `(?:\\b${joinAlternatives(...sources)})`;
+}
+
+export const CALENDAR = joinWords('calend[ae]rs?|schedules?|agenda|planner|itinerary');
+export const EVENT = joinWords('events?|appointments?|appts?|engagements?');
+export const ALARM = joinWords('alarms?( clock)?|timers?|wake[- ]?up (call|alarm)s?');
 /** Recognisers often write "remainder" for "reminder". */
-export const REMINDER = joinAlternatives('rema?inders?|(?<=my )(notifications|alerts)');
-export const TO_DO = joinAlternatives("to-?do'?s?|to do'?s|(?<=(my|a|the|new) )to do");
-export const TASK = joinAlternatives(`tasks?|chores?|errands?|${TO_DO}`);
-export const LIST = joinAlternatives('(check)?lists?');
-export const DIARY = joinAlternatives('(diary|journal)( entry| entries)?');
+export const REMINDER = joinWords('rema?inders?|(?<=my )(notifications|alerts)');
+export const TO_DO = joinWords("to-?do'?s?|to do'?s|(?<=(my|a|the|new) )to do");
+export const TASK = joinWords(`tasks?|chores?|errands?|${TO_DO}`);
+export const LIST = joinWords('(check)?lists?');
+export const DIARY = joinWords('(diary|journal)( entry| entries)?');
 export const RECORD = joinAlternatives(EVENT, ALARM, REMINDER, TASK);
 
 /** "My calendar", "the grocery list", "my list of chores". */
@@ -17,15 +22,15 @@ export const CONTAINER = joinAlternatives(
   `((my|the|our) )?([\\w'-]+ )??(${CALENDAR}|tasks|reminders|${TO_DO})( app)?`,
 );
 
-export const PLAN = joinAlternatives(
+export const PLAN = joinWords(
   'meetings?|appointments?|interviews?|conference|presentations?|workshop|seminar|webinar|demo',
-  'stand-?up|sync|catch-?up|one[- ]on[- ]one|1:1|review|retro|kick-?off|offsite|shift|sessions?',
+  'stand-?up|sync|catch-?up|one[- ]on[- ]one|1:1|review|retro|planning|kick-?off|offsite|shift|sessions?',
   '(phone|video|zoom|conference|team|client|sales|a|my|the) call|call with|deadline',
   'breakfast|brunch|lunch|dinner|supper|drinks|coffee with|barbecue|bbq|picnic|reservation',
   'party|parties|birthdays?|b-?day|anniversary|wedding|funeral|reunion|graduation|ceremony',
   'baby shower|get[- ]together|gathering|meet-?up|play ?date|date night|date with|book club',
   "dentist|dental|doctor'?s?|vet|clinic|check-?up|therapy|physio|surgery|haircut|massage|salon",
-  'class|classes|lessons?|lecture|exams?|practice|rehearsal|recording|recital|tournament|inspection',
+  'class|classes|lessons?|lecture|exams?|(eye|blood|driving) test|practice|rehearsal|recording|recital|tournament|inspection',
   'gym|yoga|pilates|workout|tennis|golf|swim|hike|church|concert|flight|trip|vacation|day off',
   `holiday(?= ${TIME})|visit`,
 );
@@ -44,7 +49,7 @@ export const CHORE_VERB = joinAlternatives(
   AMBIGUOUS_CHORE_VERB,
 );
 
-export const DELETE_VERB = joinAlternatives(
+export const DELETE_VERB = joinWords(
   'delete|remove|cancel|erase|clear(?! up)|wipe|scrap|discard|unschedule|get rid off?|call off',
 );
 
@@ -53,7 +58,7 @@ export const MOVE_VERB = joinAlternatives(
 );
 
 export const POLITE_REQUEST = joinAlternatives(
-  '(can|could|would|will) (you|u)( mind)?|are you able to|is it possible to|be sure to',
+  '(can|could|would|will) (you|u)( mind)?|are you able to|is it possible to|is there a way to|be sure to',
   "i( want| need| would like|'d like) (for )?you to|help me( to)?|go ahead and",
 );
 

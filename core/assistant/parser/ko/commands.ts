@@ -29,7 +29,7 @@ export const commandSignals: CommandSignals = {
     `(이?라고 |(?<=다)고 )?${DIARY}(에|로|에다) ${WRITE}$`,
   ),
   taskCommand: compileKorean(
-    `${TASK}( 목록)?( (에|로))?( 좀)? ${ADD_VERB}|^${TASK}( (추가|등록))?:`,
+    `${TASK}( 목록)?( (에|로))?( 좀)? ${ADD_VERB}|^${TASK}( (추가|등록))?:|^새 ${TASK}`,
   ),
   imageCommand: compileKorean(
     `그려${REQUEST}|^그려 줘`,
@@ -39,9 +39,10 @@ export const commandSignals: CommandSignals = {
     `(삭제|취소|제거|캔슬)( 처리)?${DO_REQUEST}|(지워|없애|빼)${REQUEST}|(지우|없애)(고|자|기|세요|고 싶어요?)$|지울래$`,
     `(${ALARM}|${REMINDER})${GAP}((꺼|멈춰)${REQUEST}|끄기$|(해제|중지|정지|종료|비활성화)${DO_REQUEST})`,
     `(${CALENDAR}|${EVENT}|${LIST})${GAP}((비워|치워|날려)${REQUEST}|(초기화|깨끗이|깨끗하게|클리어|리셋)${DO_REQUEST})`,
-    `${RECORD}${GAP}필요 없[가-힣]{1,3}$|^(${TIME} )?(\\S+\\s)?${PLAN}[이가은는]? 취소(됐어요?|됐대|야)$`,
+    `(${RECORD}${GAP}|^${PRONOUN} )필요 없[가-힣]{1,3}$|^(${TIME} )?(\\S+\\s)?${PLAN}[이가은는]? 취소(됐어요?|됐대|야)$`,
     `(깨우|알려 주|울리)지 (마|말아 줘|않게 해${REQUEST})$|${ALARM} 그만|없던 (걸|일)로`,
   ),
+  deleteWord: compileKorean(`(삭제|취소|제거|지[워우울]|없애)(?!${GAP}(지 [마말]|됐|된))`),
   completeCommand: compileKorean(
     `(완료|끝낸 걸|한 걸|끝난 걸|완료한 걸|것으)로?( (처리|표시|체크))${DO_REQUEST}`,
     `완료로?${DO_REQUEST}|완료로 ${CHANGE}|(${TASK}|${PRONOUN}|기)[을를]? 체크${DO_REQUEST}`,
@@ -61,7 +62,7 @@ export const commandSignals: CommandSignals = {
     `^((안 )?(급해|중요해)요? )?${PRONOUN}( (안 )?(급해|중요해)요?)?$(?<!^${PRONOUN})`,
   ),
   remindCommand: compileKorean(
-    `(라고|다고|자고|하게|않게|도록) (${TIME} )?(나한테 |꼭 |좀 |다시 |미리 )*(알려|말해|얘기해|알림|알람|(?<=라고 )해${REQUEST})`,
+    `(라고|다고(?<![^나저](한테|에게)\\s${GAP})|자고|야 [한된]다고|하게|않게|도록) (${TIME} )?(나한테 |꼭 |좀 |다시 |미리 )*(알려|말해|얘기해|알림|알람|(?<=라고 )해${REQUEST})`,
     `(리마인드|상기)${DO_REQUEST}|깨워${REQUEST}|(잊지|까먹지|잊어버리지) 않(게|도록)`,
     `(${ALARM}|리마인더)${GAP}(${ADD_VERB}|${MAKE_VERB}|(울려|켜|울리게 해)${REQUEST}|필요해요?$)`,
     `(${ALARM}|리마인더)( 좀| 하나)? (해${REQUEST}|부탁)|(전에|${LEAD})${GAP}(알려|말해)${REQUEST}`,
@@ -93,5 +94,7 @@ export const commandSignals: CommandSignals = {
     '(조심|자제|주의|삼가|피|대비)(해야|하[자기])|[가-힣]{2}(?<!야|곤|복|울|상|운|안|답|듯|사|요|급|작)해$',
     `(게임|청소|검색|재생|주문)( 하기)?$(?<!${TIME}${GAP})|보기$(?<!${TIME}${GAP}|장 보기)`,
     `(때|때에?는|[으려하]면|[하으]니|니까)\\s${GAP}야 (해|돼|합니다|한다)요?$(?<!${TIME}${GAP})`,
+    `(는 (게|것이|편이)) (\\S+\\s)?(좋|낫|나아)|조용히$|(한테|에게)${GAP}다고 (해|전해)$`,
+    `(?<![나저])[은는]\\s${GAP}야 (합니다|한다)$|때는 ${GAP}야지$`,
   ),
 };

@@ -113,6 +113,7 @@ export const fields: FieldVocabulary = {
     `${WORD_START}((내|나의|제) )?((${TASK}|쇼핑|장보기) )?${RECORD} (에다가?|에|으?로)${WORD_END}`,
     `${WORD_START}(좀|꼭|나한테|나에게|저한테|(잊지|까먹지) (말고|않게|않도록))${WORD_END}`,
     '(?<=[가-힣])(?<!가|마|노)[을를](?=\\s\\S+(야|라고|기로))',
+    '(?<=\\S\\S)(?<!제주|태권|울릉|강화|여의|경기|강원)도(?= (추가|넣어|잡아|등록))',
   ),
   titleAffix: compileKorean(
     COMMAND,

@@ -45,7 +45,8 @@ export const references: ReferenceVocabulary = {
   newTime: compileKorean('로$|말고|아니'),
   newRange: compileKorean('부터'),
   bulk: compileKorean(
-    `모든|모두|전부|전체|${WORD_START}(다|싹)\\s(?!했|끝|마)|(${RECORD}|${PLAN}|일) 들`,
+    `모든|모두|전부|전체|(${RECORD}|${PLAN}|일) 들`,
+    `${WORD_START}(다|싹) (삭제|취소|지[워우]|없애|비워|꺼|빼|완료|미[뤄루]|옮[겨기])`,
   ),
   collection: compileKorean(`(${CALENDAR}|${LIST}) [을를]? (삭제|지워|초기화|제거)|비워`),
   reminderRemoval: compileKorean(
@@ -64,6 +65,7 @@ export const references: ReferenceVocabulary = {
     ['last', compileKorean(`마지막|언제(?!였)${GAP}${PAST}|얼마나 됐|최근에`)],
     ['next', compileKorean(`${WORD_START}다음|언제|며칠`)],
   ],
+  discussedQuestion: compileKorean('^(거기|그거|그게|그건|장소)[가는]? (어디|언제|몇 시)'),
   pastQuestion: compileKorean(
     `(?<!언제|시|남|기로 |설정|등록|맞|잡|비)${PAST}|마지막|지난`,
     '완료한|(?<!안 )끝낸',
@@ -76,6 +78,7 @@ export const references: ReferenceVocabulary = {
   keywordRewrites: [
     [compileKorean(`(?<=..)(일정|약속|시간)${PARTICLE}?$`), ''],
     [compileKorean(`(?<=.)(했|하기|하는|한다|해야|하라|이었|였)[가-힣]*$|(?<=..)한$`), ''],
+    [compileKorean(`(?<=${PAST})[가-힣]+$`), ''],
     [compileKorean(`(?<=${PLAN})${PARTICLE}*$`), ''],
     [compileKorean(`(?<=..)${PARTICLE}$|(?<=.)(에서|한테|[을를에])$`), ''],
   ],

@@ -1,16 +1,19 @@
-import { compileKorean, GAP, joinAlternatives, TIME } from '../patterns';
+import { compileKorean, GAP, joinAlternatives, TIME, UNTIMED_GAP } from '../patterns';
 import type { StatementSignals } from '../vocabulary';
-import { DIARY, PAST, PLAN, RECORD, WORD_END, WORD_START } from './words';
+import { ADD_VERB, DIARY, PAST, PLAN, RECORD, WORD_END, WORD_START } from './words';
 
 const FOREIGN_TOPIC = joinAlternatives(
-  `날씨|예보|기온|온도|습도|미세 먼지|태풍|장마|강수|${WORD_START}(비|눈)[가이]? (와|오|올|왔|소식)`,
+  `날씨|예보|기온|온도|습도|미세 먼지|태풍|장마|강수|${WORD_START}(비|눈)[가이]? (와|오|온|올|왔|소식)`,
   '뉴스|속보|기사|주식|주가|환율|교통|레시피|요리법|조리법|농담|시간대|시차',
   '음악|노래(?!방)|재생|플레이 리스트|앨범|가수|트랙|라디오|팟캐스트|오디오 북|에피소드|채널|방송',
-  `볼륨|음량|소리|조명|전등|밝기|${WORD_START}(불|곡)[을이]?${WORD_END}|플러그|소켓|청소기|에어컨|보일러`,
+  `볼륨|음량|소리(?![를]? [들듣])|조명|전등|밝기|${WORD_START}(불|곡)[을이]?${WORD_END}|플러그|소켓|청소기|에어컨|보일러`,
   '메일|편지함|연락처|주소록|전화 번호|트윗|트위터|페이스북|인스타|게시[물글]|소셜',
   '택시|우버|(기차|열차|버스) (표|시간|티켓|편)|승차권|배달|포장|테이크 아웃|주문(?! (해야|하기|한))',
   '커피[를]?( 좀)? (머신|만들|내려|준비|끓|타)|(기차|열차)를? (예[약매]|알려)|커피에|즐겨 찾기|답장|더하기|나누기|곱하기',
   '첨부|스팸|가습기|제습기|공기 청정기|블라인드|티비|자외선|황사|가는 (길|법)|(코트|외투|재킷|자켓|옷)[을를]? 입어야',
+  '무음|코스피|달러|댓글|친구 요청|번호 저장|항의|불만|좌석|음식[이은]? (시[켰킨]|출발|도착)',
+  `재즈|발라드|클래식|힙합|^방금 (거|그거) 좋|안 들[려렸]|^${TIME} (날짜|요일|바람|비|눈)$`,
+  `^${UNTIMED_GAP}[가-힣]에\\s(\\S+\\s){0,2}${ADD_VERB}(?<!${TIME}${GAP})`,
 );
 
 const CHORE_END = `(?=$|,| ${TIME}|[을를]? (추가|등록|넣|적|메모|알[려림람]|우선|급|중요))`;

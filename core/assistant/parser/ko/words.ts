@@ -13,7 +13,7 @@ export const DIARY = joinAlternatives('일기장?(?! 예보)|다이어리');
 export const RECORD = joinAlternatives(CALENDAR, EVENT, ALARM, REMINDER, TASK, LIST);
 
 export const PLAN = joinAlternatives(
-  '약속|회의|미팅|모임|예약(?! [해하])|행사|계획|면접|면담|상담|인터뷰|발표|세미나|워크[숍샵]|출장|회식|마감',
+  '약속|회의|미팅|모임|예약(?! [해하])|행사|계획|통화|면접|면담|상담|인터뷰|발표|세미나|워크[숍샵]|출장|회식|마감',
   '식사|브런치|데이트|소개팅|파티|생일|생신|기념일|결혼식|장례식|돌잔치|집들이|동창회|송년회|제사',
   '치과|병원|진료|검진|검사|한의원|[내안외]과|피부과|미용실|이발|네일|마사지|접종|수술|치료',
   '수업|강의|학원|과외|레슨|스터디|시험|연습|방문|졸업식|입학식|동아리|엠티|예배|세션|교육',
@@ -46,7 +46,7 @@ export const ADD_VERB = joinAlternatives(
 
 export const MAKE_VERB = joinAlternatives(
   `(설정|세팅|셋팅|예약|지정|계획|작성|준비)${DO_REQUEST}`,
-  `(만들어|맞춰|올려|걸어|비워)${REQUEST}|(만들|맞추)고$`,
+  `(만들어|정해|맞춰|올려|걸어|비워)${REQUEST}|(만들|맞추)고$`,
 );
 
 export const QUESTION_WORD = joinAlternatives(
