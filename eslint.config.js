@@ -56,6 +56,8 @@ module.exports = defineConfig([
   {
     rules: {
       'no-nested-ternary': 'error',
+      // tsc checks this, faster and without false reports.
+      'import/namespace': 'off',
       'import/order': [
         'error',
         {
@@ -68,6 +70,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['functions/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

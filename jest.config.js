@@ -35,6 +35,7 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   '@reduxjs',
   'stemmer',
+  'pretendard',
 ];
 
 function buildPlatformProject(platform) {

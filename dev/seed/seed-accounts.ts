@@ -7,6 +7,7 @@ import { seedDiary } from './diary';
 import { seedEvents } from './events';
 import { seedImages } from './media';
 import { seedMeetings } from './meetings';
+import { seedMessages } from './messages';
 import { seedReminders } from './reminders';
 import type { SeedContext } from './seed-context';
 import { seedTasks } from './tasks';
@@ -23,6 +24,8 @@ const SEED_FUNCTIONS: ((context: SeedContext) => Promise<void>)[] = [
   seedReminders,
   seedImages,
   seedMeetings,
+  // Last, because the conversation cites the records above.
+  seedMessages,
 ];
 
 /** Creates an account with believable records of every kind around today's date. */

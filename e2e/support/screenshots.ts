@@ -37,7 +37,10 @@ interface ScreenshotContext {
 
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
   await page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1_000 })),
+      ),
   );
   await page.screenshot({
     path: `${OUTPUT_DIRECTORY}/${fileName}.png`,
