@@ -4,12 +4,14 @@ import { buildDiaryEntry, buildMessage } from '@core/testing/builders';
 import { documentsReceived } from '../cache/collection-cache';
 import { flushMutationQueue } from '../queue/queue-thunks';
 import { selectRecord } from '../record-selectors';
+import { InMemoryFileStore } from '../testing/in-memory-file-store';
 import { createTestStore, type TestStore } from '../testing/test-store';
 import type { AppStore } from '../types';
 import { draftChanged, selectDraft } from './diary-drafts-slice';
 import { createDiaryEntry, deleteDiaryEntry, updateDiaryEntry } from './diary-thunks';
 
-const ENTRY = buildDiaryEntry();
+const PHOTO_KEY = 'users/user-1/photos/a.jpg';
+const ENTRY = buildDiaryEntry({ photoKeys: [PHOTO_KEY] });
 const DRAFT = { target: { id: ENTRY.id }, changes: { polishedText: 'Half a sentence' } };
 const DOCUMENTS = [
   buildCreateMutation('diaryEntries', ENTRY),
@@ -20,7 +22,7 @@ let testStore: TestStore;
 let store: AppStore;
 
 beforeEach(async () => {
-  testStore = await createTestStore();
+  testStore = await createTestStore({ fileCache: new InMemoryFileStore([PHOTO_KEY]) });
   store = testStore.store;
   testStore.gateway.applyMutations(DOCUMENTS);
   store.dispatch(documentsReceived(DOCUMENTS));
@@ -73,6 +75,15 @@ describe('deleteDiaryEntry', () => {
 
     expect(selectDraft(store.getState(), DRAFT.target)).toBeNull();
   });
+});
+
+it.each([
+  ['removing a photo', updateDiaryEntry(ENTRY, { photoKeys: [] })],
+  ['deleting its entry', deleteDiaryEntry(ENTRY.id)],
+])('%s deletes the cached file of the photo', async (_name, thunk) => {
+  await store.dispatch(thunk);
+
+  expect(await testStore.services.fileCache.getFileInfo(PHOTO_KEY)).toBeNull();
 });
 
 describe('a draft', () => {

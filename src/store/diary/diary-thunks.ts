@@ -6,9 +6,10 @@ import {
   buildUpdateMutation,
 } from '@core/records/mutation';
 
+import { deleteCachedPhotos } from '../photos/photo-thunks';
 import { draftPhotosDiscarded } from '../photos/photos-slice';
 import { enqueueMutations } from '../queue/queue-thunks';
-import { selectCache } from '../record-selectors';
+import { selectCache, selectRecord } from '../record-selectors';
 import type { AppThunk } from '../types';
 import { draftRemoved, selectDraft } from './diary-drafts-slice';
 
@@ -36,6 +37,8 @@ export function updateDiaryEntry(
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     if (Object.keys(changes).length === 0) return;
+    const { photoKeys = entry.photoKeys } = changes;
+    void dispatch(deleteCachedPhotos(entry.photoKeys.filter((key) => !photoKeys.includes(key))));
     const mutation = buildUpdateMutation('diaryEntries', entry, {
       ...changes,
       updatedAt: services.getNow(),
@@ -61,6 +64,8 @@ export function deleteDiaryEntry(id: string): AppThunk<Promise<void>> {
     const messageDeletions = Object.values(selectCache(getState(), 'messages').records)
       .filter(({ diaryEntryIds }) => diaryEntryIds.includes(id))
       .map((message) => buildDeleteMutation('messages', message.id));
+    const photoKeys = selectRecord(getState(), 'diaryEntries', id)?.photoKeys ?? [];
+    void dispatch(deleteCachedPhotos(photoKeys));
     dispatch(discardDraft({ id }));
     return dispatch(
       enqueueMutations([buildDeleteMutation('diaryEntries', id), ...messageDeletions]),
