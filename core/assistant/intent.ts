@@ -72,6 +72,8 @@ export const intentSchema = z.discriminatedUnion('kind', [
     time: timeSchema,
     /** Signed minutes from the record's current time: "push it back an hour" is 60. */
     shiftMin: minutesSchema,
+    /** Signed minutes added to an event's length: "make it 10 minutes shorter" is -10. */
+    extensionMin: minutesSchema,
     location: z.string().nullish(),
     priority: prioritySchema.nullish(),
     reminderOffsetMin: reminderOffsetSchema,

@@ -76,9 +76,9 @@ function isPreamble({ clause }: ClassifiedClause): boolean {
 
 function startsRequest(left: ClassifiedClause, right: ClassifiedClause): boolean {
   if (isNarrative(left)) return canInterruptStory(right);
-  const { connective } = left.clause.vocabulary.speech;
-  const isConnected = connective.test(`${left.clause.sourceText}\n${right.clause.sourceText}`);
-  if (!isConnected) return isRunOnPair(left, right);
+  const { runOnEnd, runOnStart } = left.clause.vocabulary.speech;
+  const isRunOn = runOnEnd.test(left.clause.sourceText) && runOnStart.test(right.clause.sourceText);
+  if (isRunOn) return isRunOnPair(left, right);
   if (!left.kind) return isPreamble(left) && isCommand(right.clause);
   if (isAddition(left)) return canFollowAddition(left, right) && isSelfContained(left);
   return left.kind !== 'image' || isCommand(right.clause);

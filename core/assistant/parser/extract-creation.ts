@@ -1,4 +1,7 @@
 import type { IntentOf } from '../intent';
+import { extractTimeAnswer } from '../time/extract-times';
+import { mergeTimeExpressions } from '../time/merge-time-expressions';
+import type { TimeExpression } from '../time/time-expression';
 import { type Clause, getLeadMin, mergeTimes } from './clause';
 import { extractTitle } from './extract-title';
 import type { MaskedTime } from './mask-times';
@@ -14,6 +17,18 @@ function restoreTimes(maskedText: string, times: MaskedTime[]): string {
   return times.reduce((text, time) => text.replace(time.placeholder, time.sourceText), maskedText);
 }
 
+/** Adds what "that morning" says to `time`. Its date is known only to the planner. */
+function applyDiscussedDate(
+  time: TimeExpression | null,
+  { text, vocabulary }: Clause,
+): { time: TimeExpression | null; isOnDiscussedDate: boolean } {
+  const phrase = vocabulary.fields.discussedDate.exec(text)?.[0];
+  if (!phrase) return { time, isOnDiscussedDate: false };
+  const lastWord = phrase.slice(phrase.lastIndexOf(' ') + 1);
+  const dayPart = extractTimeAnswer(lastWord, vocabulary.language)?.dayPart;
+  return { time: mergeTimeExpressions({ dayPart }, time), isOnDiscussedDate: true };
+}
+
 export function extractEvent(clause: Clause): IntentOf<'createEvent'> {
   const { vocabulary } = clause;
   const { fields } = vocabulary;
@@ -25,9 +40,8 @@ export function extractEvent(clause: Clause): IntentOf<'createEvent'> {
   const title = extractTitle(text.replace(fields.location, ' '), vocabulary) || location;
   return {
     kind: 'createEvent',
-    title: capitalizeText(removeAffixes(title, fields.eventTitleAffix)),
-    time: clause.time,
-    isOnDiscussedDate: fields.discussedDate.test(clause.text),
+    title: capitalizeText(removeAffixes(title, vocabulary.titles.eventAffix)),
+    ...applyDiscussedDate(clause.time, clause),
     location: location || null,
     reminderOffsetMin: fields.noReminder.test(clause.text) ? 0 : getLeadMin(clause),
   };
@@ -53,7 +67,10 @@ export function extractReminder(clause: Clause): IntentOf<'createReminder'> {
   const isAlarm = isWakeUp || alarm.test(text);
   const isTimer = isAlarm && times.length === 1 && times[0]?.role === 'amount';
   const quotedTimes = isTimer ? [] : listQuotedTimes(clause);
-  const ownTimes = times.filter((time) => time.role === 'time' && !quotedTimes.includes(time));
+  const ownTimes = times.filter(
+    (phrase) => phrase.role === 'time' && !quotedTimes.includes(phrase),
+  );
+  const time = isTimer ? { offsetMin: clause.time?.durationMin } : mergeTimes(ownTimes);
   const title = extractTitle(
     restoreTimes(removeMatches(text, discussedDate), quotedTimes),
     vocabulary,
@@ -61,8 +78,7 @@ export function extractReminder(clause: Clause): IntentOf<'createReminder'> {
   return {
     kind: 'createReminder',
     title: isWakeUp ? title || wakeUp.title : title,
-    time: isTimer ? { offsetMin: clause.time?.durationMin } : mergeTimes(ownTimes),
-    isOnDiscussedDate: discussedDate.test(text),
+    ...applyDiscussedDate(time, clause),
     isAlarm,
     leadMin: getLeadMin(clause),
   };

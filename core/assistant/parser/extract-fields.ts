@@ -20,7 +20,7 @@ function extractDeletion(clause: Clause): IntentOf<'delete'> {
 }
 
 function extractImage({ text, vocabulary, timesByPlaceholder }: Clause): IntentOf<'image'> {
-  const prompt = removeAffixes(text, vocabulary.fields.imagePromptAffix);
+  const prompt = removeAffixes(text, vocabulary.titles.imagePromptAffix);
   return { kind: 'image', prompt: unmaskTimes(prompt, timesByPlaceholder) };
 }
 

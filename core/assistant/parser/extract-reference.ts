@@ -7,10 +7,10 @@ import type { Vocabulary } from './vocabulary';
 
 const WORD_PATTERN = /[\p{L}\p{N}]+(?:['-][\p{L}\p{N}]+)*/gu;
 
-function extractKeywords(maskedText: string, { references }: Vocabulary): string[] {
-  const content = removeMatches(removePlaceholders(maskedText), references.stopWord);
+function extractKeywords(maskedText: string, { keywords }: Vocabulary): string[] {
+  const content = removeMatches(removePlaceholders(maskedText), keywords.stopWord);
   const words = content.match(WORD_PATTERN) ?? [];
-  return words.map((word) => applyFirstRewrite(word, references.keywordRewrites));
+  return words.map((word) => applyFirstRewrite(word, keywords.rewrites));
 }
 
 /** The record that `maskedText` names. */

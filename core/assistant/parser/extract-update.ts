@@ -3,7 +3,13 @@ import { mergeTimeExpressions } from '../time/merge-time-expressions';
 import { type Clause, getLeadMin, mergeTimes } from './clause';
 import { extractTarget } from './extract-reference';
 import { listMaskedTimes, unmaskTimes } from './mask-times';
-import { capitalizeText, findTableValue, PLACEHOLDER, removeMatches } from './patterns';
+import {
+  capitalizeText,
+  findTableValue,
+  type PatternTable,
+  PLACEHOLDER,
+  removeMatches,
+} from './patterns';
 
 type Change = Omit<IntentOf<'update'>, 'kind'>;
 
@@ -46,21 +52,33 @@ function findReminderChange(clause: Clause): Change | null {
   const reminderOffsetMin = reminderRemoval.test(clause.text) ? 0 : getLeadMin(clause);
   if (reminderOffsetMin === null || !reminderChange.test(clause.text)) return null;
   const target = extractTarget(clause.text, clause);
-  return { target: { ...target, recordType: 'event' }, reminderOffsetMin };
+  // The word "reminder" names the field here, and not the type of the record.
+  return { target: { ...target, recordType: null }, reminderOffsetMin };
 }
 
-function findShift(clause: Clause): Change | null {
-  const { text, timesByPlaceholder, vocabulary } = clause;
+/** The signed minutes of the clause's last time phrase, if a word in `directions` gives its sign. */
+function findDistance(
+  clause: Clause,
+  directions: PatternTable<1 | -1>,
+): { target: Change['target']; minuteCount: number } | null {
+  const { text, timesByPlaceholder } = clause;
   const phrase = clause.times.at(-1);
-  const direction = findTableValue(
-    vocabulary.references.shiftDirections,
-    unmaskTimes(text, timesByPlaceholder),
-  );
+  const direction = findTableValue(directions, unmaskTimes(text, timesByPlaceholder));
   if (!phrase?.distanceMin || !direction) return null;
   return {
     target: extractTarget(text.replace(phrase.placeholder, ''), clause),
-    shiftMin: phrase.role === 'lead' ? phrase.distanceMin : direction * phrase.distanceMin,
+    minuteCount: phrase.role === 'lead' ? phrase.distanceMin : direction * phrase.distanceMin,
   };
+}
+
+function findShift(clause: Clause): Change | null {
+  const distance = findDistance(clause, clause.vocabulary.references.shiftDirections);
+  return distance && { target: distance.target, shiftMin: distance.minuteCount };
+}
+
+function findResize(clause: Clause): Change | null {
+  const distance = findDistance(clause, clause.vocabulary.references.resizeDirections);
+  return distance && { target: distance.target, extensionMin: distance.minuteCount };
 }
 
 /** The last time in the clause is the new one; any earlier time identifies the record. */
@@ -88,6 +106,7 @@ export function extractUpdate(clause: Clause): IntentOf<'update'> {
     findRelocation(clause) ??
     findPriorityChange(clause) ??
     findReminderChange(clause) ??
+    findResize(clause) ??
     findShift(clause) ??
     extractTimeChange(clause);
   return { kind: 'update', ...change };

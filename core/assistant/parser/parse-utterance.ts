@@ -19,11 +19,11 @@ export interface ParsedUtterance {
   actions: ParsedAction[];
 }
 
-function findSmallTalk(text: string, { speech }: Vocabulary): Intent | null {
+function findSmallTalk(text: string, { speech, smallTalk }: Vocabulary): Intent | null {
   if (text.length > MAX_SMALL_TALK_LENGTH) return null;
   const topic =
-    findTableValue(speech.smallTalk, removeAffixes(text, speech.padding)) ??
-    findTableValue(speech.smallTalk, trimPunctuation(text));
+    findTableValue(smallTalk, removeAffixes(text, speech.padding)) ??
+    findTableValue(smallTalk, trimPunctuation(text));
   return topic ? { kind: 'smallTalk', topic } : null;
 }
 

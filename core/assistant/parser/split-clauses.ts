@@ -28,7 +28,9 @@ function findNextOpening(opening: ClassifiedClause, fragment: string): Classifie
 }
 
 function completeClause(opening: ClassifiedClause, text: string): ClassifiedClause {
-  return opening.clause.sourceText === text ? opening : classifyText(text, opening.clause);
+  if (opening.clause.sourceText === text) return opening;
+  if (opening.kind === 'query' || !opening.kind) return classifyText(text, opening.clause);
+  return { kind: opening.kind, clause: createClause(text, opening.clause) };
 }
 
 /** Cuts at every possible boundary, then rejoins the fragments that are not clauses of their own. */

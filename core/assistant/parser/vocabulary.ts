@@ -8,7 +8,7 @@ import type { PatternTable, Rewrites } from './patterns';
 export interface SpeechVocabulary {
   /** Hesitation sounds, with the comma that follows them. Global. */
   filler: RegExp;
-  /** Wake words, connectives and politeness at either end of a clause. */
+  /** Wake words, conjunctions and politeness at either end of a clause. */
   padding: RegExp;
   /** Announces that the next words replace the previous ones. */
   correction: RegExp;
@@ -16,34 +16,29 @@ export interface SpeechVocabulary {
   reorderings: Rewrites;
   /** A space at which a new clause may start. */
   clauseBoundary: RegExp;
-  /** Matches two fragments joined by a line break when a word or a mark separates them. */
-  connective: RegExp;
+  /** The end and the start of two fragments that no word or mark separates. */
+  runOnEnd: RegExp;
+  runOnStart: RegExp;
   /** Tells a request inside a story from the story's own verbs: "I had to call and cancel dinner". */
   directRequest: RegExp;
   /** Several times for one plan: "on Monday and on Friday". */
   timeList: RegExp;
   /** Whether a command follows its objects. */
   isVerbFinal: boolean;
-  /** The start or end of a clause that relies on the previous one: "add it to my calendar". */
+  /** Shows that a fragment relies on the previous one: "add it to my calendar". */
   backReference: RegExp;
-  smallTalk: PatternTable<IntentOf<'smallTalk'>['topic']>;
 }
 
-/** Verbs addressed to the assistant. */
-export interface CommandSignals {
+/** Commands that add a record. */
+export interface AdditionSignals {
   diaryCommand: RegExp;
   taskCommand: RegExp;
   imageCommand: RegExp;
-  deleteCommand: RegExp;
-  /** A verb of deletion in any position. It counts only beside a record noun. */
-  deleteWord: RegExp;
-  completeCommand: RegExp;
-  updateCommand: RegExp;
   /** Always asks for a reminder. */
   remindCommand: RegExp;
   /** Asks for a reminder unless it subscribes to a foreign topic: "alert me to breaking news". */
   notifyCommand: RegExp;
-  /** Asks for a reminder only with a time of day: "tell me at 5 to leave". */
+  /** Asks for a reminder only with an exact time or a chore: "tell me at 5 to leave". */
   tellCommand: RegExp;
   /** Adds a record, whatever its object. */
   addCommand: RegExp;
@@ -51,21 +46,26 @@ export interface CommandSignals {
   makeCommand: RegExp;
   /** Puts an addition in the calendar, whatever it names. */
   calendarCommand: RegExp;
-  /** A request for something that Doran does not do: "turn on", "play". */
-  foreignCommand: RegExp;
+}
+
+/** Commands that change a stored record. */
+export interface EditSignals {
+  deleteCommand: RegExp;
+  /** A verb of deletion in any position. It counts only beside a record noun. */
+  deleteWord: RegExp;
+  completeCommand: RegExp;
+  updateCommand: RegExp;
 }
 
 export interface QuestionSignals {
   question: RegExp;
-  /** A question unless it has a clock time: "my schedule tomorrow". */
+  /** A question unless it has an exact time: "my schedule tomorrow". */
   impliedQuestion: RegExp;
   lookupCommand: RegExp;
-  /** Asks for advice or about the world: "how do I", "near me". */
-  generalQuestion: RegExp;
-  /** Makes a question one about the user's records, although it names no record. */
-  agendaPhrase: RegExp;
   /** Makes a question one about the user's records, although it names a foreign topic. */
   ownRecord: RegExp;
+  /** Makes a question one about the user's records, although it names no record. */
+  agendaPhrase: RegExp;
 }
 
 export interface StatementSignals {
@@ -73,10 +73,9 @@ export interface StatementSignals {
   recordNoun: RegExp;
   /** Names something that people put in a calendar. */
   planNoun: RegExp;
-  /** Names a service that Doran does not offer: weather, music, email. */
-  foreignTopic: RegExp;
   /** States an arrangement: "I'm having", "is on". */
   planStatement: RegExp;
+  /** Doubts or denies a plan. */
   tentative: RegExp;
   obligation: RegExp;
   /** Reads like an item on a to-do list: "buy milk". */
@@ -94,9 +93,24 @@ export interface StatementSignals {
   fullSentence: RegExp;
 }
 
-export type Signals = CommandSignals & QuestionSignals & StatementSignals;
+/** What other assistants do and Doran does not. */
+export interface ForeignSignals {
+  /** "Weather", "playlist", "email". */
+  foreignTopic: RegExp;
+  /** "Turn on", "play". */
+  foreignCommand: RegExp;
+  /** Asks for advice or about the world: "how do I", "near me". */
+  generalQuestion: RegExp;
+}
 
-/** Words that give or surround the fields of a new record. */
+/** The evidence that `classifyIntent` weighs. */
+export type Signals = AdditionSignals &
+  EditSignals &
+  QuestionSignals &
+  StatementSignals &
+  ForeignSignals;
+
+/** Words that give the fields of a new record. */
 export interface FieldVocabulary {
   recordTypes: PatternTable<RecordType>;
   priorities: PatternTable<Priority>;
@@ -104,38 +118,44 @@ export interface FieldVocabulary {
   deadline: RegExp;
   /** A relative date that counts from another time, and not from today: "two days before". */
   distancePhrase: RegExp;
+  /** The day of the record last discussed: "that morning". */
+  discussedDate: RegExp;
   alarm: RegExp;
   /** A request to be woken, and its title, which also tells the time resolver that it is morning. */
   wakeUp: { pattern: RegExp; title: string };
   noReminder: RegExp;
-  /** The day of the record last discussed: "that morning". */
-  discussedDate: RegExp;
   /** A reminder request appended to an event: "and remind me an hour before". */
   eventReminder: RegExp;
   /** Group `location`. */
   location: RegExp;
+}
+
+/** Words that surround a title. */
+export interface TitleVocabulary {
   /** Group `title`, whose words are all kept: "called Book club", "remind me to add salt". */
   quotedTitle: RegExp;
   /** Joins a time phrase to the title: "is", "due". */
   timeConnector: RegExp;
-  /** Removed anywhere in a title. */
-  titleNoise: RegExp;
-  /** Removed from either end of a title. */
-  titleAffix: RegExp;
+  /** Removed anywhere. */
+  noise: RegExp;
+  /** Removed from either end. */
+  affix: RegExp;
   /** Also removed from an event's title, whereas a task keeps it: "book the". */
-  eventTitleAffix: RegExp;
-  /** The first one that matches is applied to a title. */
-  titleRewrites: Rewrites;
+  eventAffix: RegExp;
+  /** The first one that matches is applied last. */
+  rewrites: Rewrites;
   imagePromptAffix: RegExp;
 }
 
-/** Words that refer to existing records, to change them or ask about them. */
+/** Words that refer to stored records, to change them or ask about them. */
 export interface ReferenceVocabulary {
-  /** Groups `target` and `value`. */
+  /** Groups `value` and, unless it is the record last discussed, `target`. */
   renames: readonly RegExp[];
-  /** Groups `target` and `value`. */
   relocations: readonly RegExp[];
+  /** The sign of a move by an amount: "push it back an hour". */
   shiftDirections: PatternTable<1 | -1>;
+  /** The sign of a change of length by an amount: "extend it by ten minutes". */
+  resizeDirections: PatternTable<1 | -1>;
   /** A time phrase that asks for a change by itself. */
   newTime: RegExp;
   /** Shows that a time range is the new value, and not the old time followed by the new one. */
@@ -152,10 +172,13 @@ export interface ReferenceVocabulary {
   /** A question about the record last discussed: "where is it". */
   discussedQuestion: RegExp;
   pastQuestion: RegExp;
+}
+
+export interface KeywordVocabulary {
   /** Words and phrases that identify no record. */
   stopWord: RegExp;
   /** The first one that matches reduces a word to its search form. */
-  keywordRewrites: Rewrites;
+  rewrites: Rewrites;
 }
 
 export interface DiaryVocabulary {
@@ -165,7 +188,7 @@ export interface DiaryVocabulary {
   datingPhrase: RegExp;
   /** A time that the described day is compared with: "better than yesterday". */
   comparedTime: RegExp;
-  /** Applied in order: discourse fillers, stutters and spelling. */
+  /** All applied, in order: discourse fillers, stutters and spelling. */
   cleanups: Rewrites;
   /** Words to capitalise. Global. */
   properNoun?: RegExp;
@@ -179,8 +202,11 @@ export interface DiaryVocabulary {
 export interface Vocabulary {
   language: Language;
   speech: SpeechVocabulary;
+  smallTalk: PatternTable<IntentOf<'smallTalk'>['topic']>;
   signals: Signals;
   fields: FieldVocabulary;
+  titles: TitleVocabulary;
   references: ReferenceVocabulary;
+  keywords: KeywordVocabulary;
   diary: DiaryVocabulary;
 }

@@ -1,86 +1,87 @@
 import { compileEnglish, GAP, joinAlternatives, TIME, UNTIMED_GAP } from '../patterns';
 import type { SpeechVocabulary } from '../vocabulary';
-import { CALENDAR, DELETE_VERB, LIST, MOVE_VERB, PLAN, POLITE_REQUEST, RECORD } from './words';
+import {
+  CALENDAR,
+  COLLECTION,
+  DELETE_VERB,
+  I_WANT,
+  IT_IS,
+  ITEM,
+  MOVE_VERB,
+  PLAN,
+  POLITE_REQUEST,
+  PRONOUN,
+  RECORD,
+} from './words';
 
-const WAKE_WORD = 'doran|siri|alexa|olly|(?<=^)google(?=,)|assistant';
-const GREETING = 'hey|hi|hiya|hello|yo|howdy|good (morning|afternoon|evening)';
-const INTENTION = "(i|we)( want| need| have| would like|'d like) to|i wanna|let'?s|can (i|we)";
+const WAKE_WORD = '(doran|siri|alexa|olly|(google|assistant)(?=,))';
+const INTENTION = `(${I_WANT} to|(i|we) (have|need|want) to|i wanna|let'?s|can (i|we))`;
 const EDIT_VERB = `(${DELETE_VERB}|${MOVE_VERB}|add|put|set|create|make|take|mark)`;
-const EDIT_OBJECT = `\\b(${RECORD}|${CALENDAR}|${LIST}|${PLAN}|it|that)\\b`;
 const SUBJECT = "(i|we)('m|'re|'ve got|'ll| am| are| have| will| also| need to)";
+const SUBORDINATOR = '(do|that|me|what|if|when|as|and|but|so|forget|maybe|hope|hopefully|think)';
+const NEW_REQUEST = `(remind me|wake me|don't forget|(set|add) (an?|the|my) ${RECORD})`;
+const RETRACTION = '(no|oh|wait|sorry|actually)';
+const REPLACEMENT = "(i meant?|(let's )?make (it|that)|(or )?rather)";
+
 /** A remark that names the plan which a later "it" refers to: "the vet called, …". */
-const PLAN_REMARK = `^(?!remind|add|set)${UNTIMED_GAP}\\b(?<plan>${PLAN})\\b${UNTIMED_GAP}(,| so| please)`;
-const SUBORDINATOR = 'do|that|me|what|if|when|as|and|but|so|forget|maybe|hope|hopefully|think';
-const NEW_REQUEST = `remind me|set (an?|the|my) ${RECORD}|wake me|add an? ${RECORD}|don't forget`;
+const PLAN_REMARK = `^(?!remind|add|set)${UNTIMED_GAP}(?<plan>${PLAN})\\b${UNTIMED_GAP}(,| so| please)`;
+const EDIT_AFTER_REMARK = compileEnglish(`${PLAN_REMARK} (?<verb>${MOVE_VERB}|${DELETE_VERB}) it`);
+const NEW_TIME_AFTER_REMARK = compileEnglish(
+  `${PLAN_REMARK} it('s| is) (now|moved to)(?= ${TIME})`,
+);
+const EDIT_AFTER_COMMENT = compileEnglish(`^${PRONOUN}\\b${UNTIMED_GAP}, (?<edit>${EDIT_VERB} it)`);
 
 const CLAUSE_BOUNDARY = joinAlternatives(
+  // After punctuation, but not after "Dr." or an initial
   '(?<=[.!?;,\\n])(?<!\\b(dr|mr|mrs|ms|st|prof|[a-z])\\.) ',
+  // Before a conjunction, but not inside "with Tom and Ann"
   '(?<!\\bwith \\w+) (?=and )',
   ` (?=and (${PLAN}|${TIME}|then|also|i|add|set|cancel|move|remind) )`,
   '(?<!\\b(and|but|i|we|oh)) (?=(then|also|but|plus|so|oh and) )',
-  `(?<!\\b(and|then|also|please|you|to|that|me|so|don't|not)) (?=(${NEW_REQUEST})\\b)`,
-  `(?<=\\w)(?<!\\b(${SUBORDINATOR})) (?=(${TIME} )?${SUBJECT} )`,
+  // Without punctuation: before a new request, a new subject, or a plan that follows a time
+  ` (?=${NEW_REQUEST}\\b)(?<!\\b(and|then|also|please|you|to|that|me|so|don't|not) )`,
+  ' (?=(can|could) you )(?<!\\b(and|so|please|also) )',
+  ` (?=(${TIME} )?${SUBJECT} )(?<=\\w )(?<!\\b${SUBORDINATOR} )`,
   `(?<=${TIME})(?<!\\b(my|the|an?|our) .) (?=${PLAN})`,
-  '(?<=\\w)(?<!\\b(and|so|please|also)) (?=(can|could) you )',
 );
 
 export const speech: SpeechVocabulary = {
-  filler: /(?<![\w'-])(?:[Uu]+[mh]+|U[MH]+|[Ee]rm?|[Hh]m+|[Mm]m+|[Aa]h+)(?![\w'-])[,.…]*/g,
+  filler: /(?<![\w'-])(?:[Uu]+[mh]+|U[MH]+|[Ee]rm?|[Hh]m+|[Mm]mm+|[Aa]h+)(?![\w'-])[,.…]*/g,
   padding: compileEnglish(
-    `^(${GREETING}|ok(ay)?( google)?|${WAKE_WORD}|thanks|thank you|yeah|yes|alright|all right)`,
-    '^(so|well|and|also|then|but|plus|oh|now|just|please|kindly|quickly|by the way|btw|like)',
-    '^(one more thing|after that|you know|you can|ugh|morning(?=,)|note that(?= i ))',
-    `^(no(?! more| need)|nope|wait|actually|sorry|oops)(?!,? ${TIME}$)`,
-    `^${POLITE_REQUEST}`,
-    `^(${INTENTION})(?= ${EDIT_VERB} ${GAP}${EDIT_OBJECT}| schedule | see (my|what|if) | get ${GAP}${CALENDAR}| hear | check my| go over)`,
-    `(?<!say )(please|thanks|thank you|for me|if you (can|could)|will you|ok|okay|as well|${WAKE_WORD})$`,
+    `^(hey|hi|hiya|hello|yo|good (morning|afternoon|evening)|morning(?=,)|${WAKE_WORD})`,
+    '^(ok(ay)?( google)?|yeah|yes|alright|all right|thanks|thank you|oh|ugh|well|like|you know)',
+    '^(so|and|also|then|but|plus|now|by the way|btw|one more thing|after that|note that(?= i ))',
+    `^(${POLITE_REQUEST}|you can|please|kindly|just|quickly)`,
+    // Kept before a time alone, where it marks a follow-up: "actually 4pm"
+    `^(no(?! more| need| reminder)|nope|wait|actually|sorry|oops)(?!,? ${TIME}$)`,
+    // "I need to cancel the dentist" is a request, whereas "I need to move house" is a task
+    `^${INTENTION}(?= ${EDIT_VERB} ${GAP}\\b(${ITEM}|it|that)\\b)`,
+    `^${INTENTION}(?= (schedule|hear|see (my|what|if)|check my|go over|get ${GAP}${CALENDAR})\\b)`,
+    '(?<!say )(please|thanks|thank you|for me|if you (can|could)|will you|as well)$',
+    `(?<=, )(ok|okay|${WAKE_WORD})$`,
   ),
   correction: compileEnglish(
-    "((no|oh|wait|sorry|actually),? )+(wait|sorry|actually|i meant?|(let's )?make (it|that)|let's do|rather),?",
-    `(?<=\\S )(no|wait|sorry|actually|i meant?|make (it|that)|or rather),?(?= ${TIME})`,
+    `(?<!can )(${RETRACTION},? )+(wait|sorry|actually|let's do|${REPLACEMENT}),?`,
+    `(?<=\\S )(${RETRACTION}|${REPLACEMENT}),?(?= ${TIME})`,
     '(?<=, )(no|sorry),|i mean,?|scratch that,|or rather',
   ),
   reorderings: [
-    [
-      compileEnglish(`${PLAN_REMARK} (?<verb>${MOVE_VERB}|${DELETE_VERB}) (it|that)`),
-      '$<verb> $<plan>',
-    ],
-    [
-      compileEnglish(`${PLAN_REMARK} it('s| is| has)? (now|(been )?moved to)(?= ${TIME})`),
-      'move $<plan> to',
-    ],
-    [compileEnglish(`^(that|it|this)\\b${UNTIMED_GAP}, (so )?(?<edit>${EDIT_VERB} it)`), '$<edit>'],
+    [EDIT_AFTER_REMARK, '$<verb> $<plan>'],
+    [NEW_TIME_AFTER_REMARK, 'move $<plan> to'],
+    [EDIT_AFTER_COMMENT, '$<edit>'],
   ],
   clauseBoundary: new RegExp(CLAUSE_BOUNDARY, 'i'),
-  connective: new RegExp(`(?<!${TIME})\\n|\\n(?!${PLAN})`, 'i'),
+  runOnEnd: compileEnglish(`${TIME}$`),
+  runOnStart: compileEnglish(`^${PLAN}`),
   directRequest: compileEnglish(
-    `${NEW_REQUEST}|(can|could) you|please|my (\\S+ ){0,2}(${CALENDAR}|${LIST}|${RECORD})`,
+    `${NEW_REQUEST}|(can|could) you|please|my (\\S+ ){0,2}(${COLLECTION}|${RECORD})`,
     `^((oh and|also),? )?(${EDIT_VERB}|schedule|draw)`,
   ),
   timeList: compileEnglish(`${TIME}(, ${TIME})*,? and( again)? ${TIME}(?=$|,| to | for | about )`),
   isVerbFinal: false,
   backReference: compileEnglish(
-    `^(${EDIT_VERB}|name|call|label|title|save|schedule|book|note|block) (it|them|that|this)`,
-    "^(it|that)('s| is) (urgent|important|due|not urgent|\\w+ priority|at|in)",
-    `^remind me (of|about) (it|that|this)( ${TIME})?$`,
+    `^(${EDIT_VERB}|name|call|label|title|save|schedule|book|note|block) ${PRONOUN}`,
+    `^${IT_IS} (urgent|important|due|not urgent|\\w+ priority|at|in)`,
+    `^remind me (of|about) ${PRONOUN}( ${TIME})?$`,
   ),
-  smallTalk: [
-    [
-      'name',
-      compileEnglish("what('?s| is) (your|my) name$|who are you$|what (do|should) i call you"),
-    ],
-    ['name', compileEnglish('(tell me|say) your name|introduce yourself|what are you( called)?$')],
-    ['help', compileEnglish('what (else )?(can|do) you (do|help( me)? with)( for me)?$')],
-    ['help', compileEnglish('^help( me)?$|what can i (say|ask)|how (can you help|does this work)')],
-    [
-      'thanks',
-      compileEnglish('^(\\w+,? )?(thanks|thank you|thx|cheers|appreciate it)(,? \\S+){0,3}$'),
-    ],
-    [
-      'farewell',
-      compileEnglish('^(\\w+,? )?(good ?bye|bye|(good ?)?night$|see you|talk (to you )?later)'),
-    ],
-    ['greeting', compileEnglish(`^(${GREETING}|morning)( there| again)?(,? doran)?$`)],
-    ['greeting', compileEnglish("how are you( doing)?( today)?$|how's it going$|what'?s up$")],
-  ],
 };
