@@ -1,5 +1,5 @@
-import { buildProfile, TEST_NOW } from '../testing/builders';
 import { previewActions } from './preview-actions';
+import { buildProfile, TEST_NOW } from '../testing/builders';
 
 const CONTEXT = { profile: buildProfile(), now: TEST_NOW };
 

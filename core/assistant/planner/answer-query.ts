@@ -1,7 +1,6 @@
 import { addLocalDays, type DateRange } from '../../scheduling/local-time';
 import { sortTasks } from '../../scheduling/task-order';
 import type { IntentOf, RecordType } from '../intent';
-import type { Tense } from '../time/time-resolution';
 import { answerFreeTime, isDuringSlot, resolveNamedHours } from './free-time';
 import type { Answer } from './outcome';
 import { getToday, type PlanContext, resolveNamedDays } from './plan-context';
@@ -13,7 +12,8 @@ import {
   preferRecords,
   type RecordSearch,
 } from './record-search';
-import { RECORD_TYPES, type TypedRecord } from './typed-record';
+import { findRecords, RECORD_TYPES, type TypedRecord } from './typed-record';
+import type { Tense } from '../time/time-resolution';
 
 type Query = IntentOf<'query'>;
 
@@ -48,9 +48,9 @@ function listQueryTypes({ topic, recordTypes, keywords, tense }: Query): RecordT
 }
 
 function listQueryTenses({ topic, keywords, tense }: Query): Tense[] {
+  if (keywords.length > 0) return ['future', 'past'];
   if (topic === 'next') return ['future'];
-  if (topic === 'last') return ['past'];
-  return keywords.length > 0 ? ['future', 'past'] : [tense];
+  return topic === 'last' ? ['past'] : [tense];
 }
 
 export function buildQuerySearch(query: Query, context: PlanContext): RecordSearch {
@@ -85,12 +85,26 @@ function isRelevant(
   range: DateRange | null,
   context: PlanContext,
 ): boolean {
+  if (query.keywords.length > 0) return true;
   if (query.topic === 'next') return isYetToStart(item, context);
   if (query.topic === 'last') return !isUpcoming(item, context);
-  if (query.keywords.length > 0 || item.type === 'diary') return true;
+  if (item.type === 'diary') return true;
   if (!range) return isUpcoming(item, context) === (query.tense === 'future');
   // An agenda leaves out what is done, but keeps the day's earlier events.
   return query.tense === 'past' || item.type === 'event' || isUpcoming(item, context);
+}
+
+/** The next or the last record. If there is none in that direction, the nearest in the other. */
+function selectNearest(
+  records: TypedRecord[],
+  topic: 'next' | 'last',
+  context: PlanContext,
+): TypedRecord[] {
+  const next = records.filter((item) => isUpcoming(item, context)).slice(0, 1);
+  const pastRecords = records.filter((item) => !isUpcoming(item, context));
+  // A reminder is the weakest evidence that something happened.
+  const last = preferRecords(pastRecords, ({ type }) => type !== 'reminder').slice(-1);
+  return (topic === 'next' ? [...next, ...last] : [...last, ...next]).slice(0, 1);
 }
 
 /** Orders `records`, which arrive earliest first, so that the best answer leads. */
@@ -100,9 +114,8 @@ function rankRecords(
   range: DateRange | null,
   context: PlanContext,
 ): TypedRecord[] {
-  if (query.topic === 'next') return records.slice(0, 1);
-  if (query.topic === 'last')
-    return preferRecords(records, ({ type }) => type !== 'reminder').slice(-1);
+  if (query.topic === 'next' || query.topic === 'last')
+    return selectNearest(records, query.topic, context);
 
   const isInTense = (item: TypedRecord): boolean =>
     isUpcoming(item, context) === (query.tense === 'future');
@@ -118,6 +131,19 @@ function rankRecords(
 }
 
 export function answerQuery(query: Query, context: PlanContext): Answer {
+  if (query.isAboutDiscussedRecord) {
+    const records = findRecords(context.records, context.discussedRefs);
+    return {
+      kind: 'answer',
+      topic: 'records',
+      query,
+      range: null,
+      hours: null,
+      isPartialMatch: false,
+      records,
+    };
+  }
+
   const search = buildQuerySearch(query, context);
   const candidates = listCandidates(search, context);
   if (query.topic === 'mood') return answerMood(resolveQueryRange(query, context), candidates);

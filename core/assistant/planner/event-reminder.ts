@@ -1,3 +1,4 @@
+import type { PlanContext } from './plan-context';
 import {
   type CalendarEvent,
   type EventTiming,
@@ -5,7 +6,6 @@ import {
   type ReminderOffsetMin,
 } from '../../records/event';
 import { type EventWithReminder, getReminderFireAt } from '../../scheduling/event-mutations';
-import type { PlanContext } from './plan-context';
 
 const [SHORTEST_OFFSET_MIN] = REMINDER_OFFSETS_MIN;
 
@@ -13,6 +13,14 @@ function findNearestOffset(requestedMin: number): ReminderOffsetMin {
   return REMINDER_OFFSETS_MIN.reduce((nearest, offset) =>
     Math.abs(offset - requestedMin) <= Math.abs(nearest - requestedMin) ? offset : nearest,
   );
+}
+
+/** The offset that was said, where 0 means no reminder; else `defaultMin`. */
+export function getRequestedOffset(
+  spokenMin: number | null | undefined,
+  defaultMin: number | null,
+): number | null {
+  return spokenMin === 0 ? null : (spokenMin ?? defaultMin);
 }
 
 /** The supported offset nearest to `requestedMin`; if that moment has passed, the shortest; else none. */

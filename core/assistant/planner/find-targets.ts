@@ -1,8 +1,3 @@
-import type { Instant } from '../../records/fields';
-import { splitWords } from '../../records/search-tokens';
-import { toLocalTime } from '../../scheduling/local-time';
-import type { IntentOf, RecordType, Target } from '../intent';
-import { listClockReadings } from '../time/clock-time';
 import type { TargetedIntent } from './outcome';
 import { getToday, type PlanContext, resolveNamedDays } from './plan-context';
 import {
@@ -18,9 +13,15 @@ import {
   findRecords,
   getRecordDate,
   getRecordInstant,
+  isEventReminder,
   type RecordRef,
   type TypedRecord,
 } from './typed-record';
+import type { Instant } from '../../records/fields';
+import { splitWords } from '../../records/search-tokens';
+import { toLocalTime } from '../../scheduling/local-time';
+import type { IntentOf, RecordType, Target } from '../intent';
+import { listClockReadings } from '../time/clock-time';
 
 /** Returns `intent` with its target replaced by one record. */
 export function pinTarget(intent: TargetedIntent, { type, id }: RecordRef): TargetedIntent {
@@ -99,13 +100,15 @@ export function findTargets(intent: TargetedIntent, context: PlanContext): Searc
   if (!search)
     return { records: findReferencedRecords(intent, context) ?? [], isPartialMatch: false };
 
-  const { keywords, time, recordType, isNext } = intent.target;
+  const { keywords, time, recordType, isNext, isBulk } = intent.target;
   const isDescribed = keywords.length > 0 || Boolean(time) || recordType === 'diary';
   const mayBePast = isDescribed && !isNext && intent.kind !== 'complete';
-  const candidates = listCandidates(search, context).filter(
-    (item) =>
-      isAtNamedClock(item, time, context.timeZone) && (mayBePast || isActive(item, context)),
-  );
+  const candidates = listCandidates(search, context)
+    .filter((item) => !(isBulk && isEventReminder(item)))
+    .filter(
+      (item) =>
+        isAtNamedClock(item, time, context.timeZone) && (mayBePast || isActive(item, context)),
+    );
   const { records, isPartialMatch } = matchKeywords(candidates, keywords);
   const targets = isNext
     ? records.filter((item) => isYetToStart(item, context)).slice(0, 1)

@@ -1,3 +1,4 @@
+import type { TypedRecord } from './typed-record';
 import type { CalendarEvent } from '../../records/event';
 import type { Instant, LocalDate } from '../../records/fields';
 import type { ActionRef, RecordChange } from '../../records/message';
@@ -5,7 +6,6 @@ import type { Mutation } from '../../records/mutation';
 import type { DateRange } from '../../scheduling/local-time';
 import type { Intent, IntentOf } from '../intent';
 import type { TimeAmbiguity, TimeOption } from '../time/time-resolution';
-import type { TypedRecord } from './typed-record';
 
 export type TargetedIntent = IntentOf<'update' | 'complete' | 'delete'>;
 export type TitledIntent = IntentOf<'createEvent' | 'createReminder' | 'createTask' | 'image'>;

@@ -3,6 +3,7 @@ import { findOverlappingEvents } from '../../scheduling/overlap';
 import type { Intent } from '../intent';
 import { answerQuery } from './answer-query';
 import { applyMutations, hasChangedField } from './build-change';
+import { applyDiscussedDate } from './discussed-date';
 import type { Outcome } from './outcome';
 import type { PlanContext } from './plan-context';
 import {
@@ -28,9 +29,9 @@ export interface Plan {
 function planIntent(intent: Intent, newRecordId: string, context: PlanContext): Outcome {
   switch (intent.kind) {
     case 'createEvent':
-      return planEventCreation(intent, newRecordId, context);
+      return planEventCreation(applyDiscussedDate(intent, context), newRecordId, context);
     case 'createReminder':
-      return planReminderCreation(intent, newRecordId, context);
+      return planReminderCreation(applyDiscussedDate(intent, context), newRecordId, context);
     case 'createTask':
       return planTaskCreation(intent, newRecordId, context);
     case 'createDiaryEntry':

@@ -1,3 +1,11 @@
+import { buildChange } from './build-change';
+import { clipText } from './clip-text';
+import { lacksDiscussedDate } from './discussed-date';
+import { chooseReminderOffset, getRequestedOffset } from './event-reminder';
+import { findAnchorInstant } from './find-targets';
+import { buildRejection, type Outcome } from './outcome';
+import { getTimeContext, getToday, type PlanContext, resolveNamedDays } from './plan-context';
+import { askForTime, askForTitle, UNKNOWN_DATE } from './questions';
 import {
   DEFAULT_REMINDER_OFFSET_MIN,
   MAX_DIARY_TEXT_LENGTH,
@@ -11,13 +19,6 @@ import type { IntentOf } from '../intent';
 import { resolveDueDate } from '../time/resolve-dates';
 import { resolveTimeExpression } from '../time/resolve-time-expression';
 import type { TimeExpression } from '../time/time-expression';
-import { buildChange } from './build-change';
-import { clipText } from './clip-text';
-import { chooseReminderOffset } from './event-reminder';
-import { findAnchorInstant } from './find-targets';
-import { buildRejection, type Outcome } from './outcome';
-import { getTimeContext, getToday, type PlanContext, resolveNamedDays } from './plan-context';
-import { askForTime, askForTitle } from './questions';
 
 const UNTITLED_REMINDER_TEXTS: Record<Language, Record<'alarm' | 'reminder', string>> = {
   en: { alarm: 'Alarm', reminder: 'Reminder' },
@@ -38,6 +39,7 @@ export function planEventCreation(
 ): Outcome {
   const title = clipText(intent.title);
   if (!title) return askForTitle(intent);
+  if (lacksDiscussedDate(intent)) return askForTime(intent, UNKNOWN_DATE);
   const location = clipText(intent.location);
   const resolution = resolveTimeExpression(intent.time, {
     ...getTimeContext(context),
@@ -47,7 +49,10 @@ export function planEventCreation(
   });
   if (resolution.status !== 'resolved') return askForTime(intent, resolution);
 
-  const requestedOffsetMin = intent.reminderOffsetMin ?? DEFAULT_REMINDER_OFFSET_MIN;
+  const requestedOffsetMin = getRequestedOffset(
+    intent.reminderOffsetMin,
+    DEFAULT_REMINDER_OFFSET_MIN,
+  );
   const reminderOffsetMin = chooseReminderOffset(resolution.timing, requestedOffsetMin, context);
   const fields = {
     ...resolution.timing,
@@ -91,6 +96,7 @@ export function planReminderCreation(
   context: PlanContext,
 ): Outcome {
   if (!intent.title && !intent.time && !intent.isAlarm) return askForTitle(intent);
+  if (lacksDiscussedDate(intent)) return askForTime(intent, UNKNOWN_DATE);
   const anchorInstant = findAnchorInstant(intent, context);
   if (anchorInstant) return createReminder(intent, id, anchorInstant, context);
 

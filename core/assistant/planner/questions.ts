@@ -1,4 +1,3 @@
-import type { InvalidTime, TimeAmbiguity } from '../time/time-resolution';
 import {
   buildRejection,
   type Question,
@@ -7,6 +6,13 @@ import {
   type TitledIntent,
 } from './outcome';
 import { getRecordTitle, type TypedRecord } from './typed-record';
+import type { InvalidTime, TimeAmbiguity } from '../time/time-resolution';
+
+export const UNKNOWN_DATE: TimeAmbiguity = {
+  status: 'ambiguous',
+  reason: 'missingDate',
+  options: [],
+};
 
 export function askForTitle(intent: TitledIntent): Question {
   return { kind: 'question', field: 'title', intent, records: [] };

@@ -92,7 +92,9 @@ function buildSearchQueries(search: RecordSearch, context: PlanContext): RecordQ
 }
 
 function buildIntentSearch(intent: Intent, context: PlanContext): RecordSearch | null {
-  if (intent.kind === 'query') return buildQuerySearch(intent, context);
+  if (intent.kind === 'query') {
+    return intent.isAboutDiscussedRecord ? null : buildQuerySearch(intent, context);
+  }
   if (intent.kind === 'createReminder') return buildAnchorSearch(intent, context);
   return 'target' in intent ? buildTargetSearch(intent, context) : null;
 }

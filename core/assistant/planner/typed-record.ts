@@ -88,6 +88,10 @@ export function getRecordInstant({ type, record }: TypedRecord): Instant | null 
   return type === 'event' && !record.allDay ? record.start : null;
 }
 
+export function isEventReminder({ type, record }: TypedRecord): boolean {
+  return type === 'reminder' && record.sourceEventId !== null;
+}
+
 /** An event's reminder, or a reminder's event. */
 export function getLinkedRef({ type, record }: TypedRecord): RecordRef | null {
   if (type === 'event' && record.reminderId) return { type: 'reminder', id: record.reminderId };

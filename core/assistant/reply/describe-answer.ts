@@ -1,13 +1,18 @@
 import { moodSchema } from '../../records/diary-entry';
+import type { IntentOf } from '../intent';
+import { quoteText, type ReplyFormatter } from './reply-formatter';
 import type { Answer, AnswerOf } from '../planner/outcome';
 import type { PlanContext } from '../planner/plan-context';
 import { hasKeyword, isUpcoming } from '../planner/record-search';
 import { getRecordInstant, type TypedRecord } from '../planner/typed-record';
 import type { Tense } from '../time/time-resolution';
-import { quoteText, type ReplyFormatter } from './reply-formatter';
 
 const MAX_NAMED_RECORD_COUNT = 3;
 const MAX_NAMED_DAY_COUNT = 5;
+
+function namesRecord({ keywords, isAboutDiscussedRecord }: IntentOf<'query'>): boolean {
+  return keywords.length > 0 || Boolean(isAboutDiscussedRecord);
+}
 
 function describeNoMatch(
   { query, range, hours }: AnswerOf<'records'>,
@@ -17,7 +22,7 @@ function describeNoMatch(
   const period = range ? formatter.formatPeriod(range, hours) : '';
   const isAboutPlans =
     query.tense === 'future' && query.topic !== 'last' && !query.recordTypes.includes('diary');
-  if (query.keywords.length > 0 || !isAboutPlans)
+  if (namesRecord(query) || !isAboutPlans)
     return phrases.noMatch(quoteText(query.keywords.join(' ')), period);
   if (period) return phrases.nothingPlanned(period);
   return query.recordTypes.includes('task') ? phrases.noOpenTasks : phrases.nothingUpcoming;
@@ -41,7 +46,7 @@ function describeRecord(
   }
   if (item.type === 'task')
     return tense === 'future' ? phrases.openTask(title, when) : phrases.doneTask(title, when);
-  return query.topic === 'next' && query.keywords.length === 0
+  return query.topic === 'next' && !namesRecord(query)
     ? phrases.next(title, when)
     : phrases.scheduled(title, when, tense);
 }
@@ -63,17 +68,14 @@ function summarizeRecords(
     .filter(({ type }) => type !== 'diary')
     .slice(0, MAX_NAMED_RECORD_COUNT)
     .map((item) => {
+      const title = formatter.formatTitle(item);
       const instant = getRecordInstant(item);
-      const when = isSingleDay
-        ? instant && formatter.formatTime(instant)
-        : formatter.formatWhen(item);
-      return when && item.type !== 'task'
-        ? grammar.formatItem(formatter.formatTitle(item), when)
-        : formatter.formatTitle(item);
+      return instant && isSingleDay
+        ? grammar.formatItem(title, formatter.formatTime(instant))
+        : title;
     });
-  return items.length > 0
-    ? [answers.summary(grammar.formatList(items), items.length < records.length)]
-    : [];
+  if (items.length === 0) return [];
+  return [answers.summary(grammar.formatList([...new Set(items)]), items.length < records.length)];
 }
 
 function describeRecordList(
@@ -89,9 +91,7 @@ function describeRecordList(
       tense,
     );
   const isTaskList =
-    tense === 'future' &&
-    query.keywords.length === 0 &&
-    records.every(({ type }) => type === 'task');
+    tense === 'future' && !namesRecord(query) && records.every(({ type }) => type === 'task');
   // Other open-ended searches read only the nearest records, so their count would mislead.
   return isTaskList ? phrases.openTasks(records.length) : phrases.found[tense];
 }
@@ -109,9 +109,9 @@ function describeRecords(
   const caveats = isPartialMatch
     ? [formatter.phrases.answers.partialMatch(quoteText(query.keywords.join(' ')))]
     : [];
-  const isListing =
-    query.topic === 'list' && query.keywords.length === 0 && firstRecord.type !== 'diary';
-  if (records.length === 1 && !isListing) {
+  const isListing = query.topic === 'list' && !namesRecord(query) && firstRecord.type !== 'diary';
+  // With no range, the nearest match answers the question, and the others follow as cards.
+  if (!isListing && (records.length === 1 || !answer.range)) {
     return [
       ...caveats,
       describeRecord(firstRecord, answer, tense, formatter),
@@ -154,17 +154,22 @@ function describeFreeDays(
   return answers.freeDays(grammar.formatList(days), days.length < dates.length);
 }
 
-function describeMood({ range, moods }: AnswerOf<'mood'>, formatter: ReplyFormatter): string[] {
+function describeMood(
+  { range, moods, records }: AnswerOf<'mood'>,
+  formatter: ReplyFormatter,
+): string[] {
   const phrases = formatter.phrases.answers;
   const period = formatter.formatPeriod(range);
   if (moods.length === 0) return [phrases.noMood(period)];
   const average = moods.reduce((sum, mood) => sum + mood, 0) / moods.length;
-  return phrases.mood({
-    level: moodSchema.parse(Math.round(average)),
+  const level = moodSchema.parse(Math.round(average));
+  const sentences = phrases.mood({
+    level,
     average: average.toFixed(1),
     entryCount: moods.length,
     period,
   });
+  return records.length > 1 ? [...sentences, phrases.moodExtremes] : sentences;
 }
 
 export function describeAnswer(

@@ -1,6 +1,6 @@
+import { quoteText, type ReplyFormatter } from './reply-formatter';
 import { hasChangedField } from '../planner/build-change';
 import type { Change } from '../planner/outcome';
-import { quoteText, type ReplyFormatter } from './reply-formatter';
 
 const TIME_FIELDS = ['start', 'fireAt', 'dueDate', 'date'];
 const TITLE_FIELDS = ['title', 'text'];
@@ -13,7 +13,13 @@ function describeUpdate(change: Change, formatter: ReplyFormatter): string {
     return phrases.moved(title, formatter.formatWhen(subject));
   if (TITLE_FIELDS.some((field) => hasChangedField(change, field))) return phrases.renamed(title);
   if (subject.type === 'task') return phrases.reprioritized(title, subject.record.priority);
-  return phrases.updated(title);
+  if (subject.type !== 'event') return phrases.updated(title);
+
+  const event = subject.record;
+  if (event.location && hasChangedField(change, 'location'))
+    return phrases.relocated(title, event.location);
+  const isResized = !event.allDay && hasChangedField(change, 'end');
+  return isResized ? phrases.resized(title, formatter.formatSlot(event)) : phrases.updated(title);
 }
 
 function describeChange(change: Change, formatter: ReplyFormatter): string {
@@ -42,9 +48,10 @@ function listEventWarnings(change: Change, formatter: ReplyFormatter): string[] 
     isReminderAdjusted ||
     (action === 'updated' && hasChangedField(change, 'reminderOffsetMin'))
   ) {
-    warnings.push(
-      offsetMin ? phrases.reminderAdjusted(title, offsetMin) : phrases.reminderOmitted(title),
-    );
+    const noReminderWarning = isReminderAdjusted
+      ? phrases.reminderOmitted(title)
+      : phrases.reminderRemoved;
+    warnings.push(offsetMin ? phrases.reminderAdjusted(title, offsetMin) : noReminderWarning);
   }
   return warnings;
 }

@@ -66,6 +66,8 @@ export const ENGLISH_PHRASES: Phrases = {
       diary: (_title, when) => `I saved that in your diary for ${when}.`,
     },
     moved: (title, when) => `I moved ${title} to ${when}.`,
+    resized: (title, span) => `${title} now runs ${span}.`,
+    relocated: (title, location) => `${title} is now at ${location}.`,
     renamed: (title) => `I renamed it to ${title}.`,
     reprioritized: (title, priority) => `${title} is now ${priority} priority.`,
     updated: (title) => `I updated ${title}.`,
@@ -82,6 +84,7 @@ export const ENGLISH_PHRASES: Phrases = {
     overlap: (title, conflictTitles) => `${title} overlaps with ${conflictTitles}.`,
     reminderAdjusted: (title, offsetMin) => `I’ll remind you ${offsetMin} minutes before ${title}.`,
     reminderOmitted: (title) => `It’s too late for a reminder before ${title}.`,
+    reminderRemoved: 'Its reminder is off.',
     notRepeating: 'I saved only the first one; it does not repeat.',
   },
   rejections: {
@@ -154,6 +157,7 @@ export const ENGLISH_PHRASES: Phrases = {
       `Your mood was ${MOOD_WORDS[level]} ${toAdverbial(period)}.`,
       `It averaged ${average} out of 5 over ${grammar.formatCount('diary', entryCount)}.`,
     ],
+    moodExtremes: 'Here are the highest and the lowest.',
     noMood: (period) => `I found no mood in your diary ${toAdverbial(period)}.`,
   },
 };

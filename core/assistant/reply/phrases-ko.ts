@@ -1,6 +1,6 @@
-import { appendHonorific } from '../../formatting/korean-honorific';
 import { appendParticle } from './korean-particles';
 import type { Phrases } from './phrases';
+import { appendHonorific } from '../../formatting/korean-honorific';
 
 const NOUNS = { event: '일정', reminder: '알림', task: '할 일', diary: '일기' };
 const PRIORITY_WORDS = { high: '높음', medium: '보통', low: '낮음' };
@@ -68,6 +68,9 @@ export const KOREAN_PHRASES: Phrases = {
     },
     moved: (title, when) =>
       `${appendParticle(title, '을/를')} ${appendParticle(when, '으로/로')} 옮겼어요.`,
+    resized: (title, span) => `${title} 시간을 ${span}로 바꿨어요.`,
+    relocated: (title, location) =>
+      `${title} 장소를 ${appendParticle(location, '으로/로')} 바꿨어요.`,
     renamed: (title) => `이름을 ${appendParticle(title, '으로/로')} 바꿨어요.`,
     reprioritized: (title, priority) =>
       `${title}의 우선순위를 ${PRIORITY_WORDS[priority]}으로 바꿨어요.`,
@@ -87,6 +90,7 @@ export const KOREAN_PHRASES: Phrases = {
     reminderAdjusted: (title, offsetMin) => `${title} ${offsetMin}분 전에 알려 드릴게요.`,
     reminderOmitted: (title) =>
       `${appendParticle(title, '은/는')} 미리 알릴 시간이 지나서 알림은 없어요.`,
+    reminderRemoved: '알림은 껐어요.',
     notRepeating: '반복은 되지 않아서 첫 번째만 저장했어요.',
   },
   rejections: {
@@ -154,6 +158,7 @@ export const KOREAN_PHRASES: Phrases = {
       `${period} 기분은 ${MOOD_WORDS[level]}.`,
       `일기 ${entryCount}개의 평균은 5점 만점에 ${average}점이에요.`,
     ],
+    moodExtremes: '가장 높았던 날과 낮았던 날을 보여 드릴게요.',
     noMood: (period) => `${period} 기분을 남긴 일기가 없어요.`,
   },
 };

@@ -34,6 +34,8 @@ export interface Phrases {
   changes: {
     created: Record<RecordType, (title: string, when: string) => string>;
     moved(title: string, when: string): string;
+    resized(title: string, span: string): string;
+    relocated(title: string, location: string): string;
     renamed(title: string): string;
     reprioritized(title: string, priority: Priority): string;
     updated(title: string): string;
@@ -46,6 +48,7 @@ export interface Phrases {
     overlap(title: string, conflictTitles: string): string;
     reminderAdjusted(title: string, offsetMin: number): string;
     reminderOmitted(title: string): string;
+    reminderRemoved: string;
     notRepeating: string;
   };
   rejections: Record<Rejection['reason'], string[]>;
@@ -84,6 +87,7 @@ export interface Phrases {
     freeDays(days: string, hasMore: boolean): string;
     noFreeDay(period: string): string;
     mood(summary: { level: Mood; average: string; entryCount: number; period: string }): string[];
+    moodExtremes: string;
     noMood(period: string): string;
   };
 }

@@ -1,6 +1,7 @@
 import { buildUpdateMutation } from '@core/records/mutation';
 import { buildMessage } from '@core/testing/builders';
 
+import { deleteDiaryMessages } from './delete-diary-messages';
 import { sendChatMessage } from '../../../dev/testing/send-chat-message';
 import {
   createTestUser,
@@ -8,7 +9,6 @@ import {
   seedRecords,
   type TestUser,
 } from '../../../dev/testing/test-user';
-import { deleteDiaryMessages } from './delete-diary-messages';
 
 let user: TestUser;
 

@@ -7,15 +7,15 @@ import {
   type Interpretation,
   resumeClarification,
 } from '@core/assistant/planner/resume-clarification';
-import { mergeRecords, toRecordRef } from '@core/assistant/planner/typed-record';
+import { isEventReminder, mergeRecords, toRecordRef } from '@core/assistant/planner/typed-record';
 import { buildUpcomingEventsQuery } from '@core/queries/calendar';
 import { buildScheduledRemindersQuery } from '@core/queries/reminders';
 import { buildOpenTasksQuery } from '@core/queries/tasks';
 
-import type { LanguageModel } from '../model/language-model';
 import type { ChatContext } from './load-context';
 import { type RecordReader, runQueries } from './load-records';
 import { interpretWithModel } from './model-interpreter';
+import type { LanguageModel } from '../model/language-model';
 
 const CANDIDATE_COUNT_PER_TYPE = 10;
 
@@ -42,9 +42,7 @@ async function addCandidateRecords(
     buildScheduledRemindersQuery(CANDIDATE_COUNT_PER_TYPE),
     buildOpenTasksQuery(CANDIDATE_COUNT_PER_TYPE),
   ]);
-  const standaloneRecords = candidates.filter(
-    ({ type, record }) => type !== 'reminder' || !record.sourceEventId,
-  );
+  const standaloneRecords = candidates.filter((item) => !isEventReminder(item));
   const records = mergeRecords(planContext.records, standaloneRecords);
   return {
     ...context,

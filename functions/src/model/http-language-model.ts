@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import type { CompletionRequest, CompletionResult, LanguageModel } from './language-model';
+import { postModelRequest } from './post-model-request';
 
 export interface ModelServerConfig {
   /** The address that precedes `/chat/completions`, usually ending in `/v1`. */
@@ -34,29 +35,21 @@ function toDecodingSchema(schema: z.ZodType): object {
 }
 
 function postCompletion<T>(
-  { baseUrl, modelName, apiKey }: ModelServerConfig,
+  config: ModelServerConfig,
   request: CompletionRequest<T>,
 ): Promise<Response> {
-  return fetch(`${baseUrl.replace(/\/$/, '')}/chat/completions`, {
-    method: 'POST',
-    headers: {
-      'Content-Type': 'application/json',
-      ...(apiKey ? { Authorization: `Bearer ${apiKey}` } : {}),
+  const body = {
+    temperature: 0,
+    messages: [
+      { role: 'system', content: request.instructions },
+      { role: 'user', content: JSON.stringify(request.input) },
+    ],
+    response_format: {
+      type: 'json_schema',
+      json_schema: { name: 'reply', schema: toDecodingSchema(request.schema) },
     },
-    body: JSON.stringify({
-      model: modelName,
-      temperature: 0,
-      messages: [
-        { role: 'system', content: request.instructions },
-        { role: 'user', content: JSON.stringify(request.input) },
-      ],
-      response_format: {
-        type: 'json_schema',
-        json_schema: { name: 'reply', schema: toDecodingSchema(request.schema) },
-      },
-    }),
-    signal: AbortSignal.timeout(request.timeoutMs),
-  });
+  };
+  return postModelRequest(config, 'chat/completions', body, request.timeoutMs);
 }
 
 // Only the error's name is logged: its message can quote the user's text.

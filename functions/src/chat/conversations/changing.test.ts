@@ -30,6 +30,27 @@ describe('a follow-up', () => {
     expect(chat.listRecords('events')).toMatchObject([expectedFields]);
   });
 
+  it.each([
+    ['make it 2 hours', '“Dentist” now runs from 2 PM to 4 PM, Mina.'],
+    ['extend it by 10 minutes', '“Dentist” now runs from 2 PM to 3:10 PM, Mina.'],
+    ["it's at Seongsu", '“Dentist” is now at Seongsu, Mina.'],
+    ['turn the reminder off for that', 'I updated “Dentist”, Mina. Its reminder is off.'],
+    ['remind me that morning at 9', 'I’ll remind you on Friday, Mar 12 at 9 AM, Mina.'],
+    ['when is it?', '“Dentist” is on Friday, Mar 12 at 2 PM, Mina.'],
+  ])('"%s" gets a reply about the event last discussed', async (text, expectedText) => {
+    await chat.sendMessage('Dentist Friday at 2pm');
+
+    expect((await chat.sendMessage(text)).text).toBe(expectedText);
+  });
+
+  it('counts a length from now for a reminder', async () => {
+    await chat.sendMessage('Remind me to stretch in an hour');
+
+    expect((await chat.sendMessage('make it 30 minutes')).text).toBe(
+      'I moved “Stretch” to today at 10:30 AM, Mina.',
+    );
+  });
+
   it('moves the reminder with its event', async () => {
     await chat.sendMessage('Dentist Thursday at 2pm');
 
@@ -76,6 +97,14 @@ describe('a record named in speech', () => {
     expect(chat.listRecords('events')).toMatchObject([
       { reminderId: null, reminderOffsetMin: null },
     ]);
+  });
+
+  it('leaves an event’s own reminder out of a bulk deletion', async () => {
+    chat.seedRecords('reminders', [buildReminder()]);
+
+    expect((await chat.sendMessage('Delete all my reminders')).text).toBe(
+      'Should I delete “Call Mom”?',
+    );
   });
 
   it('prefers an upcoming event to a past one', async () => {

@@ -58,7 +58,7 @@ Give one intent for each request, in the order said, and leave reply empty. When
 
 # Intent
 A field marked ? is omitted unless it was said.
-- {"kind":"createEvent","title","time"?:Time,"location"?,"reminderOffsetMin"?}  A definite plan or an appointment.
+- {"kind":"createEvent","title","time"?:Time,"location"?,"reminderOffsetMin"?}  A definite plan or an appointment. reminderOffsetMin 0 means that no reminder is wanted.
 - {"kind":"createReminder","title","time"?:Time,"isAlarm"?,"leadMin"?}  "Remind me", or an alarm. "An hour before the dentist" is title "Dentist" with leadMin 60.
 - {"kind":"createTask","title","time"?:Time,"priority"?:"high"|"medium"|"low"}  Something to do; time is its due date. Urgent is high.
 - {"kind":"createDiaryEntry","polishedText","time"?:Time,"mood"?:1-5}  A description of the user's day or feelings, as one entry. If it mentions a definite future plan, add that event too.
