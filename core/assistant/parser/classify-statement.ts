@@ -18,7 +18,9 @@ const MIN_REFLECTION_WORD_COUNT = 10;
 const MAX_NOTE_WORD_COUNT = 12;
 const MAX_UNFAMILIAR_PLAN_WORD_COUNT = 4;
 
-/** Whether the time and the words together show a plan. The vaguer the time, the more words must show. */
+const STATEMENT_BREAK_PATTERN = /[a-z가-힣]{2}[.!]\s/;
+
+/** Whether the clause shows a plan. The vaguer its time, the more its words must show. */
 function isScheduled(clause: Clause): boolean {
   const { time } = clause;
   if (!time) return false;
@@ -60,26 +62,30 @@ function isAboutOwnLife(clause: Clause): boolean {
 
 function isDescription(clause: Clause): boolean {
   if (!isAboutOwnLife(clause) || countWords(clause) === 1) return false;
-  if (clause.hasSignal('pastTense')) return clause.hasSignal('personalStory') || hasFeeling(clause);
+  const isPast = clause.hasSignal('pastTense') || getDateDirection(clause.time) === 'past';
+  if (isPast) return clause.hasSignal('personalStory') || hasFeeling(clause);
   if (!clause.hasSignal('personalStory') || clause.hasSignal('foreignTopic')) return false;
   if (hasFeeling(clause)) return true;
   return countWords(clause) >= MIN_REFLECTION_WORD_COUNT && !clause.hasSignal('recordNoun');
 }
 
+function isPlainStory(clause: Clause): boolean {
+  if (clause.hasSignal('recordNoun') && clause.hasSignal('lookupCommand', 'question')) return false;
+  const isSeveralStatements =
+    STATEMENT_BREAK_PATTERN.test(clause.text) && !clause.sourceText.endsWith('?');
+  if (isSeveralStatements && clause.hasSignal('narration')) return true;
+  if (isQuestion(clause)) return false;
+  if (countWords(clause) >= MIN_STORY_WORD_COUNT) return true;
+  return !clause.hasSignal('recordNoun') && isAboutOwnLife(clause) && hasFeeling(clause);
+}
+
 /** A story that is plain even when it opens like a request: "Read a great book and loved it". */
 export function classifyStory(clause: Clause): IntentKind | null {
   if (!clause.hasSignal('pastTense') || !clause.hasSignal('personalStory')) return null;
-  if (isQuestion(clause) || isCommand(clause)) return null;
-  const mentionsRecord = clause.hasSignal('recordNoun');
-  if (countWords(clause) >= MIN_STORY_WORD_COUNT) {
-    return mentionsRecord && clause.hasSignal('lookupCommand') ? null : 'createDiaryEntry';
-  }
-  return !mentionsRecord && isAboutOwnLife(clause) && hasFeeling(clause)
-    ? 'createDiaryEntry'
-    : null;
+  return !isCommand(clause) && isPlainStory(clause) ? 'createDiaryEntry' : null;
 }
 
-/** A clause that neither commands nor asks: a finished chore, a plan or a description of the day. */
+/** A clause that neither commands nor asks: a finished chore, a plan or a diary entry. */
 export function classifyStatement(clause: Clause): IntentKind | null {
   if (isQuestion(clause) || clause.hasSignal('foreignCommand')) return null;
   // "Open house Saturday at 2" only starts like a lookup.

@@ -20,7 +20,7 @@ function isSelfContained({ kind, clause }: ClassifiedClause): boolean {
   return !('title' in intent) || intent.title !== '';
 }
 
-/** Two clock times or two dates cannot belong to one record, whereas a date and a clock time can. */
+/** One record can have a date and a clock time, but not two of either. */
 function hasCompetingTimes(left: Clause, right: Clause): boolean {
   return (
     (hasExactTime(left) && hasExactTime(right)) || Boolean(left.time?.date && right.time?.date)

@@ -56,7 +56,7 @@ function findReminderChange(clause: Clause): Change | null {
   return { target: { ...target, recordType: null }, reminderOffsetMin };
 }
 
-/** The signed minutes of the clause's last time phrase, if a word in `directions` gives its sign. */
+/** The signed minutes of the last time phrase, if a word in `directions` gives its sign. */
 function findDistance(
   clause: Clause,
   directions: PatternTable<1 | -1>,

@@ -33,7 +33,7 @@ function completeClause(opening: ClassifiedClause, text: string): ClassifiedClau
   return { kind: opening.kind, clause: createClause(text, opening.clause) };
 }
 
-/** Cuts at every possible boundary, then rejoins the fragments that are not clauses of their own. */
+/** Cuts at every possible boundary, then rejoins the fragments that cannot stand alone. */
 export function splitClauses(maskedText: string, context: ParseContext): ClassifiedClause[] {
   const [firstFragment = '', ...fragments] = maskedText.split(
     context.vocabulary.speech.clauseBoundary,

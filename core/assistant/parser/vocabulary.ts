@@ -19,7 +19,7 @@ export interface SpeechVocabulary {
   /** The end and the start of two fragments that no word or mark separates. */
   runOnEnd: RegExp;
   runOnStart: RegExp;
-  /** Tells a request inside a story from the story's own verbs: "I had to call and cancel dinner". */
+  /** Tells a request in a story from the story's own verbs: "I had to call and cancel". */
   directRequest: RegExp;
   /** Several times for one plan: "on Monday and on Friday". */
   timeList: RegExp;
@@ -121,7 +121,7 @@ export interface FieldVocabulary {
   /** The day of the record last discussed: "that morning". */
   discussedDate: RegExp;
   alarm: RegExp;
-  /** A request to be woken, and its title, which also tells the time resolver that it is morning. */
+  /** A request to be woken, and its title, from which the time resolver infers the morning. */
   wakeUp: { pattern: RegExp; title: string };
   noReminder: RegExp;
   /** A reminder request appended to an event: "and remind me an hour before". */

@@ -63,7 +63,8 @@ export const foreignSignals: ForeignSignals = {
     // Public events
     'near(by| me| here)|around (me|here)|area|in (my |the )?(town|city)|local|downtown',
     `(events?|happening|going on)( ${TIME})? (in|at|around|near) (?!(my |the )?${CALENDAR})\\w+`,
-    'christmas|easter|halloween|thanksgiving|sunrise|election|(next|last|first) (train|bus|holiday)',
+    'christmas|easter|halloween|thanksgiving|sunrise|election',
+    '(next|last|first) (train|bus|holiday)',
     // Personal data that other services hold
     '(my|the|an) (order|package|delivery)|account|password|credit|balance|calories|steps|delayed',
   ),

@@ -10,11 +10,11 @@ export const keywords: KeywordVocabulary = {
     "time('?s)?|date|days?|week|locations?|((high|medium|low|top)[- ])?priority|urgent|important",
     // The command
     `^(${DELETE_VERB}|${MOVE_VERB}|mark|check|tick|cross|take|turn|drop|bring|pull|read|open|find)`,
-    '^(empty|clean|reset|stop|disable|dismiss|silence|scratch|strike|search|look|give|snooze|close)',
-    '^(display|view|repeat|recite|provide|confirm|describe|summari[sz]e|recap|speak|let|run|review)',
-    '^(trash|ditch|dump|skip|forget|disregard|kill|nuke|abort|throw away|flag|raise|lower)',
-    'done|completed?|finish(ed)?|bought|deleted?|removed?|cancel(l?ed)?|moved|postponed|rescheduled',
-    'know|hear|tell|show|say|said|make|set|put|add|write|wrote|remember|remind|mention(ed)?',
+    '^(empty|clean|reset|stop|disable|dismiss|silence|scratch|strike|search|look|give)',
+    '^(display|view|repeat|recite|provide|confirm|describe|summari[sz]e|recap|speak|let|run)',
+    '^(trash|ditch|dump|skip|forget|disregard|kill|nuke|abort|throw away|flag|raise|lower|snooze|close)',
+    'done|completed?|finish(ed)?|bought|deleted?|removed?|cancel(l?ed)?|moved|postponed',
+    'rescheduled|know|hear|tell|show|say|said|make|set|put|add|write|wrote|remember|remind',
     // Function words
     `${QUESTION_WORD}|whether|if|many|much|more|most|long|often|and|or|so|like|not|no|nope|'s`,
     "i|i'(m|ve|d|ll)|me|my|mine|we|us|our|you|your|it|it's|its|them|that|that's|this|these|those",
@@ -26,7 +26,7 @@ export const keywords: KeywordVocabulary = {
     // Time, state and verbs too general to find a record
     'next|last|first|upcoming|current(ly)?|now|recent(ly)?|lately|ago|since|pending|due|overdue',
     'later|earlier|sooner|forward|longer|shorter|coming|planned|scheduled|booked|lined|left',
-    'free|busy|available|spare|moods?|feel|felt|feeling',
+    'mention(ed)?|free|busy|available|spare|moods?|feel|felt|feeling',
     'go|going|went|gone|see|saw|happen(ed|ing|s)?|look(s|ing)?|starts?',
     '(?<=(am i|are we) )(meeting|seeing|having)|(?<=(i|we|last) )(meet|met|visit|eat|ate)',
   ),

@@ -2,6 +2,8 @@ import { compileEnglish } from '../patterns';
 import type { Vocabulary } from '../vocabulary';
 
 const ACKNOWLEDGEMENT = '^((ok|okay|great|perfect|cool|lovely|many|thanks),? )?';
+const THANKS = '(thanks|thank you|thx|cheers)';
+const GREETING = '(hey|hi|hiya|hello|yo|howdy|(good )?morning|good (afternoon|evening))';
 
 const NAME_PATTERN = compileEnglish(
   "^(what('?s| is)|tell me|say) (your|my) name$",
@@ -12,7 +14,7 @@ const HELP_PATTERN = compileEnglish(
   '^(help( me)?|what can i (say|ask)( you)?|how can you help( me)?|how does this work)$',
 );
 const THANKS_PATTERN = compileEnglish(
-  `${ACKNOWLEDGEMENT}(thanks|thank you|thx|cheers)( (so|very) much| a lot| again)?(,? that's all)?$`,
+  `${ACKNOWLEDGEMENT}${THANKS}( (so|very) much| a lot| again)?(,? that's all)?$`,
   '^(thanks|thank you) for (that|your help|the help)$|^(i )?appreciate it$',
 );
 const FAREWELL_PATTERN = compileEnglish(
@@ -20,7 +22,7 @@ const FAREWELL_PATTERN = compileEnglish(
   `${ACKNOWLEDGEMENT}(see you|talk to you|talk)( later| soon| tomorrow)?$`,
 );
 const GREETING_PATTERN = compileEnglish(
-  '^(hey|hi|hiya|hello|yo|howdy|(good )?morning|good (afternoon|evening))(,? (there|again|doran))?$',
+  `^${GREETING}(,? (there|again|doran))?$`,
   "^(how are you( doing)?( today)?|how's it going|what'?s up)$",
 );
 

@@ -24,7 +24,7 @@ const RETRACTION = '(no|oh|wait|sorry|actually)';
 const REPLACEMENT = "(i meant?|(let's )?make (it|that)|(or )?rather)";
 
 /** A remark that names the plan which a later "it" refers to: "the vet called, …". */
-const PLAN_REMARK = `^(?!remind|add|set)${UNTIMED_GAP}(?<plan>${PLAN})\\b${UNTIMED_GAP}(,| so| please)`;
+const PLAN_REMARK = `^(?!remind|add|set)${UNTIMED_GAP}(?<plan>${PLAN})\\b${UNTIMED_GAP}(,| so)`;
 const EDIT_AFTER_REMARK = compileEnglish(`${PLAN_REMARK} (?<verb>${MOVE_VERB}|${DELETE_VERB}) it`);
 const NEW_TIME_AFTER_REMARK = compileEnglish(
   `${PLAN_REMARK} it('s| is) (now|moved to)(?= ${TIME})`,

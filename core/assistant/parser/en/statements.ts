@@ -1,6 +1,17 @@
 import { compileEnglish, GAP, joinAlternatives, TIME } from '../patterns';
 import type { StatementSignals } from '../vocabulary';
-import { CALENDAR, CHORE_VERB, DIARY, DO_NOT, I_WANT, LIST, PLAN, RECORD, START } from './words';
+import {
+  CALENDAR,
+  CHORE_VERB,
+  DIARY,
+  DO_NOT,
+  I_WANT,
+  LIST,
+  MUST,
+  PLAN,
+  RECORD,
+  START,
+} from './words';
 
 const IRREGULAR_PAST = joinAlternatives(
   "(was|were|had|did|could)(n'?t)?|went|(?<!'ve |have )got|felt|made|took|saw|came|ate|drank|met",
@@ -44,7 +55,7 @@ export const statementSignals: StatementSignals = {
     `(${DO_NOT}|won't|no longer) (have|be)|(not|no) (going|meeting)`,
   ),
   obligation: compileEnglish(
-    `${START}((i|we)('ve)? )?((really|still|also|just) )?((need|have|got|ought) to|gotta|must)`,
+    `${START}${MUST}`,
     `${START}((i|we) should|${DO_NOT} forget|remember (to|that)|make sure (to|i))`,
     `(is|are) due|due ${TIME}|needs? to be (done|\\w+ed)`,
   ),

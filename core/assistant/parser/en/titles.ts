@@ -5,6 +5,7 @@ import {
   CONTAINER,
   DO_NOT,
   I_WANT,
+  MUST,
   PLAN,
   POLITE_REQUEST,
   PRONOUN,
@@ -20,6 +21,7 @@ const ALERT = '(alert|notification|nudge|warning|heads[- ]up)';
 const RECORD_NAME = `(${REMINDER}|${ALARM}|${TASK}|${ALERT}|to do|event|note)`;
 const NEW_RECORD = `((an?|the|my|another) )?(new )?(calendar )?${RECORD_NAME}`;
 const OPENING_COMMAND = `${START}(remind me|(${ADD_VERB} )?${NEW_RECORD})( ${TIME})?`;
+const ADD_IT = `((and |so )?(please )?${ADD_VERB} ${PRONOUN}|added|posted|put)`;
 const COPULA = "((that |which )?(is|are)|it's|that's)";
 const QUOTED_PATTERN = /^["'“](.*?)["'”]?$/;
 
@@ -36,7 +38,7 @@ export const titles: TitleVocabulary = {
     `(is|are|for|at|by|from|before|until|around|every)(?= ${TIME})|(?<=${TIME} ?)'s`,
   ),
   noise: compileEnglish(
-    `((and |so )?(please )?${ADD_VERB} ${PRONOUN} |(added|posted|put) )?(to|on|onto|in|into) ${CONTAINER}`,
+    `(${ADD_IT} )?(to|on|onto|in|into) ${CONTAINER}`,
     `(and |so )?(${POLITE_REQUEST} )?remind me (of|about) ${PRONOUN}$`,
     `as an? (new )?(${TASK}|${REMINDER}|event)|please`,
   ),
@@ -53,7 +55,7 @@ export const titles: TitleVocabulary = {
     `^(create|make|set( up)?|arrange|plan|mark|save)(?= ${GAP}${PLAN})`,
     '^(put|stick|throw)( in| down)?(?! (the|out|away|on) )',
     // The speaker: "I need to", "we have", "I'm going to the"
-    "^((i|we)('ve| would)? )?((really|still|also|just) )?((need|have|got|ought|want) to|gotta|must)",
+    `^(${MUST}|${I_WANT} to|i would need to)`,
     "^(i|we)('ve| have)? (booked|scheduled|got)|^(i|we)('ll| will)( be)?",
     "^(i|we)( also)? (should|have|need)|^there('s| is)|^it('s| is)(?= \\w+'s)",
     "^(i|we)('m|'re| am| are)( also)?( having| going( to( the)?| for)?| doing)?|^having",

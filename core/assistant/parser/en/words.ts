@@ -13,6 +13,9 @@ export const I_WANT = "i( want| need| would like|'d like)";
 export const DO_NOT = "(don't|do not)";
 export const QUESTION_WORD = joinAlternatives("(what|when|where|who|how)('?s|'re|'d)?|which|why");
 
+const ADVERB = '(really|still|also|just)';
+export const MUST = `((i|we)('ve)? )?(${ADVERB} )?((need|have|got|ought) to|gotta|must)`;
+
 export const POLITE_REQUEST = joinAlternatives(
   '(can|could|would|will) (you|u)( mind)?|are you able to|is it possible to|is there a way to',
   `${I_WANT} (for )?you to|help me( to)?|go ahead and|be sure to`,

@@ -23,7 +23,7 @@ const FIELD = '(이름|제목|장소|시간|날짜|기한|마감|순위|중요�
 export const editSignals: EditSignals = {
   deleteCommand: compileKorean(
     `(삭제|취소|제거|캔슬)( 처리)?${DO_REQUEST}|(지워|없애|빼)${REQUEST}`,
-    '(지우|없애)(고|자|기|세요|고 싶어요?)$|지울래$|없던 (걸|일)로',
+    `(지우|없애)(고|자|기|세요|고 싶어요?)$|지울래$|없던 [걸일]로 (해${REQUEST}|하자$)`,
     // "달력 비워줘", "알람 꺼줘", "깨우지 마"
     `(${CALENDAR}|${EVENT}|${LIST})${GAP}${EMPTY_VERB}`,
     `(${ALARM}|${REMINDER})${GAP}${TURN_OFF_VERB}|${ALARM} 그만`,

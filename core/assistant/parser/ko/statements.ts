@@ -9,7 +9,7 @@ const CHORE = joinAlternatives(
 const PAST_CHORE_VERB = '(끝냈|끝났|마쳤|샀|냈|보냈|찾았|버렸|돌렸|맡겼|[가-힣]{0,3}했)';
 const UNTIMED_WORD = '[가-힣\\w]+\\s';
 const COPULA = '(이야|이에요|예요|입니다)';
-const CAUSAL_ENDING = '(는데|[아어해와워라가]서|느라|더니|나니|다가)';
+const CAUSAL_ENDING = '(는데|[아어해와워라가자나져]서|느라|더니|나니|다가)';
 
 export const statementSignals: StatementSignals = {
   recordNoun: compileKorean(RECORD, DIARY, '항목'),
@@ -40,7 +40,7 @@ export const statementSignals: StatementSignals = {
   ),
   narration: compileKorean(
     `(${CAUSAL_ENDING}|면서|려고|때문에|지만|[하먹보타]고|종일|처음)\\s`,
-    `다 [가-힣]{1,4}${PAST}|${PAST}(다|습니다)$`,
+    `^나는?\\s${GAP}${PAST}|다 [가-힣]{1,4}${PAST}|${PAST}(다|습니다)$`,
   ),
   addressee: compileKorean(
     '(줘요?|줄래요?|[세셔]요|시오)$',
