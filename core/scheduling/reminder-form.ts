@@ -78,7 +78,7 @@ export function buildNewReminderFormValues(
   return { text: '', ...toReminderTime(fireAt, timeZone) };
 }
 
-export interface ReminderPreset extends ReminderTime {
+interface ReminderPreset extends ReminderTime {
   name: 'inAnHour' | 'thisEvening' | 'tomorrowMorning';
 }
 

@@ -18,7 +18,7 @@ export const taskFormSchema = z.object({
   notes: notesSchema,
   isDone: z.boolean(),
 });
-export type TaskFormValues = z.infer<typeof taskFormSchema>;
+type TaskFormValues = z.infer<typeof taskFormSchema>;
 
 export function buildNewTaskFormValues(dueDate: LocalDate | null): TaskFormValues {
   return { title: '', priority: 'medium', dueDate, notes: '', isDone: false };

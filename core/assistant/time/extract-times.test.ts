@@ -17,6 +17,7 @@ describe('extractTimes', () => {
     ['en', 'Actually, 5', ['5']],
     ['en', 'clear my evening', ['my evening']],
     ['ko', '2시 3분기 예산 회의', ['2시']],
+    ['en', 'sync in room 5 10 am', ['10 am']],
     ['en', 'Quiz night Friday at 7', ['Friday at 7']],
     ['en', 'turn the boiler on tomorrow', ['tomorrow']],
     ['en', 'İİİ at noon', ['at noon']],

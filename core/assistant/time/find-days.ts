@@ -22,7 +22,7 @@ import { LAST_ORDINAL } from './date-expressions';
 import type { DateExpression, DateExpressionOf, TimeExpression } from './time-expression';
 import type { Tense } from './time-resolution';
 
-export interface DaySearch {
+interface DaySearch {
   today: LocalDate;
   /** A date that recurs, such as "Friday", is its nearest occurrence from here in `tense`. */
   fromDate: LocalDate;

@@ -7,7 +7,7 @@ import { resolveTimeExpression } from './resolve-time-expression';
 import type { TimeExpression } from './time-expression';
 import type { ScheduleContext, TimeContext } from './time-resolution';
 
-export interface ForwardReading {
+interface ForwardReading {
   date: LocalDate;
   time: LocalTime | null;
   endTime: LocalTime | null;

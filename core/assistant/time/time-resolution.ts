@@ -40,7 +40,7 @@ export interface InvalidTime {
   status: 'invalid';
 }
 
-export interface ResolvedTime {
+interface ResolvedTime {
   status: 'resolved';
   /** A reminder fires at `timing.start`, which may have passed. */
   timing: EventTiming;

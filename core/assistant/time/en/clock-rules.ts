@@ -10,6 +10,7 @@ import {
   DAY_PARTS,
   MERIDIEMS,
   MOVE_VERBS,
+  NUMBER_LABELS,
   STREET_TYPES,
 } from './vocabulary';
 
@@ -33,8 +34,7 @@ const BEFORE_RANGE_END = /^ ?(?:-|to|until|till|through|and) ?\d{1,2}(?::\d\d)?/
 const DAY_PART_LEAD = buildPattern`(?:in the|this|at|${DAY_NAME}) (?:early |late )?`;
 const BEFORE_DAY_PART = buildPattern`^,? ${DAY_PART_LEAD}(?:${DAY_PARTS}|[ap]m)\b`;
 const BEFORE_TONIGHT = /^,? tonight\b/;
-const AFTER_LABEL =
-  /\b(?:table for|party of|room|gate|chapter|page|episode|season|number|take|buy) $/;
+const AFTER_LABEL = buildPattern`\b${NUMBER_LABELS} $`;
 
 function readClock([
   midnight,

@@ -15,6 +15,7 @@ import {
   DIGIT_WORDS,
   FUNCTION_WORDS,
   MONTH_NAMES,
+  NUMBER_LABELS,
   ORDINAL_WORDS,
   TENS_WORDS,
   TOMORROW_SPELLINGS,
@@ -98,9 +99,10 @@ const CLOCK_LEAD = buildPattern`(?:\b(?:at|for|from|to|until|till|by|around|it)|
 const CLOCK_TAIL = buildPattern`[ap]m\b| (?:in the |this |at )${DAY_PARTS}| ${DAY_NAME}| oclock`;
 const SPOKEN_MINUTES = buildPattern`(?:oh?|0)[ -](\d)|([0-5]\d)(?![\d:]| ${AMOUNT_UNITS})`;
 const MONTH_WITHOUT_DAY = buildPattern`(?<!\d${ORDINAL_SUFFIX} (?:of )?)\b${MONTH_NAMES}`;
-const NOT_AFTER_DATE = buildPattern`(?<!(?:${MONTH_WITHOUT_DAY} |the |[:/-])\d{1,2}[ -])`;
+const OTHER_NUMBER_LEAD = buildPattern`(?:${MONTH_WITHOUT_DAY}|${NUMBER_LABELS}|on the) |[:/-]`;
+const NOT_AFTER_OTHER_NUMBER = buildPattern`(?<!${OTHER_NUMBER_LEAD}\d{1,2}[ -])`;
 const MINUTES_AFTER_LEAD = buildPattern`(?<=\d) (?<=${CLOCK_LEAD}${HOUR} )${SPOKEN_MINUTES}\b`;
-const SPACE_AFTER_HOUR = buildPattern`(?<=${HOUR}) ${NOT_AFTER_DATE}`;
+const SPACE_AFTER_HOUR = buildPattern`(?<=${HOUR}) ${NOT_AFTER_OTHER_NUMBER}`;
 const MINUTES_BEFORE_TAIL = buildPattern`${SPACE_AFTER_HOUR}${SPOKEN_MINUTES}(?=${CLOCK_TAIL}|$)`;
 // "Five-thirty". Up to 12, the second number ends a range instead.
 const HYPHEN_BEFORE_MINUTES = buildPattern`-(?=fifteen|oh?-|${TENS_WORDS})(?<=${CARDINAL_WORDS}-)`;

@@ -128,6 +128,9 @@ export const HOLIDAYS: Record<string, { month: number; day: number }> = {
 export const AMOUNT_UNITS = splitWords(`percent, per cent, dollar, buck, cent, euro, pound, won,
   degree, point, people, person, guest, mile, km, kg, mg, lb, mph, hundred, thousand, million,
   second, minute, hour, day, week, month, year, time, star, different, other, more`);
+/** A number after one of these is a label or a count. */
+export const NUMBER_LABELS = splitWords(`table for, party of, room, gate, floor, platform, terminal,
+  building, chapter, page, episode, season, number, take, buy`);
 export const STREET_TYPES = splitWords(`street, st, avenue, ave, road, rd, boulevard, blvd, lane,
   plaza, square, broadway`);
 
