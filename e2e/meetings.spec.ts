@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { existsSync, readFileSync } from 'node:fs';
 
+import { getButton, openApp, openTab, setOffline, setPreviewSetting } from './support/app';
+import { expect, test } from './support/fixtures';
 import { getMediaPath } from '../dev/fakes/disk-media-store';
 import { SAMPLE_MEETING } from '../dev/fakes/sample-meeting';
 import { seedReadyMeeting, seedUploadedMeeting } from '../dev/seed/meetings';
 import { createTestUser, listRecords, type TestUser } from '../dev/testing/test-user';
-import { getButton, openApp, openTab, setOffline, setPreviewSetting } from './support/app';
-import { expect, test } from './support/fixtures';
 
 const PROCESSING_TIMEOUT_MS = 60_000;
 
@@ -69,6 +69,15 @@ test('acceptance check 10: a meeting recorded partly in the background fills all
     await openTab(page, tab);
     await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
   }
+});
+
+test('dictation says why it is unavailable while recording', async ({ page }) => {
+  await recordTwoMinutes(page);
+  await getButton(page, 'Minimize').click();
+
+  await getButton(page, 'Start talking').click();
+
+  await expect(page.getByText('The microphone is recording your meeting.')).toBeVisible();
 });
 
 test('a meeting recorded offline uploads after a relaunch', async ({ page }) => {

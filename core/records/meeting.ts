@@ -5,7 +5,7 @@ import {
   MAX_MEETING_DURATION_SEC,
   MAX_TITLE_LENGTH,
 } from '../limits';
-import { type Instant, instantSchema, type OwnedRecord, ownedRecordSchema } from './fields';
+import { instantSchema, type OwnedRecord, ownedRecordSchema } from './fields';
 
 /** `no-speech` is the result of a `ready` meeting; the others say why one is `failed`. */
 const meetingErrorSchema = z.enum([
@@ -62,11 +62,6 @@ export function buildNewMeeting(ownedRecord: OwnedRecord): Meeting {
 /** Converts a measured duration to a valid `durationSec`. */
 export function toMeetingDuration(measuredSec: number): number {
   return Math.min(Math.round(measuredSec), MAX_MEETING_DURATION_SEC);
-}
-
-/** Whether a run is processing `meeting`. A run that died stops renewing its lease. */
-export function hasActiveRun({ leaseExpiresAt }: Meeting, now: Instant): boolean {
-  return leaseExpiresAt !== null && leaseExpiresAt > now;
 }
 
 /** About five minutes of a transcript, stored apart so that meeting lists stay small. Server-only. */

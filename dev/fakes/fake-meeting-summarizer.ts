@@ -1,5 +1,5 @@
-import type { MeetingSummarizer } from '../../functions/src/meetings/meeting-summarizer';
 import { SAMPLE_MEETING } from './sample-meeting';
+import type { MeetingSummarizer } from '../../functions/src/meetings/meeting-summarizer';
 
 const SAMPLE_LABELS = { en: 'Sample', ko: '예시' };
 

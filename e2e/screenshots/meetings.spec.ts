@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { addInstantMinutes } from '@core/scheduling/local-time';
 import { buildMeeting } from '@core/testing/meeting-builders';
 
@@ -48,6 +50,19 @@ defineScreenshots('meeting recorder', async ({ page, language, t, captureScreen 
   await getButton(page, t('meetings.recorder.stop')).click();
   await page.getByText(t('meetings.stages.waiting.title')).waitFor();
   await captureScreen('meeting-waiting');
+
+  // A context route outlasts `setOffline`, which removes the page's routes.
+  const uploadRoute = new Promise<Route>(
+    (resolve) => void page.context().route(/serveMedia/, resolve),
+  );
+  await setOffline(page, false);
+  const pendingUpload = await uploadRoute;
+  await captureScreen('meeting-uploading');
+
+  await page.route(/createUploadUrl/, (route) => route.abort());
+  await pendingUpload.abort();
+  await page.getByText(t('meetings.stages.upload-failed.title')).waitFor();
+  await captureScreen('meeting-upload-failed');
 });
 
 defineScreenshots('meeting notes', async ({ page, language, t, captureScreen }) => {
@@ -64,6 +79,8 @@ defineScreenshots('meeting notes', async ({ page, language, t, captureScreen }) 
   await captureScreen('meetings-list', { isMain: true });
 
   await readyCard.click();
+  await openTab(page, t('meetings.tabs.todos.label'));
+  await getButton(page, t('meetings.todo.add')).first().click();
   for (const tab of ['summary', 'keyPoints', 'decisions', 'todos', 'transcript'] as const) {
     await openTab(page, t(`meetings.tabs.${tab}.label`));
     await page.getByRole('progressbar').waitFor({ state: 'hidden' });

@@ -3,12 +3,10 @@ import { selectUploadState } from '@/store/recording/recording-slice';
 import { selectIsOnline } from '@/store/session-slice';
 import type { Meeting } from '@core/records/meeting';
 
-import { useNow } from './use-now';
 import { useAppSelector } from './use-store';
 
 export function useMeetingStatus(meeting: Meeting): MeetingStatus {
   const uploadState = useAppSelector((state) => selectUploadState(state, meeting.id));
   const isOnline = useAppSelector(selectIsOnline);
-  const now = useNow();
-  return getMeetingStatus(meeting, { uploadState, isOnline, now });
+  return getMeetingStatus(meeting, { uploadState, isOnline });
 }

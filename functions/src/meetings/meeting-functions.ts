@@ -4,11 +4,11 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { processMeetingRequestSchema } from '@core/api/meeting';
 import { parseRecord } from '@core/records/collections';
 
-import { defineUserCallable } from '../common/callable';
 import { deleteMeetingContent, failExpiredMeetingRuns } from './meeting-cleanup';
 import type { MeetingDependencies } from './meeting-dependencies';
 import { RUN_TIMEOUT_MIN } from './meeting-run';
 import { processMeeting } from './process-meeting';
+import { defineUserCallable } from '../common/callable';
 
 export type { MeetingDependencies };
 
@@ -21,7 +21,7 @@ export function createMeetingFunctions(getDependencies: () => MeetingDependencie
       processMeeting,
       { timeoutSeconds: RUN_TIMEOUT_MIN * 60, memory: '1GiB', concurrency: 2 },
     ),
-    failExpiredMeetingRuns: onSchedule('every 5 minutes', () =>
+    failExpiredMeetingRuns: onSchedule('every 2 minutes', () =>
       failExpiredMeetingRuns(getDependencies()),
     ),
     deleteMeetingContent: onDocumentDeleted(

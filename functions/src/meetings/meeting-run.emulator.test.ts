@@ -1,7 +1,7 @@
 import { buildMeeting } from '@core/testing/meeting-builders';
 
-import { createTestUser, listRecords, seedRecords } from '../../../dev/testing/test-user';
 import { MeetingRun } from './meeting-run';
+import { createTestUser, listRecords, seedRecords } from '../../../dev/testing/test-user';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 
 import { parseRecord } from '@core/records/collections';
 import type { Instant } from '@core/records/fields';
-import { hasActiveRun, type Meeting, type TranscriptSegment } from '@core/records/meeting';
+import type { Meeting, TranscriptSegment } from '@core/records/meeting';
 import { addInstantMinutes } from '@core/scheduling/local-time';
 
 import type { UserRepository } from '../common/repository';
@@ -16,6 +16,11 @@ const LEASE_DURATION_MIN = 3;
 const LEASE_RENEWAL_INTERVAL_MS = 60_000;
 
 export type RunResult = Partial<Meeting> & { status: 'ready' | 'failed' };
+
+/** Whether a run is processing `meeting`. A run that died stops renewing its lease. */
+function hasActiveRun({ leaseExpiresAt }: Meeting, now: Instant): boolean {
+  return leaseExpiresAt !== null && leaseExpiresAt > now;
+}
 
 function parseMeeting(snapshot: DocumentSnapshot): Meeting {
   if (!snapshot.exists) throw new HttpsError('not-found', `Meeting ${snapshot.id} does not exist`);

@@ -59,17 +59,14 @@ export function MeetingStatusView({ meetingId, status }: MeetingStatusViewProps)
 
   return (
     <TabPanel>
-      <View className="my-auto pb-12">
-        <EmptyState icon={STAGE_ICONS[status.stage]} title={title} message={message} />
-        <View className="-mt-6 min-h-control w-52 gap-2 self-center">
+      <EmptyState icon={STAGE_ICONS[status.stage]} title={title} message={message}>
+        <View className="mt-3 w-52 gap-2">
           {'fraction' in status && (
             <>
               <ProgressBar label={title} fraction={status.fraction} height={6} />
-              <AppText
-                variant="action"
-                color="accent"
-                className="text-center"
-              >{`${Math.round(status.fraction * 100)}%`}</AppText>
+              <AppText variant="action" color="accent" className="text-center">
+                {Math.round(status.fraction * 100)}%
+              </AppText>
             </>
           )}
           {status.stage === 'upload-failed' && (
@@ -81,7 +78,7 @@ export function MeetingStatusView({ meetingId, status }: MeetingStatusViewProps)
           )}
           {status.stage === 'failed' && <RetryProcessingButton meetingId={meetingId} />}
         </View>
-      </View>
+      </EmptyState>
     </TabPanel>
   );
 }

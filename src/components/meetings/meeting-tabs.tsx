@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
@@ -24,9 +24,19 @@ interface MeetingTabsProps {
 /** Scrolls sideways on a narrow phone or with large text. */
 export function MeetingTabs({ selectedTab, onSelect }: MeetingTabsProps): ReactElement {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function handleSelect(tab: MeetingTab): void {
+    const isInFirstHalf = MEETING_TABS.indexOf(tab) < MEETING_TABS.length / 2;
+    if (isInFirstHalf) scrollViewRef.current?.scrollTo({ x: 0 });
+    else scrollViewRef.current?.scrollToEnd();
+    onSelect(tab);
+  }
+
   return (
     <View>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow px-gutter"
@@ -44,7 +54,7 @@ export function MeetingTabs({ selectedTab, onSelect }: MeetingTabsProps): ReactE
                 role="tab"
                 aria-label={label}
                 aria-selected={isSelected}
-                onPress={() => onSelect(tab)}
+                onPress={() => handleSelect(tab)}
                 className={`-mb-px min-h-11 min-w-11 items-center justify-center border-b-2 active:opacity-60 ${isSelected ? 'border-accent' : 'border-transparent'}`}
               >
                 <AppText variant="action" color={isSelected ? 'accent' : 'textMuted'}>

@@ -10,7 +10,8 @@ import { useServices } from '@/hooks/use-services';
 import { useAppStore } from '@/hooks/use-store';
 import { loadQuery } from '@/store/cache/load-query';
 import { buildTranscriptQuery } from '@core/queries/meetings';
-import type { Meeting, TranscriptLine } from '@core/records/meeting';
+import type { Meeting } from '@core/records/meeting';
+import { toLocalDate } from '@core/scheduling/local-time';
 
 import { formatSharedMeeting } from './meeting-text';
 
@@ -23,14 +24,27 @@ export function ShareMeetingButton({ meeting }: { meeting: Meeting }): ReactElem
   const openMenu = useMenu();
   const showToast = useToast();
 
-  function shareNotes(transcript: TranscriptLine[]): Promise<void> {
-    return sharing.shareText(formatSharedMeeting(meeting, transcript, { t, formatter, timeZone }));
+  function shareNotes(): Promise<void> {
+    return sharing.shareText(formatSharedMeeting(meeting, [], { t, formatter, timeZone }));
   }
 
+  // As a file, because a long transcript can exceed the size limit of an Android intent.
   async function shareWithTranscript(): Promise<void> {
     const { records: segments, status } = await loadQuery(store, buildTranscriptQuery(meeting.id));
-    if (status === 'ready') await shareNotes(segments.flatMap((segment) => segment.lines));
-    else showToast({ message: t('meetings.share.transcriptUnavailable'), isError: true });
+    if (status !== 'ready') {
+      showToast({ message: t('meetings.share.transcriptUnavailable'), isError: true });
+      return;
+    }
+    const transcript = segments.flatMap((segment) => segment.lines);
+    await sharing.shareFile({
+      name: `doran-meeting-${toLocalDate(meeting.startedAt, timeZone)}.txt`,
+      mimeType: 'text/plain',
+      content: formatSharedMeeting(meeting, transcript, { t, formatter, timeZone }),
+    });
+  }
+
+  function reportFailure(): void {
+    showToast({ message: t('meetings.share.failed'), isError: true });
   }
 
   function handlePress(): Promise<void> {
@@ -38,12 +52,12 @@ export function ShareMeetingButton({ meeting }: { meeting: Meeting }): ReactElem
       {
         icon: 'document-text-outline',
         label: t('meetings.share.notes'),
-        onSelect: () => shareNotes([]),
+        onSelect: () => shareNotes().catch(reportFailure),
       },
       {
         icon: 'chatbubbles-outline',
         label: t('meetings.share.withTranscript'),
-        onSelect: shareWithTranscript,
+        onSelect: () => shareWithTranscript().catch(reportFailure),
       },
     ]);
   }

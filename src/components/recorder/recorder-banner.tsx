@@ -10,6 +10,7 @@ const ERROR_ICONS = {
   'microphone-denied': 'mic-off-outline',
   'storage-full': 'server-outline',
   interrupted: 'pause-circle-outline',
+  'save-failed': 'alert-circle-outline',
   failed: 'alert-circle-outline',
 } as const;
 

@@ -22,7 +22,7 @@ export const meetings = {
   recorder: {
     title: 'Meeting',
     titlePlaceholder: 'Add a title (optional)',
-    phases: { idle: 'Ready to record', recording: 'Recording', paused: 'Paused' },
+    phases: { idle: 'Not recording', recording: 'Recording', paused: 'Paused' },
     start: 'Start recording',
     pause: 'Pause',
     resume: 'Resume',
@@ -30,7 +30,7 @@ export const meetings = {
     hints: {
       idle: 'Let everyone know you’re recording.',
       recording: 'You can lock your phone or use other apps.',
-      paused: 'Resume to keep going, or stop to get your notes.',
+      paused: 'Resume, or stop to get your notes.',
     },
     limit: 'Recording stops at {{hours}} hours.',
     foregroundOnly: {
@@ -41,6 +41,10 @@ export const meetings = {
       'microphone-denied': {
         title: 'The microphone is off.',
         message: 'Allow it in Settings to record.',
+      },
+      'save-failed': {
+        title: 'Couldn’t finish saving.',
+        message: 'Your audio is safe. Press Stop again.',
       },
       'storage-full': {
         title: 'Your phone is out of space.',
@@ -70,8 +74,7 @@ export const meetings = {
     waiting: {
       label: 'Waiting',
       title: 'Waiting to upload',
-      message:
-        'The audio is safe on the phone that recorded it, and uploads once that phone is online.',
+      message: 'The audio is safe on the phone that recorded it and uploads once it’s online.',
     },
     uploading: {
       label: 'Uploading',
@@ -140,6 +143,7 @@ export const meetings = {
     label: 'Share',
     notes: 'Share notes',
     withTranscript: 'Share notes and transcript',
+    failed: 'Couldn’t share this meeting. Try again.',
     transcriptUnavailable: 'Couldn’t load the transcript. Check your connection.',
   },
   more: 'More options',

@@ -24,7 +24,7 @@ export const meetings: typeof english = {
   recorder: {
     title: '회의',
     titlePlaceholder: '제목 입력 (선택)',
-    phases: { idle: '녹음 준비 완료', recording: '녹음 중', paused: '일시정지됨' },
+    phases: { idle: '녹음 전', recording: '녹음 중', paused: '일시정지됨' },
     start: '녹음 시작',
     pause: '일시정지',
     resume: '계속 녹음',
@@ -43,6 +43,10 @@ export const meetings: typeof english = {
       'microphone-denied': {
         title: '마이크가 꺼져 있어요.',
         message: '설정에서 마이크를 허용해 주세요.',
+      },
+      'save-failed': {
+        title: '저장을 마치지 못했어요.',
+        message: '녹음은 그대로 있어요. 끝내기를 다시 눌러 주세요.',
       },
       'storage-full': {
         title: '저장 공간이 부족해요.',
@@ -140,6 +144,7 @@ export const meetings: typeof english = {
     label: '공유',
     notes: '회의록 공유',
     withTranscript: '대화 기록과 함께 공유',
+    failed: '공유하지 못했어요. 다시 시도해 주세요.',
     transcriptUnavailable: '대화 기록을 불러오지 못했어요. 연결을 확인해 주세요.',
   },
   more: '더 보기',

@@ -1,9 +1,8 @@
-import type { Instant } from '@core/records/fields';
-import { hasActiveRun, type Meeting, type MeetingError } from '@core/records/meeting';
+import type { Meeting, MeetingError } from '@core/records/meeting';
 
 import type { UploadState } from './recording-slice';
 
-/** What the user sees: the stored status, refined by this device's upload and by the clock. */
+/** What the user sees: the stored status, refined by this device's upload. */
 export type MeetingStatus =
   | { stage: 'recording' | 'waiting' | 'upload-failed' | 'no-speech' }
   | { stage: 'ready' }
@@ -14,7 +13,6 @@ interface StatusContext {
   /** Null when this device is not uploading the meeting. */
   uploadState: UploadState | null;
   isOnline: boolean;
-  now: Instant;
 }
 
 function getUploadStatus({ uploadState, isOnline }: StatusContext): MeetingStatus {
@@ -28,11 +26,6 @@ export function getMeetingStatus(meeting: Meeting, context: StatusContext): Meet
   if (error === 'no-speech') return { stage: error };
   if (status === 'recording' || status === 'ready') return { stage: status };
   if (status === 'uploading') return getUploadStatus(context);
-
-  // Offline, the cached lease expires although the run may be renewing it.
-  const isRunning =
-    status === 'processing' && (!context.isOnline || hasActiveRun(meeting, context.now));
-  return isRunning
-    ? { stage: 'processing', fraction: progress }
-    : { stage: 'failed', error: error ?? 'interrupted' };
+  if (status === 'processing') return { stage: status, fraction: progress };
+  return { stage: status, error: error ?? 'interrupted' };
 }

@@ -1,4 +1,4 @@
-import { hasActiveRun, type Meeting } from '@core/records/meeting';
+import type { Meeting } from '@core/records/meeting';
 import { buildDeleteMutation } from '@core/records/mutation';
 
 import { enqueueMutations } from '../queue/queue-thunks';
@@ -11,13 +11,7 @@ export function retryProcessing(meetingId: string): AppThunk<Promise<boolean>> {
   return async (_dispatch, getState, { services }) => {
     const response = await services.api.call('processMeeting', { meetingId });
     // A long run outlasts the call's timeout.
-    const meeting = selectRecord(getState(), 'meetings', meetingId);
-    return (
-      response.ok ||
-      !meeting ||
-      meeting.status === 'ready' ||
-      hasActiveRun(meeting, services.getNow())
-    );
+    return response.ok || selectRecord(getState(), 'meetings', meetingId)?.status !== 'failed';
   };
 }
 

@@ -40,7 +40,7 @@ export function removeMeetingUpload({ id, audioKeys }: Meeting): AppThunk<Promis
   };
 }
 
-function reportProgress(
+function buildProgressAction(
   { id, audioKeys }: Meeting,
   sentFileCount: number,
 ): ReturnType<typeof uploadStateChanged> {
@@ -56,7 +56,7 @@ function attemptMeetingUpload(
   signal: AbortSignal,
 ): AppThunk<Promise<AttemptResult>> {
   return async (dispatch, getState, { services, flushStorage }) => {
-    dispatch(reportProgress(meeting, uploadedFileCount));
+    dispatch(buildProgressAction(meeting, uploadedFileCount));
     if (!selectIsOnline(getState())) return 'failed';
     await dispatch(flushMutationQueue());
     if (selectHasPendingMutation(getState(), 'meetings', meeting.id)) return 'failed';
@@ -66,7 +66,7 @@ function attemptMeetingUpload(
       const result = await attemptUpload(services, {
         key,
         signal,
-        onProgress: (fraction) => dispatch(reportProgress(meeting, index + fraction)),
+        onProgress: (fraction) => dispatch(buildProgressAction(meeting, index + fraction)),
       });
       if (signal.aborted) return 'aborted';
       if (result !== 'uploaded') return result;

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Capture, CapturedAudio, CaptureError } from '@/services/recorder/audio-recorder';
 import { type Meeting, toMeetingDuration } from '@core/records/meeting';
 
-export type RecordingError = CaptureError | 'microphone-denied';
+export type RecordingError = CaptureError | 'microphone-denied' | 'save-failed';
 export type RecordingPhase = 'idle' | 'recording' | 'paused';
 
 export interface ActiveRecording {

@@ -107,7 +107,7 @@ export function finishRecording(): AppThunk<Promise<void>> {
       if (recording?.paths.length) await dispatch(saveRecording(recording));
       dispatch(recordingClosed());
     } catch {
-      dispatch(transitionFailed('failed'));
+      dispatch(transitionFailed('save-failed'));
     }
     await flushStorage();
   };
