@@ -62,7 +62,7 @@ module.exports = defineConfig([
         'error',
         {
           alphabetize: { order: 'asc' },
-          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          groups: [['builtin', 'external'], 'internal', 'parent', 'sibling'],
           pathGroups: [{ pattern: '@{,core}/**', group: 'internal' }],
           pathGroupsExcludedImportTypes: [],
           'newlines-between': 'always',

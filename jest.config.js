@@ -45,6 +45,10 @@ function buildPlatformProject(platform) {
     roots,
     moduleNameMapper: {
       '\\.css$': '<rootDir>/src/testing/empty-stylesheet.ts',
+      // The Babel plugin turns only gesture-handler's source, not its build, into worklets.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       ...moduleNameMapper,
     },
     testMatch: ['**/*.test.tsx'],
