@@ -1,9 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { createTestUser, listRecords } from '../dev/testing/test-user';
+
 import { getButton, openApp } from './support/app';
 import { typeMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
-import { createTestUser, listRecords } from '../dev/testing/test-user';
 
 /** The list recycles its rows, so DOM order does not tell which card is the newest. */
 function getUndoButton(page: Page, replyText: string): Locator {

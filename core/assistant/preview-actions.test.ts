@@ -1,5 +1,6 @@
-import { previewActions } from './preview-actions';
 import { buildProfile, TEST_NOW } from '../testing/builders';
+
+import { previewActions } from './preview-actions';
 
 const CONTEXT = { profile: buildProfile(), now: TEST_NOW };
 

@@ -1,6 +1,7 @@
 import { MAX_MESSAGE_LENGTH } from '../limits';
-import type { Intent } from './intent';
 import type { ActionRef } from '../records/message';
+
+import type { Intent } from './intent';
 import { parseUtterance, type TimeSpan } from './parser/parse-utterance';
 import type { Outcome } from './planner/outcome';
 import { MAX_ACTION_COUNT, planActions } from './planner/plan-actions';

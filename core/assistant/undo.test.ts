@@ -1,7 +1,8 @@
-import { buildUndoMutations, hasLaterEdit } from './undo';
 import { createOngoingChat, type InMemoryChat } from '../../dev/testing/in-memory-chat';
 import type { Message } from '../records/message';
 import { buildReminder } from '../testing/builders';
+
+import { buildUndoMutations, hasLaterEdit } from './undo';
 
 const EVENT_ID = 'sent-1-0';
 const REMINDER_ID = 'sent-1-0-reminder';

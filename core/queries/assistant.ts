@@ -1,11 +1,12 @@
-import { buildEventsInRangeQuery } from './calendar';
-import { buildDoneTasksQuery } from './tasks';
 import type { EventTiming } from '../records/event';
 import type { Instant } from '../records/fields';
 import type { RecordQuery } from '../records/record-query';
 import { buildKeywordTokens } from '../records/search-tokens';
 import { getEventDateRange } from '../scheduling/event-timing';
 import { type DateRange, toInterval } from '../scheduling/local-time';
+
+import { buildEventsInRangeQuery } from './calendar';
+import { buildDoneTasksQuery } from './tasks';
 
 const MAX_COMPLETED_TASK_COUNT = 1_000;
 /** Firestore's limit for `array-contains-any`. */

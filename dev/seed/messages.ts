@@ -2,8 +2,9 @@ import { DateFormatter } from '@core/formatting/date-formatter';
 import type { Language } from '@core/records/fields';
 import { addInstantMinutes, addLocalDays, toInstant } from '@core/scheduling/local-time';
 
-import type { SeedContext } from './seed-context';
 import { sendChatMessage } from '../testing/send-chat-message';
+
+import type { SeedContext } from './seed-context';
 
 /** Sends the messages through the chat handler, so their cards have real records and a working Undo. */
 export async function seedMessages({

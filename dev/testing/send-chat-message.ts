@@ -7,6 +7,7 @@ import { TEST_NOW } from '@core/testing/builders';
 import { handleChat } from '../../functions/src/chat/handle-chat';
 import type { LanguageModel } from '../../functions/src/model/language-model';
 import { emulatorDependencies } from '../admin-app';
+
 import type { TestUser } from './test-user';
 
 interface SendOptions extends Partial<ChatRequest> {

@@ -1,6 +1,8 @@
 import { addLocalDays, type DateRange } from '../../scheduling/local-time';
 import { sortTasks } from '../../scheduling/task-order';
 import type { IntentOf, RecordType } from '../intent';
+import type { Tense } from '../time/time-resolution';
+
 import { answerFreeTime, isDuringSlot, resolveNamedHours } from './free-time';
 import type { Answer } from './outcome';
 import { getToday, type PlanContext, resolveNamedDays } from './plan-context';
@@ -13,7 +15,6 @@ import {
   type RecordSearch,
 } from './record-search';
 import { findRecords, RECORD_TYPES, type TypedRecord } from './typed-record';
-import type { Tense } from '../time/time-resolution';
 
 type Query = IntentOf<'query'>;
 

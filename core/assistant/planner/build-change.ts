@@ -1,3 +1,6 @@
+import { COLLECTION_BY_ACTION_TYPE, type RecordChange } from '../../records/message';
+import { applyMutation, hasEffect, type Mutation } from '../../records/mutation';
+
 import { buildRejection, type Change, type Rejection } from './outcome';
 import type { PlanContext } from './plan-context';
 import {
@@ -7,8 +10,6 @@ import {
   type RecordRef,
   type TypedRecord,
 } from './typed-record';
-import { COLLECTION_BY_ACTION_TYPE, type RecordChange } from '../../records/message';
-import { applyMutation, hasEffect, type Mutation } from '../../records/mutation';
 
 // Diary text is left out so that a card never holds a copy of it; `updatedAt` reveals an edit.
 const UNTRACKED_FIELDS = ['id', 'userId', 'createdAt', 'searchTokens', 'rawText', 'polishedText'];

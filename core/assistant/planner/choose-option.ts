@@ -1,3 +1,5 @@
+import { splitWords } from '../../records/search-tokens';
+
 import {
   ALL_WORDS,
   CANCEL_WORDS,
@@ -10,7 +12,6 @@ import {
   YES_WORDS,
 } from './answer-vocabulary';
 import type { ClarificationOption, PendingClarification } from './conversation';
-import { splitWords } from '../../records/search-tokens';
 
 export function listContentWords(text: string): string[] {
   return splitWords(text).filter((word) => !FILLER_WORDS.has(word));

@@ -4,6 +4,7 @@ import { type Instant, instantSchema, localDateSchema } from '../../records/fiel
 import { CLARIFICATION_TIMEOUT_MIN, type Message } from '../../records/message';
 import { addInstantMinutes } from '../../scheduling/local-time';
 import { intentSchema } from '../intent';
+
 import { type RecordRef, recordRefSchema } from './typed-record';
 
 const clarificationOptionSchema = z.object({ label: z.string(), intents: z.array(intentSchema) });

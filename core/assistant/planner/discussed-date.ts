@@ -1,7 +1,8 @@
 import type { IntentOf } from '../intent';
+import { buildCalendarDate } from '../time/date-expressions';
+
 import type { PlanContext } from './plan-context';
 import { findRecords, getRecordDate } from './typed-record';
-import { buildCalendarDate } from '../time/date-expressions';
 
 type ScheduleIntent = IntentOf<'createEvent' | 'createReminder'>;
 

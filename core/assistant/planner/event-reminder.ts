@@ -1,4 +1,3 @@
-import type { PlanContext } from './plan-context';
 import {
   type CalendarEvent,
   type EventTiming,
@@ -6,6 +5,8 @@ import {
   type ReminderOffsetMin,
 } from '../../records/event';
 import { type EventWithReminder, getReminderFireAt } from '../../scheduling/event-mutations';
+
+import type { PlanContext } from './plan-context';
 
 const [SHORTEST_OFFSET_MIN] = REMINDER_OFFSETS_MIN;
 

@@ -1,3 +1,9 @@
+import type { Instant } from '../../records/fields';
+import { splitWords } from '../../records/search-tokens';
+import { toLocalTime } from '../../scheduling/local-time';
+import type { IntentOf, RecordType, Target } from '../intent';
+import { listClockReadings } from '../time/clock-time';
+
 import type { TargetedIntent } from './outcome';
 import { getToday, type PlanContext, resolveNamedDays } from './plan-context';
 import {
@@ -17,11 +23,6 @@ import {
   type RecordRef,
   type TypedRecord,
 } from './typed-record';
-import type { Instant } from '../../records/fields';
-import { splitWords } from '../../records/search-tokens';
-import { toLocalTime } from '../../scheduling/local-time';
-import type { IntentOf, RecordType, Target } from '../intent';
-import { listClockReadings } from '../time/clock-time';
 
 /** Returns `intent` with its target replaced by one record. */
 export function pinTarget(intent: TargetedIntent, { type, id }: RecordRef): TargetedIntent {

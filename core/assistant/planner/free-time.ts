@@ -1,9 +1,5 @@
 import { differenceInMinutes } from 'date-fns';
 
-import type { Answer, TimeSlot } from './outcome';
-import { getToday, type PlanContext } from './plan-context';
-import { isUpcoming } from './record-search';
-import { listEvents, type TypedRecord } from './typed-record';
 import { DEFAULT_EVENT_DURATION_MIN } from '../../limits';
 import type { CalendarEvent } from '../../records/event';
 import type { LocalDate, LocalTime } from '../../records/fields';
@@ -17,6 +13,11 @@ import {
 } from '../../scheduling/local-time';
 import { listClockReadings } from '../time/clock-time';
 import type { DayPart, TimeExpression } from '../time/time-expression';
+
+import type { Answer, TimeSlot } from './outcome';
+import { getToday, type PlanContext } from './plan-context';
+import { isUpcoming } from './record-search';
+import { listEvents, type TypedRecord } from './typed-record';
 
 const MIN_FREE_SLOT_MIN = 30;
 const WAKING_HOURS: [LocalTime, LocalTime] = ['08:00', '22:00'];

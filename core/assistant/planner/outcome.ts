@@ -1,4 +1,3 @@
-import type { TypedRecord } from './typed-record';
 import type { CalendarEvent } from '../../records/event';
 import type { Instant, LocalDate } from '../../records/fields';
 import type { ActionRef, RecordChange } from '../../records/message';
@@ -6,6 +5,8 @@ import type { Mutation } from '../../records/mutation';
 import type { DateRange } from '../../scheduling/local-time';
 import type { Intent, IntentOf } from '../intent';
 import type { TimeAmbiguity, TimeOption } from '../time/time-resolution';
+
+import type { TypedRecord } from './typed-record';
 
 export type TargetedIntent = IntentOf<'update' | 'complete' | 'delete'>;
 export type TitledIntent = IntentOf<'createEvent' | 'createReminder' | 'createTask' | 'image'>;
@@ -74,7 +75,7 @@ export interface Rejection {
 }
 
 /** Text that the model wrote after reading `sourceRecords`. It cites `records`. */
-export interface ModelText {
+interface ModelText {
   kind: 'modelText';
   text: string;
   records: TypedRecord[];

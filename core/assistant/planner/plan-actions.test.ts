@@ -1,11 +1,12 @@
 import { buildAllDayTiming } from '../../scheduling/event-timing';
 import { buildEvent, buildProfile, buildReminder, TEST_NOW } from '../../testing/builders';
 import type { Intent, IntentOf } from '../intent';
+import type { TimeExpression } from '../time/time-expression';
+
 import type { Outcome } from './outcome';
 import { planActions } from './plan-actions';
 import { buildEmptyContext, type PlanContext } from './plan-context';
 import { toRecordRef, type TypedRecord } from './typed-record';
-import type { TimeExpression } from '../time/time-expression';
 
 const AT_2_PM: TimeExpression = { clock: { hour: 2, minute: 0, meridiem: 'pm' } };
 const YESTERDAY: TimeExpression = { date: { kind: 'relative', unit: 'day', offset: -1 } };

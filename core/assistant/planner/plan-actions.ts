@@ -1,6 +1,7 @@
 import type { CalendarEvent } from '../../records/event';
 import { findOverlappingEvents } from '../../scheduling/overlap';
 import type { Intent } from '../intent';
+
 import { answerQuery } from './answer-query';
 import { applyMutations, hasChangedField } from './build-change';
 import { applyDiscussedDate } from './discussed-date';

@@ -1,4 +1,3 @@
-import type { RecordRef, TypedRecord } from './typed-record';
 import { DAILY_IMAGE_LIMIT } from '../../limits';
 import type { Instant, Language, LocalDate } from '../../records/fields';
 import type { UserProfile } from '../../records/user-profile';
@@ -6,6 +5,8 @@ import { type DateRange, toLocalDate } from '../../scheduling/local-time';
 import { resolveDateRange } from '../time/resolve-dates';
 import type { TimeExpression } from '../time/time-expression';
 import type { Tense, TimeContext } from '../time/time-resolution';
+
+import type { RecordRef, TypedRecord } from './typed-record';
 
 export interface PlanContext {
   userId: string;

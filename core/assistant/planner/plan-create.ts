@@ -1,11 +1,3 @@
-import { buildChange } from './build-change';
-import { clipText } from './clip-text';
-import { lacksDiscussedDate } from './discussed-date';
-import { chooseReminderOffset, getRequestedOffset } from './event-reminder';
-import { findAnchorInstant } from './find-targets';
-import { buildRejection, type Outcome } from './outcome';
-import { getTimeContext, getToday, type PlanContext, resolveNamedDays } from './plan-context';
-import { askForTime, askForTitle, UNKNOWN_DATE } from './questions';
 import {
   DEFAULT_REMINDER_OFFSET_MIN,
   MAX_DIARY_TEXT_LENGTH,
@@ -19,6 +11,15 @@ import type { IntentOf } from '../intent';
 import { resolveDueDate } from '../time/resolve-dates';
 import { resolveTimeExpression } from '../time/resolve-time-expression';
 import type { TimeExpression } from '../time/time-expression';
+
+import { buildChange } from './build-change';
+import { clipText } from './clip-text';
+import { lacksDiscussedDate } from './discussed-date';
+import { chooseReminderOffset, getRequestedOffset } from './event-reminder';
+import { findAnchorInstant } from './find-targets';
+import { buildRejection, type Outcome } from './outcome';
+import { getTimeContext, getToday, type PlanContext, resolveNamedDays } from './plan-context';
+import { askForTime, askForTitle, UNKNOWN_DATE } from './questions';
 
 const UNTITLED_REMINDER_TEXTS: Record<Language, Record<'alarm' | 'reminder', string>> = {
   en: { alarm: 'Alarm', reminder: 'Reminder' },

@@ -1,3 +1,7 @@
+import { COLLECTION_BY_ACTION_TYPE } from '../../records/message';
+import { buildDeleteMutation, buildUpdateMutation, type Mutation } from '../../records/mutation';
+import { buildEventDeletion } from '../../scheduling/event-mutations';
+
 import { buildChange } from './build-change';
 import { attachReminder } from './event-reminder';
 import { findTargets, pinTarget } from './find-targets';
@@ -6,9 +10,6 @@ import type { PlanContext } from './plan-context';
 import { planDiaryCreation } from './plan-create';
 import { planUpdate } from './plan-update';
 import { findRecord, getLinkedRef, toRecordRef, type TypedRecord } from './typed-record';
-import { COLLECTION_BY_ACTION_TYPE } from '../../records/message';
-import { buildDeleteMutation, buildUpdateMutation, type Mutation } from '../../records/mutation';
-import { buildEventDeletion } from '../../scheduling/event-mutations';
 
 const MAX_CHOICE_COUNT = 5;
 const MAX_BULK_RECORD_COUNT = 50;

@@ -1,12 +1,3 @@
-import { buildChange } from './build-change';
-import { clipText } from './clip-text';
-import { attachReminder, chooseReminderOffset, getRequestedOffset } from './event-reminder';
-import { buildRejection, type Outcome } from './outcome';
-import { getTimeContext, getToday, type PlanContext } from './plan-context';
-import { resolveDiaryDate } from './plan-create';
-import { askForTime, UNKNOWN_DATE } from './questions';
-import { resolveNewTiming, shiftDate } from './resolve-new-timing';
-import type { TypedRecord } from './typed-record';
 import type { DiaryEntry } from '../../records/diary-entry';
 import type { CalendarEvent } from '../../records/event';
 import { buildUpdateMutation } from '../../records/mutation';
@@ -16,6 +7,16 @@ import { buildEventUpdate } from '../../scheduling/event-mutations';
 import { buildTimedTiming } from '../../scheduling/event-timing';
 import type { IntentOf } from '../intent';
 import { resolveDueDate } from '../time/resolve-dates';
+
+import { buildChange } from './build-change';
+import { clipText } from './clip-text';
+import { attachReminder, chooseReminderOffset, getRequestedOffset } from './event-reminder';
+import { buildRejection, type Outcome } from './outcome';
+import { getTimeContext, getToday, type PlanContext } from './plan-context';
+import { resolveDiaryDate } from './plan-create';
+import { askForTime, UNKNOWN_DATE } from './questions';
+import { resolveNewTiming, shiftDate } from './resolve-new-timing';
+import type { TypedRecord } from './typed-record';
 
 type UpdateIntent = IntentOf<'update'>;
 

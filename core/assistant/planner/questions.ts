@@ -1,3 +1,5 @@
+import type { InvalidTime, TimeAmbiguity } from '../time/time-resolution';
+
 import {
   buildRejection,
   type Question,
@@ -6,7 +8,6 @@ import {
   type TitledIntent,
 } from './outcome';
 import { getRecordTitle, type TypedRecord } from './typed-record';
-import type { InvalidTime, TimeAmbiguity } from '../time/time-resolution';
 
 export const UNKNOWN_DATE: TimeAmbiguity = {
   status: 'ambiguous',

@@ -1,10 +1,11 @@
-import { getToday, type PlanContext } from './plan-context';
-import { getRecordDate, getRecordInstant, getRecordTitle, type TypedRecord } from './typed-record';
 import { buildKeywordTokens, splitWords } from '../../records/search-tokens';
 import { getEventDateRange } from '../../scheduling/event-timing';
 import type { DateRange } from '../../scheduling/local-time';
 import type { RecordType } from '../intent';
 import type { Tense } from '../time/time-resolution';
+
+import { getToday, type PlanContext } from './plan-context';
+import { getRecordDate, getRecordInstant, getRecordTitle, type TypedRecord } from './typed-record';
 
 /** What an intent looks for. It yields the Firestore queries and then filters their results. */
 export interface RecordSearch {

@@ -18,6 +18,7 @@ import type { RecordQuery } from '../../records/record-query';
 import { splitWords } from '../../records/search-tokens';
 import type { DateRange } from '../../scheduling/local-time';
 import type { Intent, RecordType } from '../intent';
+
 import { buildQuerySearch } from './answer-query';
 import { buildAnchorSearch, buildTargetSearch } from './find-targets';
 import type { Outcome } from './outcome';

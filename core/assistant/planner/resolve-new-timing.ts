@@ -17,10 +17,11 @@ import {
   toLocalTime,
 } from '../../scheduling/local-time';
 import type { IntentOf } from '../intent';
-import { getTimeContext, type PlanContext } from './plan-context';
 import { mergeTimeExpressions } from '../time/merge-time-expressions';
 import { resolveTimeExpression } from '../time/resolve-time-expression';
 import type { ResolvedTime, TimeResolution } from '../time/time-resolution';
+
+import { getTimeContext, type PlanContext } from './plan-context';
 
 export function shiftDate(date: LocalDate, shiftMin: number): LocalDate {
   return addLocalDays(date, Math.round(shiftMin / minutesInDay));

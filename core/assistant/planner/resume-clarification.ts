@@ -1,5 +1,10 @@
-import { splitWords } from '../../records/search-tokens';
 import type { Intent } from '../intent';
+import { detectLanguage } from '../parser/detect-language';
+import { parseUtterance } from '../parser/parse-utterance';
+import { extractTimeAnswer, extractTimes } from '../time/extract-times';
+import { mergeTimeExpressions } from '../time/merge-time-expressions';
+import type { TimeExpression } from '../time/time-expression';
+
 import { ALL_WORDS, CANCEL_WORDS, DELETE_WORDS, NO_WORDS, YES_WORDS } from './answer-vocabulary';
 import {
   consistsOf,
@@ -13,11 +18,6 @@ import { findTargets, pinTarget } from './find-targets';
 import { buildRejection, isTimedIntent, type Outcome } from './outcome';
 import type { PlanContext } from './plan-context';
 import { findRecords, toRecordRef } from './typed-record';
-import { detectLanguage } from '../parser/detect-language';
-import { parseUtterance } from '../parser/parse-utterance';
-import { extractTimeAnswer, extractTimes } from '../time/extract-times';
-import { mergeTimeExpressions } from '../time/merge-time-expressions';
-import type { TimeExpression } from '../time/time-expression';
 
 /** What a message means: intents to plan in `context`, or an outcome that needs no planning. */
 export type Interpretation = { intents: Intent[]; context: PlanContext } | { outcome: Outcome };

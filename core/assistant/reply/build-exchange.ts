@@ -1,9 +1,10 @@
 import { addMilliseconds } from 'date-fns';
 
-import { buildReply, type Persona } from './build-reply';
 import { getReplyId, type Message } from '../../records/message';
 import type { Outcome } from '../planner/outcome';
 import type { PlanContext } from '../planner/plan-context';
+
+import { buildReply, type Persona } from './build-reply';
 
 export interface Exchange {
   userMessage: Message;

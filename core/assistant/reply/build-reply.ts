@@ -1,14 +1,15 @@
+import type { Message } from '../../records/message';
+import type { PendingClarification } from '../planner/conversation';
+import type { Outcome, Question } from '../planner/outcome';
+import type { PlanContext } from '../planner/plan-context';
+import { toRecordRef } from '../planner/typed-record';
+
 import { buildCards } from './build-cards';
 import { describeAnswer } from './describe-answer';
 import { describeChanges } from './describe-changes';
 import { describeQuestion, listOptions } from './describe-question';
 import type { Names, Phrases } from './phrases';
 import { ReplyFormatter } from './reply-formatter';
-import type { Message } from '../../records/message';
-import type { PendingClarification } from '../planner/conversation';
-import type { Outcome, Question } from '../planner/outcome';
-import type { PlanContext } from '../planner/plan-context';
-import { toRecordRef } from '../planner/typed-record';
 
 export interface Persona {
   userCallName: string;

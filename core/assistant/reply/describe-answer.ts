@@ -1,11 +1,12 @@
-import { moodSchema } from '../../records/diary-entry';
+import { formatMeanMood, getMeanMood, roundMood } from '../../diary/mood-trend';
 import type { IntentOf } from '../intent';
-import { quoteText, type ReplyFormatter } from './reply-formatter';
 import type { Answer, AnswerOf } from '../planner/outcome';
 import type { PlanContext } from '../planner/plan-context';
 import { hasKeyword, isUpcoming } from '../planner/record-search';
 import { getRecordInstant, type TypedRecord } from '../planner/typed-record';
 import type { Tense } from '../time/time-resolution';
+
+import { quoteText, type ReplyFormatter } from './reply-formatter';
 
 const MAX_NAMED_RECORD_COUNT = 3;
 const MAX_NAMED_DAY_COUNT = 5;
@@ -160,12 +161,12 @@ function describeMood(
 ): string[] {
   const phrases = formatter.phrases.answers;
   const period = formatter.formatPeriod(range);
-  if (moods.length === 0) return [phrases.noMood(period)];
-  const average = moods.reduce((sum, mood) => sum + mood, 0) / moods.length;
-  const level = moodSchema.parse(Math.round(average));
+  const average = getMeanMood(moods);
+  if (average === null) return [phrases.noMood(period)];
+  const level = roundMood(average);
   const sentences = phrases.mood({
     level,
-    average: average.toFixed(1),
+    average: formatMeanMood(average),
     entryCount: moods.length,
     period,
   });

@@ -1,6 +1,7 @@
-import { quoteText, type ReplyFormatter } from './reply-formatter';
 import { hasChangedField } from '../planner/build-change';
 import type { Change } from '../planner/outcome';
+
+import { quoteText, type ReplyFormatter } from './reply-formatter';
 
 const TIME_FIELDS = ['start', 'fireAt', 'dueDate', 'date'];
 const TITLE_FIELDS = ['title', 'text'];

@@ -1,4 +1,3 @@
-import { quoteText, type ReplyFormatter } from './reply-formatter';
 import { clipText } from '../planner/clip-text';
 import type { ClarificationOption } from '../planner/conversation';
 import { pinTarget } from '../planner/find-targets';
@@ -11,6 +10,8 @@ import {
   type TypedRecord,
 } from '../planner/typed-record';
 import type { TimeOption } from '../time/time-resolution';
+
+import { quoteText, type ReplyFormatter } from './reply-formatter';
 
 const MAX_LABEL_TITLE_LENGTH = 40;
 

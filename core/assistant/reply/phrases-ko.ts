@@ -1,6 +1,7 @@
+import { appendHonorific } from '../../formatting/korean-honorific';
+
 import { appendParticle } from './korean-particles';
 import type { Phrases } from './phrases';
-import { appendHonorific } from '../../formatting/korean-honorific';
 
 const NOUNS = { event: '일정', reminder: '알림', task: '할 일', diary: '일기' };
 const PRIORITY_WORDS = { high: '높음', medium: '보통', low: '낮음' };

@@ -8,9 +8,6 @@ import {
 } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 
-import type { Phrases } from './phrases';
-import { ENGLISH_PHRASES } from './phrases-en';
-import { KOREAN_PHRASES } from './phrases-ko';
 import { DateFormatter } from '../../formatting/date-formatter';
 import type { Instant, Language, LocalDate, LocalTime } from '../../records/fields';
 import {
@@ -27,6 +24,10 @@ import {
   RECORD_TYPES,
   type TypedRecord,
 } from '../planner/typed-record';
+
+import type { Phrases } from './phrases';
+import { ENGLISH_PHRASES } from './phrases-en';
+import { KOREAN_PHRASES } from './phrases-ko';
 
 const PHRASES_BY_LANGUAGE: Record<Language, Phrases> = { en: ENGLISH_PHRASES, ko: KOREAN_PHRASES };
 

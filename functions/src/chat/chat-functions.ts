@@ -2,10 +2,11 @@ import { onDocumentDeleted } from 'firebase-functions/firestore';
 
 import { chatRequestSchema } from '@core/api/chat';
 
-import { deleteDiaryMessages } from './delete-diary-messages';
-import { type ChatDependencies, handleChat } from './handle-chat';
 import { defineUserCallable } from '../common/callable';
 import { UserRepository } from '../common/repository';
+
+import { deleteDiaryMessages } from './delete-diary-messages';
+import { type ChatDependencies, handleChat } from './handle-chat';
 
 export type { ChatDependencies };
 

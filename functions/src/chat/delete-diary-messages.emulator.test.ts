@@ -1,7 +1,6 @@
 import { buildUpdateMutation } from '@core/records/mutation';
 import { buildMessage } from '@core/testing/builders';
 
-import { deleteDiaryMessages } from './delete-diary-messages';
 import { sendChatMessage } from '../../../dev/testing/send-chat-message';
 import {
   createTestUser,
@@ -9,6 +8,8 @@ import {
   seedRecords,
   type TestUser,
 } from '../../../dev/testing/test-user';
+
+import { deleteDiaryMessages } from './delete-diary-messages';
 
 let user: TestUser;
 

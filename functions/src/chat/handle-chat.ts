@@ -7,14 +7,15 @@ import type { Instant } from '@core/records/fields';
 import { getReplyId } from '@core/records/message';
 import { toLocalDate } from '@core/scheduling/local-time';
 
-import { buildChatResponse, loadStoredResponse } from './chat-response';
-import { RECENT_MESSAGE_COUNT } from './load-context';
-import { type ProcessedMessage, processMessage } from './process-message';
 import type { BaseDependencies } from '../common/dependencies';
 import { releaseQuota, reserveQuota } from '../common/quota';
 import { UserRepository } from '../common/repository';
 import { isWriteConflict } from '../common/write-conflict';
 import type { LanguageModel } from '../model/language-model';
+
+import { buildChatResponse, loadStoredResponse } from './chat-response';
+import { RECENT_MESSAGE_COUNT } from './load-context';
+import { type ProcessedMessage, processMessage } from './process-message';
 
 export interface ChatDependencies extends BaseDependencies {
   /** Without a model, the built-in parser interprets every message. */

@@ -12,10 +12,11 @@ import { buildUpcomingEventsQuery } from '@core/queries/calendar';
 import { buildScheduledRemindersQuery } from '@core/queries/reminders';
 import { buildOpenTasksQuery } from '@core/queries/tasks';
 
+import type { LanguageModel } from '../model/language-model';
+
 import type { ChatContext } from './load-context';
 import { type RecordReader, runQueries } from './load-records';
 import { interpretWithModel } from './model-interpreter';
-import type { LanguageModel } from '../model/language-model';
 
 const CANDIDATE_COUNT_PER_TYPE = 10;
 

@@ -5,9 +5,10 @@ import type { Outcome } from '@core/assistant/planner/outcome';
 import type { TypedRecord } from '@core/assistant/planner/typed-record';
 import { MAX_MESSAGE_LENGTH } from '@core/limits';
 
+import type { LanguageModel } from '../model/language-model';
+
 import type { ChatContext } from './load-context';
 import { buildCommonInput, summarizeRecord } from './model-input';
-import type { LanguageModel } from '../model/language-model';
 import { ANSWERER_PROMPT } from './prompts/answerer-prompt';
 
 const ANSWERER_TIMEOUT_MS = 15_000;

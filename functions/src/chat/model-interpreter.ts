@@ -7,9 +7,10 @@ import type { Interpretation } from '@core/assistant/planner/resume-clarificatio
 import { MAX_MESSAGE_LENGTH } from '@core/limits';
 import type { Message } from '@core/records/message';
 
+import type { LanguageModel } from '../model/language-model';
+
 import type { ChatContext } from './load-context';
 import { buildCommonInput, summarizeRecord } from './model-input';
-import type { LanguageModel } from '../model/language-model';
 import { INTERPRETER_PROMPT, WITHHELD_TEXT } from './prompts/interpreter-prompt';
 
 // With the answerer's timeout, this stays under the function's 60 seconds.

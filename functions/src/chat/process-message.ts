@@ -3,11 +3,12 @@ import type { TypedRecord } from '@core/assistant/planner/typed-record';
 import { buildExchange, type Exchange } from '@core/assistant/reply/build-exchange';
 import type { Mutation } from '@core/records/mutation';
 
+import type { LanguageModel } from '../model/language-model';
+
 import { interpretUtterance } from './interpret-utterance';
 import { type AdmittedMessage, loadContext } from './load-context';
 import { loadRequiredRecords, type RecordReader } from './load-records';
 import { answerWithModel } from './model-answerer';
-import type { LanguageModel } from '../model/language-model';
 
 export interface ProcessedMessage extends Exchange {
   /** The record writes to commit together with the two messages. */

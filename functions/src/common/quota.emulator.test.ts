@@ -2,13 +2,14 @@ import type { UsageCounter } from '@core/records/usage-day';
 import type { UserProfile } from '@core/records/user-profile';
 import { buildProfile, TEST_NOW } from '@core/testing/builders';
 
-import { type QuotaReservation, releaseQuota, reserveQuota } from './quota';
 import {
   createTestUser,
   listRecords,
   seedUsage,
   type TestUser,
 } from '../../../dev/testing/test-user';
+
+import { type QuotaReservation, releaseQuota, reserveQuota } from './quota';
 
 const EXHAUSTED = { code: 'resource-exhausted' };
 

@@ -1,7 +1,8 @@
 import { buildTask, TEST_NOW } from '@core/testing/builders';
 
-import { getDeletedUserRef, isUserDeleted } from './deleted-users';
 import { createTestUser, listRecords, seedRecords } from '../../../dev/testing/test-user';
+
+import { getDeletedUserRef, isUserDeleted } from './deleted-users';
 
 it('refuses a write for a deleted account and keeps the account listed as deleted', async () => {
   const user = await createTestUser();

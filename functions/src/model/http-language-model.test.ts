@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-import { createHttpLanguageModel } from './http-language-model';
-import type { CompletionResult } from './language-model';
 import {
   buildCompletionResponse,
   type LoopbackResponse,
   type LoopbackServer,
   startLoopbackServer,
 } from '../../../dev/testing/loopback-server';
+
+import { createHttpLanguageModel } from './http-language-model';
+import type { CompletionResult } from './language-model';
 
 jest.mock('firebase-functions/logger');
 
