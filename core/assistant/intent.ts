@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { moodSchema } from '../records/diary-entry';
 import { prioritySchema } from '../records/task';
+
 import { timeExpressionSchema } from './time/time-expression';
 
 const recordTypeSchema = z.enum(['event', 'reminder', 'task', 'diary']);

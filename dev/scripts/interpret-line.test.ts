@@ -1,4 +1,5 @@
 import type { LanguageModel } from '../../functions/src/model/language-model';
+
 import { interpretLine } from './interpret-line';
 
 function buildLine(text: string, overrides: object = {}): string {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import type { Intent } from '@core/assistant/intent';
+import { detectLanguage } from '@core/assistant/parser/detect-language';
+import { readConversation } from '@core/assistant/planner/conversation';
 import type { Outcome } from '@core/assistant/planner/outcome';
 import { planActions } from '@core/assistant/planner/plan-actions';
 import { buildEmptyContext } from '@core/assistant/planner/plan-context';
-import { readConversation } from '@core/assistant/planner/conversation';
 import type { TypedRecord } from '@core/assistant/planner/typed-record';
-import { detectLanguage } from '@core/assistant/parser/detect-language';
 import { getForwardReading } from '@core/assistant/time/forward-reading';
 import { MAX_MESSAGE_LENGTH } from '@core/limits';
 import { languageSchema } from '@core/records/fields';

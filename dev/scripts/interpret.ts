@@ -2,11 +2,14 @@
 import { createInterface } from 'node:readline';
 
 import { createConfiguredLanguageModel } from '../../functions/src/configured-adapters';
+
 import { interpretLine } from './interpret-line';
 
 async function interpretStdin(): Promise<void> {
-  const { MODEL_BASE_URL, MODEL_API_KEY } = process.env;
-  const languageModel = MODEL_BASE_URL ? createConfiguredLanguageModel(MODEL_API_KEY) : null;
+  const { env } = process;
+  const languageModel = env.MODEL_BASE_URL
+    ? createConfiguredLanguageModel(env.MODEL_API_KEY)
+    : null;
   let lineNumber = 0;
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     lineNumber += 1;

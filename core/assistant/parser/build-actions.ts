@@ -1,5 +1,6 @@
 import type { Intent, IntentOf } from '../intent';
 import { mergeTimeExpressions } from '../time/merge-time-expressions';
+
 import { createClause, mergeTimes } from './clause';
 import { extractFields } from './extract-fields';
 import type { Request } from './link-requests';

@@ -13,9 +13,10 @@ function classifyDictation(clause: Clause): IntentKind | null {
   return clause.hasSignal('imageCommand') ? 'image' : null;
 }
 
-/** A time phrase alone can ask for a change by its particle: "4시로". */
-function isNewTime({ text, times: [phrase], vocabulary }: Clause): boolean {
-  return text === phrase?.placeholder && vocabulary.references.newTime.test(phrase.sourceText);
+/** A time phrase can ask for a change by its own particle: "요가 7시로". */
+function isNewTime(clause: Clause): boolean {
+  const phraseText = clause.times.at(-1)?.sourceText ?? '';
+  return clause.vocabulary.references.newTime.test(phraseText) && clause.hasSignal('timeChoice');
 }
 
 function classifyEdit(clause: Clause): IntentKind | null {

@@ -32,7 +32,11 @@ export function isQuestion(clause: Clause): boolean {
 /** "Add this song to my favourites" is off topic, whereas "add buy a lamp" notes a chore. */
 export function isOffTopic(clause: Clause): boolean {
   if (!clause.hasSignal('foreignTopic') || clause.hasSignal('recordNoun')) return false;
-  return !(clause.hasSignal('chore') && isCommand(clause));
+  if (clause.hasSignal('chore') && isCommand(clause)) return false;
+  // "Add the news at 6" is a plan, whereas "schedule a taxi at 6" is an order.
+  return (
+    !hasExactTime(clause) || !clause.hasSignal('addCommand') || clause.hasSignal('calendarCommand')
+  );
 }
 
 /** A diary entry, or a report such as "I paid the gas bill". */

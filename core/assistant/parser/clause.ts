@@ -1,6 +1,7 @@
 import type { Intent } from '../intent';
 import { mergeTimeExpressions } from '../time/merge-time-expressions';
 import type { TimeExpression } from '../time/time-expression';
+
 import { applyCorrections } from './apply-corrections';
 import { listMaskedTimes, type MaskedTime, type TimesByPlaceholder } from './mask-times';
 import { applyFirstRewrite, PLACEHOLDER, removeAffixes } from './patterns';

@@ -1,4 +1,5 @@
 import { type Mood, MOODS } from '../../records/diary-entry';
+
 import type { Vocabulary } from './vocabulary';
 
 const NEUTRAL_MOOD = 3;

@@ -2,6 +2,7 @@ import type { IntentOf } from '../intent';
 import { extractTimeAnswer } from '../time/extract-times';
 import { mergeTimeExpressions } from '../time/merge-time-expressions';
 import type { TimeExpression } from '../time/time-expression';
+
 import { type Clause, getLeadMin, mergeTimes } from './clause';
 import { extractTitle } from './extract-title';
 import type { MaskedTime } from './mask-times';

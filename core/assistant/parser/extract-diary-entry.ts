@@ -1,5 +1,6 @@
 import type { IntentOf } from '../intent';
 import type { TimeExpression } from '../time/time-expression';
+
 import type { Clause } from './clause';
 import { getDateDirection } from './date-direction';
 import { detectMood } from './detect-mood';

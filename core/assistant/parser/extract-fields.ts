@@ -1,4 +1,5 @@
 import type { Intent, IntentOf } from '../intent';
+
 import type { Clause, IntentKind } from './clause';
 import { extractEvent, extractReminder, extractTask } from './extract-creation';
 import { extractDiaryEntry, extractDiaryText } from './extract-diary-entry';

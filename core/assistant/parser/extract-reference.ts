@@ -1,4 +1,5 @@
 import type { IntentOf, Target } from '../intent';
+
 import { type Clause, mergeTimes, type ParseContext } from './clause';
 import { getDateDirection } from './date-direction';
 import { listMaskedTimes, removePlaceholders } from './mask-times';
@@ -41,6 +42,7 @@ export function extractQuery(clause: Clause): IntentOf<'query'> {
   const isPast =
     topic === 'mood' ||
     topic === 'last' ||
+    recordType === 'diary' ||
     getDateDirection(clause.time) === 'past' ||
     pastQuestion.test(clause.text);
   return {

@@ -1,5 +1,6 @@
 import type { IntentOf } from '../intent';
 import { mergeTimeExpressions } from '../time/merge-time-expressions';
+
 import { type Clause, getLeadMin, mergeTimes } from './clause';
 import { extractTarget } from './extract-reference';
 import { listMaskedTimes, unmaskTimes } from './mask-times';

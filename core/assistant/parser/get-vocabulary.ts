@@ -1,4 +1,5 @@
 import type { Language } from '../../records/fields';
+
 import { detectLanguage } from './detect-language';
 import { englishVocabulary } from './en';
 import { koreanVocabulary } from './ko';

@@ -1,6 +1,7 @@
 import { minutesInDay } from 'date-fns/constants';
 
 import type { TimeExpression, TimePhrase } from '../time/time-expression';
+
 import { PLACEHOLDER, trimPunctuation } from './patterns';
 import type { Vocabulary } from './vocabulary';
 

@@ -1,7 +1,8 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseIntents } from '../../testing/parse-intents';
 import { intentSchema } from '../intent';
+
 import { parseUtterance } from './parse-utterance';
 
 describe('parseUtterance', () => {

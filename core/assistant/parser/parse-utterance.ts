@@ -1,6 +1,7 @@
 import type { Language } from '../../records/fields';
 import type { Intent } from '../intent';
 import { extractTimes } from '../time/extract-times';
+
 import { buildActions, type ParsedAction } from './build-actions';
 import { getVocabulary } from './get-vocabulary';
 import { linkRequests } from './link-requests';

@@ -1,4 +1,5 @@
 import type { Language } from '../../records/fields';
+
 import { getVocabulary } from './get-vocabulary';
 import { normalizeText } from './normalize-text';
 import { capitalizeText, collapseWhitespace } from './patterns';

@@ -2,6 +2,7 @@ import type { Mood } from '../../records/diary-entry';
 import type { Language } from '../../records/fields';
 import type { Priority } from '../../records/task';
 import type { IntentOf, RecordType } from '../intent';
+
 import type { PatternTable, Rewrites } from './patterns';
 
 /** Words that structure speech and carry no request. */
@@ -55,6 +56,8 @@ export interface EditSignals {
   deleteWord: RegExp;
   completeCommand: RegExp;
   updateCommand: RegExp;
+  /** Ends in a time, with no verb that says what to do with it. */
+  timeChoice: RegExp;
 }
 
 export interface QuestionSignals {

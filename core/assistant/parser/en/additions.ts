@@ -1,5 +1,6 @@
 import { compileEnglish, GAP, LEAD, TIME } from '../patterns';
 import type { AdditionSignals } from '../vocabulary';
+
 import {
   ALARM,
   CALENDAR,

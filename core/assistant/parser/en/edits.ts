@@ -1,5 +1,6 @@
 import { AMOUNT, compileEnglish, GAP, joinAlternatives, LEAD, TIME } from '../patterns';
 import type { EditSignals } from '../vocabulary';
+
 import {
   COLLECTION,
   CONTAINER,
@@ -57,7 +58,7 @@ export const editSignals: EditSignals = {
     `${LEAD_IN}${ITEM} ${GAP}(?<!had to )be (\\w+ly )?${DELETED}|^${I_WANT} ${GAP}${DELETED}`,
     `^(i )?(${DO_NOT}|no longer|won't) (need|want) ${GAP}(${RECORD}|${COLLECTION})`,
     `^(i )?(${DO_NOT}|no longer) need ${PRONOUN}( any ?more)?$`,
-    `^(\\S+ ){1,4}(is|has been) (off|cancell?ed|called off)( ${TIME})?$`,
+    `^(\\S+ ){0,3}\\S+?('s| is| has been) (off|cancell?ed|called off)( ${TIME})?$`,
   ),
   deleteWord: compileEnglish(`${DELETE_VERB}(?<!(n't|not|never) ${GAP})`),
   completeCommand: compileEnglish(
@@ -78,11 +79,14 @@ export const editSignals: EditSignals = {
     `^(${MARK_VERB}|raise|lower) (?!an? )${GAP}(priority|urgent|important)`,
     `^make (the|my) ${GAP}(${TIME}|${AMOUNT}) (long|longer|shorter|later|earlier|instead)$`,
     // Follow-ups with no verb of change: "no, Friday", "it's at the Crown", "that was yesterday"
-    `^(no|nope|wait|actually|sorry|oops|i meant?),? ${TIME}$|^(do |put it )?${TIME} instead`,
+    `^(no|nope|wait|actually|sorry|oops|i meant?),? ${TIME}$`,
+    `^(do |put it )?${TIME} instead`,
+    `^make (the |my )?(?!appointment|meeting)${PLAN} ${TIME}$`,
     `^(${IT_IS}|it should be)( actually)? (due )?(${TIME}|at .*)$`,
     `^${IT_IS} (not |really |very )?${URGENCY}$|^(it|that) (was|happened)( actually)? ${TIME}$`,
     `^remind me ${LEAD}( it| that| instead)?$`,
     // "The dentist moved to 4"
     `^(${PRONOUN}|(the|my) ${GAP}(${PLAN}|${RECORD})) (is now|${MOVED} to) ${TIME}`,
   ),
+  timeChoice: compileEnglish(`^${TIME}$`),
 };

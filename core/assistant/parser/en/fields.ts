@@ -1,5 +1,6 @@
 import { compileEnglish, GAP, joinAlternatives, LEAD, PLACEHOLDER, UNTIMED_GAP } from '../patterns';
 import type { FieldVocabulary } from '../vocabulary';
+
 import { ALARM, CALENDAR, DIARY, EVENT, LIST, REMINDER, TASK } from './words';
 
 const NOTIFICATION = `(${REMINDER}|${ALARM}|alert|notification)`;

@@ -1,5 +1,6 @@
 import { compileEnglish, GAP, joinAlternatives, TIME } from '../patterns';
 import type { ForeignSignals } from '../vocabulary';
+
 import {
   AMBIGUOUS_CHORE_VERB,
   CALENDAR,

@@ -1,4 +1,5 @@
 import type { Vocabulary } from '../vocabulary';
+
 import { additionSignals } from './additions';
 import { diary } from './diary';
 import { editSignals } from './edits';

@@ -1,5 +1,6 @@
 import { compileEnglish } from '../patterns';
 import type { KeywordVocabulary } from '../vocabulary';
+
 import { COLLECTION, DELETE_VERB, DIARY, LIST, MOVE_VERB, QUESTION_WORD, RECORD } from './words';
 
 export const keywords: KeywordVocabulary = {

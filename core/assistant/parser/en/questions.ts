@@ -1,5 +1,6 @@
 import { compileEnglish, GAP, TIME } from '../patterns';
 import type { QuestionSignals } from '../vocabulary';
+
 import {
   ALARM,
   CALENDAR,
@@ -59,7 +60,7 @@ export const questionSignals: QuestionSignals = {
     `(i|we)('ve)? (have|got|have got)( on| going on| left| next)?(${FOR_TIME})?$`,
     '(i|we) (have|got) (anything|something|plans|time|a lot|much)|(my|any) plans?',
     `(have|got|anything|something|else|what|${WHAT_IS})( \\w+)? ${ARRANGED}`,
-    `(${WHAT_IS}|anything|something)( (on|up|next|left|happening|going( on)?))?${FOR_TIME}$`,
+    `(${WHAT_IS}|anything|something)( (on|up|first|next|left|happening|going( on)?))?${FOR_TIME}$`,
     `^${WHAT_IS} (next|left|urgent|the plan)|^((what|how|tell me) about |show me )?${TIME}$`,
     `my (day|week|weekend|month|morning|afternoon|evening|${TIME})|${TIME} look(ing)?`,
     // Free time

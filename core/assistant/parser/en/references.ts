@@ -1,5 +1,6 @@
 import { compileEnglish, GAP, PLACEHOLDER, TIME } from '../patterns';
 import type { ReferenceVocabulary } from '../vocabulary';
+
 import { COLLECTION, DELETE_VERB, IT_IS, MOVE_VERB, RECORD, REMINDER } from './words';
 
 const VALUE = '(?<value>.+)';

@@ -1,5 +1,6 @@
 import { compileEnglish, GAP, joinAlternatives, TIME, UNTIMED_GAP } from '../patterns';
 import type { SpeechVocabulary } from '../vocabulary';
+
 import {
   CALENDAR,
   COLLECTION,
@@ -26,6 +27,7 @@ const REPLACEMENT = "(i meant?|(let's )?make (it|that)|(or )?rather)";
 /** A remark that names the plan which a later "it" refers to: "the vet called, …". */
 const PLAN_REMARK = `^(?!remind|add|set)${UNTIMED_GAP}(?<plan>${PLAN})\\b${UNTIMED_GAP}(,| so)`;
 const EDIT_AFTER_REMARK = compileEnglish(`${PLAN_REMARK} (?<verb>${MOVE_VERB}|${DELETE_VERB}) it`);
+const REMOVAL_AFTER_REMARK = compileEnglish(`${PLAN_REMARK} take it (off|out)`);
 const NEW_TIME_AFTER_REMARK = compileEnglish(
   `${PLAN_REMARK} it('s| is) (now|moved to)(?= ${TIME})`,
 );
@@ -56,7 +58,8 @@ export const speech: SpeechVocabulary = {
     `^(no(?! more| need| reminder)|nope|wait|actually|sorry|oops)(?!,? ${TIME}$)`,
     // "I need to cancel the dentist" is a request, whereas "I need to move house" is a task
     `^${INTENTION}(?= ${EDIT_VERB} ${GAP}\\b(${ITEM}|it|that)\\b)`,
-    `^${INTENTION}(?= (schedule|hear|see (my|what|if)|check my|go over|get ${GAP}${CALENDAR})\\b)`,
+    `^${INTENTION}(?= (schedule|hear|see (my|what|if)|check my|go over)\\b)`,
+    `^${INTENTION}(?= do ${TIME} instead| get ${GAP}${CALENDAR})`,
     '(?<!say )(please|thanks|thank you|for me|if you (can|could)|will you|as well)$',
     `(?<=, )(ok|okay|${WAKE_WORD})$`,
   ),
@@ -67,6 +70,7 @@ export const speech: SpeechVocabulary = {
   ),
   reorderings: [
     [EDIT_AFTER_REMARK, '$<verb> $<plan>'],
+    [REMOVAL_AFTER_REMARK, 'remove $<plan>'],
     [NEW_TIME_AFTER_REMARK, 'move $<plan> to'],
     [EDIT_AFTER_COMMENT, '$<edit>'],
   ],

@@ -1,5 +1,6 @@
 import { compileEnglish, GAP, joinAlternatives, TIME } from '../patterns';
 import type { StatementSignals } from '../vocabulary';
+
 import {
   CALENDAR,
   CHORE_VERB,
@@ -27,7 +28,7 @@ const PAST_VERB = joinAlternatives(IRREGULAR_PAST, REGULAR_PAST);
 const PAST_CHORE_VERB = joinAlternatives(
   'finished|completed|did|done with|bought|paid|renewed|returned|submitted|fixed|collected|sent',
   'picked up|dropped off|took|called|emailed|texted|booked|ordered|washed|watered|fed|cleaned',
-  'printed|signed|filed|mailed|posted|packed|reviewed|replied to',
+  'printed|signed|filed|mailed|posted|packed|reviewed|replied to|phoned',
 );
 const CHORE_STATE = '(done|finished|completed?|paid|sorted|booked|sent|fixed)';
 const DAY_ADJECTIVE = '(an?|another|\\w+ing|good|great|bad|long|rough|busy|quiet|normal)';
@@ -63,6 +64,7 @@ export const statementSignals: StatementSignals = {
   choreReport: compileEnglish(
     `^(i('ve|'m| have| am)? )?((just|already) )?${PAST_CHORE_VERB}( (?!and |but )${WORD}){1,5}$`,
     `^(${WORD} ){1,4}(is|are) (all )?${CHORE_STATE}( now)?$|^(${WORD} ){1,3}done$`,
+    `^i've (just )?(?!cancel|mov|delet|remov)\\w+ed (the|my)( ${WORD}){1,3}$`,
   ),
   pastTense: compileEnglish(
     PAST_VERB,

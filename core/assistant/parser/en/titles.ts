@@ -1,5 +1,6 @@
 import { compileEnglish, GAP, joinAlternatives, TIME } from '../patterns';
 import type { TitleVocabulary } from '../vocabulary';
+
 import {
   ALARM,
   CONTAINER,

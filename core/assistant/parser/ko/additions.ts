@@ -1,5 +1,6 @@
 import { AMOUNT, compileKorean, GAP, LEAD, TIME } from '../patterns';
 import type { AdditionSignals } from '../vocabulary';
+
 import {
   ADD_VERB,
   ALARM,

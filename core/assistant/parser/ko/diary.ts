@@ -1,5 +1,6 @@
 import { compileKorean, joinAlternatives, TIME } from '../patterns';
 import type { DiaryVocabulary } from '../vocabulary';
+
 import { PAST, WORD_START } from './words';
 
 const VERY = '(너무|정말|진짜|엄청)';

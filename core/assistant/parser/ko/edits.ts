@@ -1,5 +1,6 @@
 import { AMOUNT, compileKorean, GAP, LEAD, PLACEHOLDER, TIME } from '../patterns';
 import type { EditSignals } from '../vocabulary';
+
 import {
   ALARM,
   CALENDAR,
@@ -46,7 +47,7 @@ export const editSignals: EditSignals = {
     // "우선순위 높여줘", "급한 걸로 해줘", "그건 안 급해"
     `(순위|중요도)${GAP}((올려|높여|낮춰|내려|(으로|게) 해)${REQUEST}|설정${DO_REQUEST}|으로$)`,
     `(급한|중요한|긴급) (걸|거|일|것으|으)로 (해${REQUEST}|표시${DO_REQUEST}|${CHANGE_VERB})`,
-    `^(안 )?(급해|중요해)요? ${PRONOUN}$`,
+    `^(안 )?((급해|중요해)요?|(급한|중요한) (거|일이)야) ${PRONOUN}$`,
     // Follow-ups with no verb of change: "아니 4시", "4시로 하자", "장소는 홍대야"
     `^(미안|아니)\\S?,? ${TIME}( (으?로|이?야))?$|^${PRONOUN} ${TIME} (일이야|일이었어|였어|이?야)$`,
     `(^|^${PRONOUN} |${FIELD}[은을]? )${PLACEHOLDER}( 으?로)? (해${REQUEST}|하자$|할게$)`,
@@ -54,5 +55,8 @@ export const editSignals: EditSignals = {
     `^(${PRONOUN} |알림[은을]? )?${LEAD} (미리 )?(알려|알림|해)`,
     // "치과 4시로 바뀌었어"
     `${PLAN}${GAP}${TIME}( 으?로)? ${MOVED}`,
+  ),
+  timeChoice: compileKorean(
+    `${TIME}( (해${REQUEST}|하자|할게|할 수 있\\S+|가능\\S+))?$(?<!${ALARM}${GAP})`,
   ),
 };

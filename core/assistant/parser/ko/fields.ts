@@ -1,5 +1,6 @@
 import { compileKorean, LEAD, TIME } from '../patterns';
 import type { FieldVocabulary } from '../vocabulary';
+
 import {
   ALARM,
   CALENDAR,
@@ -41,7 +42,7 @@ export const fields: FieldVocabulary = {
     ['diary', compileKorean(DIARY)],
     ['reminder', compileKorean(REMINDER, ALARM)],
     ['task', TASK_PATTERN],
-    ['event', compileKorean(EVENT, CALENDAR, '약속|예약')],
+    ['event', compileKorean(EVENT, CALENDAR, '약속')],
   ],
   priorities: [
     ['low', LOW_PRIORITY_PATTERN],

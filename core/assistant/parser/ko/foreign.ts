@@ -1,5 +1,6 @@
 import { compileKorean, GAP, joinAlternatives, TIME } from '../patterns';
 import type { ForeignSignals } from '../vocabulary';
+
 import { ADD_VERB, MUST, PLAN, UNTIMED, WORD_END, WORD_START } from './words';
 
 const CITY = '(서울|부산|인천|대구|대전|광주|울산|제주)';
@@ -36,7 +37,8 @@ export const foreignSignals: ForeignSignals = {
   foreignCommand: compileKorean(
     // Any request that no command of Doran's matched
     '(줘요?|줄래요?|주라|주겠니|줄 수 있[가-힣]+|[세셔]요|시오|바랍니다|[합읍갑봅십]시다)$',
-    `(해라|하렴|[아어해]\\s봐|해봐|조용히|[가-힣]{2}${NOT_IMPERATIVE}해)$`,
+    '(해라|하렴|[아어해]\\s봐|해봐|조용히)$',
+    `[가-힣]{2}${NOT_IMPERATIVE}해$(?<!(너무|정말|진짜)\\s\\S{1,6})`,
     `${WORD_START}(틀어|켜|꺼|열어|닫아|불러|찾아|보내|멈춰|시켜|바꿔|돌려)[봐라]?$`,
     `${WORD_START}(올려|내려|줄여|높여|낮춰)[봐라]?$|(한테|에게)${GAP}다고 (해|전해)$`,
     '(재생|검색|주문|실행|정지|중지|음소거|추천|설명|계산|번역|작동|전송|설정)해?$',

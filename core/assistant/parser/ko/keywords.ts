@@ -1,5 +1,6 @@
 import { compileKorean, GAP, joinAlternatives } from '../patterns';
 import type { KeywordVocabulary } from '../vocabulary';
+
 import { DIARY, PAST, PLAN, PRONOUN, RECORD, WORD_END, WORD_START } from './words';
 
 const PARTICLE = '(에서|에게|한테|이랑|하고|까지|부터|으로|에는|[은는이가을를에의도로와과랑만좀])';
@@ -10,7 +11,7 @@ const STOP_NOUN = joinAlternatives(
   `${RECORD}|${DIARY}|약속|예약|계획|항목|기록|내용|얘기|이야기`,
   '시간|날짜|요일|기한|마감|장소|위치|우선 순위|중요도|기분|감정|컨디션|여유|하루|[날때일개번시]',
   `${PRONOUN}|우리|거기|그게|[나내저제그이거것걸게건적지수중전후뒤앞상]`,
-  '모든|모두|전부|전체|혹시|다른|별다른|자세히|[다싹좀쭉또더안빈]',
+  '모든|모두|전부|전체|혹시|다른|별다른|자세히|[다싹좀쭉또더안못빈첫]',
   '다음|지난|방금|아까|현재|지금|마지막|최근|요즘|벌써|이미|아직|이후',
 );
 
@@ -34,7 +35,7 @@ export const keywords: KeywordVocabulary = {
     `^${GAP}([온간한된]대|니까|[아어해파]서|는데),?\\s(?=${GAP}${PLAN})`,
     `${WORD_START}${STOP_NOUN}들?${PARTICLE}{0,2}${COPULA}?${WORD_END}`,
     `${WORD_START}(${STOP_STEM}[가-힣]*|${PARTICLE})${WORD_END}`,
-    `${WORD_START}([들인해한할간본쓴온]|하[는지니나]|가[는지니야]|먹은)${WORD_END}`,
+    `${WORD_START}([들인야해한할간갈본쓴온]|같[아다]|하[는지니나]|가[는지니야]|먹은)${WORD_END}`,
   ),
   rewrites: [
     // 회식일정 → 회식

@@ -1,5 +1,6 @@
 import { compileKorean, GAP, joinAlternatives, TIME } from '../patterns';
 import type { QuestionSignals } from '../vocabulary';
+
 import {
   ALARM,
   DIARY,
@@ -70,6 +71,6 @@ export const questionSignals: QuestionSignals = {
     `${WORD_START}(내가|나|제가) ${GAP}${PAST}|(내|${TIME}|요즘|최근)${GAP}(기분|감정|컨디션)`,
     // One plan: "치과 언제야", "회고 금요일 맞아"
     `${PLAN}|기로 [한했]|[가-힣] ${TIME}( [이가])? 맞`,
-    '^(\\S+\\s){1,2}(언제(야|지|예요|였지|더라)|몇 시(였지|더라))$',
+    '^(\\S+\\s){1,2}(언제(야|지|예요|였지|더라)|(몇 시|어디)(였지|더라))$',
   ),
 };

@@ -1,5 +1,6 @@
 import { compileKorean, GAP, PLACEHOLDER } from '../patterns';
 import type { ReferenceVocabulary } from '../vocabulary';
+
 import { CALENDAR, LIST, PAST, PLAN, PRONOUN, RECORD, WORD_START } from './words';
 
 const TARGET = `^(?<target>${GAP})`;

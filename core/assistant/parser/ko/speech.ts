@@ -1,5 +1,6 @@
 import { compileKorean, joinAlternatives, TIME } from '../patterns';
 import type { SpeechVocabulary } from '../vocabulary';
+
 import { PAST, PRONOUN, WORD_END, WORD_START } from './words';
 
 const WAKE_WORD = '(헤이 )?(도란아?|시리야|올리야?|알렉사|빅스비|비서야)';
@@ -31,8 +32,8 @@ const CLAUSE_BOUNDARY = joinAlternatives(
 export const speech: SpeechVocabulary = {
   filler: new RegExp(`${WORD_START}${HESITATION}${WORD_END}[,.…]*`, 'g'),
   padding: compileKorean(
-    `^(${WAKE_WORD}|안녕|야|아|참|맞다|응|그래|오케이|고마워|있잖아|혹시|제발|그냥|좀)${WORD_END}`,
-    `^(그리고|그 다음에?|그럼|그러면|근데|그런데|또|일단|이제)${WORD_END}`,
+    `^(${WAKE_WORD}|안녕|야|아|앗|참|맞다|응|그래|오케이|고마워|있잖아|혹시|제발|그냥|좀)${WORD_END}`,
+    `^(그리고|그 다음에?|그럼|그러면|근데|그런데|또|일단|이제|좋은 아침)${WORD_END}`,
     // Kept before a time alone, where it marks a follow-up: "아니 4시"
     `^(아니[야다요]?|잠깐만?)${WORD_END}(?!,? ${TIME}( 으?로)?$)`,
     `\\s(${WAKE_WORD}|고마워|제발|그리고|좀)$`,

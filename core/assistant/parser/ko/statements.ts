@@ -1,5 +1,6 @@
 import { compileKorean, GAP, joinAlternatives, TIME } from '../patterns';
 import type { StatementSignals } from '../vocabulary';
+
 import { DIARY, MUST, PAST, PLAN, RECORD, WORD_END, WORD_START } from './words';
 
 const CHORE = joinAlternatives(

@@ -1,5 +1,6 @@
 import { compileKorean, TIME } from '../patterns';
 import type { TitleVocabulary } from '../vocabulary';
+
 import {
   ADD_VERB,
   ALARM,
@@ -60,9 +61,9 @@ export const titles: TitleVocabulary = {
   ),
   affix: compileKorean(
     // The command
-    `(이?라고 )?${ADD_VERB}|(?!(예약|계획|작성|준비)(하기)?$)${MAKE_VERB}`,
+    `(이?라고 )?${ADD_VERB}|(?!(예약|계획|작성|준비)(하기|해야.*)?$)${MAKE_VERB}`,
     `(리마인드|상기|기억)${DO_REQUEST}|(${TELL_VERB}|깨워|울려|띄워|(?<=알림 )보내)${REQUEST}`,
-    `${WORD_START}(해${REQUEST}|(줘|주세요|부탁해요?)$)| (잊지|까먹지) (마|말기|말자)$`,
+    `${WORD_START}(해${REQUEST}|(줘|주세요|부탁해요?)$)| (잊지|까먹지) (마|말기|말자|말아야지?)$`,
     // The record's name
     `^(새 )?(${TASK}|${EVENT})( (추가|등록)( 해 줘)?${WORD_END}|(?=:))|^(새 )?${TASK}\\s`,
     `((새|새로운|반복) )?(${EVENT}|${REMINDER}|${ALARM}|${TASK})(이|도|으로)?$`,
