@@ -1,3 +1,4 @@
+import type { Mood } from '../../records/diary-entry';
 import type { CalendarEvent } from '../../records/event';
 import type { Instant, LocalDate } from '../../records/fields';
 import type { ActionRef, RecordChange } from '../../records/message';
@@ -56,7 +57,7 @@ export type Answer = { kind: 'answer'; records: TypedRecord[] } & (
     }
   | { topic: 'freeSlots'; range: DateRange; hours: TimeSlot | null; slots: TimeSlot[] }
   | { topic: 'freeDays'; range: DateRange; dates: LocalDate[] }
-  | { topic: 'mood'; range: DateRange; moods: number[] }
+  | { topic: 'mood'; range: DateRange; moods: Mood[] }
 );
 export type AnswerOf<T extends Answer['topic']> = Extract<Answer, { topic: T }>;
 

@@ -19,7 +19,7 @@ import {
 import type { IntentOf } from '../intent';
 import { mergeTimeExpressions } from '../time/merge-time-expressions';
 import { resolveTimeExpression } from '../time/resolve-time-expression';
-import type { ResolvedTime, TimeResolution } from '../time/time-resolution';
+import type { TimeResolution } from '../time/time-resolution';
 
 import { getTimeContext, type PlanContext } from './plan-context';
 
@@ -50,7 +50,7 @@ function moveEvent(event: EventTiming, start: Instant, timeZone: string): EventT
   return buildAllDayTiming({ startDate, endDate }, timeZone);
 }
 
-function toResolvedTime(timing: EventTiming): ResolvedTime {
+function toResolvedTime(timing: EventTiming): TimeResolution {
   return { status: 'resolved', timing, hasEnd: true };
 }
 
