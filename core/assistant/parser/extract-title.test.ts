@@ -9,6 +9,7 @@ describe('extractTitle', () => {
     ['Remind me that I have to call the bank at 3', 'Call the bank'],
     ['Add "call the landlord" to my tasks', 'Call the landlord'],
     ['내일 오후 두 시에 팀 미팅 일정을 등록해 주세요', '팀 미팅'],
+    ['어 그러니까 내일 3시 치과', '치과'],
     ['아빠 생신은 4월 9일이야', '아빠 생신'],
     ['일정 추가해줘 내일 세시 치과', '치과'],
   ])('removes the command and the time from "%s"', (text, title) => {

@@ -1,7 +1,7 @@
 import { parseIntents } from '../../testing/parse-intents';
 
 describe('extractUpdate', () => {
-  it.each(['Make it 4pm', 'sorry I meant 4:00', '4시로', '아니 4시'])(
+  it.each(['Make it 4pm', 'sorry I meant 4:00', 'can we do 4:30 instead', '4시로', '아니 4시'])(
     'applies "%s" to the record last discussed',
     (text) => {
       expect(parseIntents(text)).toMatchObject([

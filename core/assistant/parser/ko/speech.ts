@@ -33,7 +33,7 @@ export const speech: SpeechVocabulary = {
   filler: new RegExp(`${WORD_START}${HESITATION}${WORD_END}[,.…]*`, 'g'),
   padding: compileKorean(
     `^(${WAKE_WORD}|안녕|야|아|앗|참|맞다|응|그래|오케이|고마워|있잖아|혹시|제발|그냥|좀)${WORD_END}`,
-    `^(그리고|그 다음에?|그럼|그러면|근데|그런데|또|일단|이제|좋은 아침)${WORD_END}`,
+    `^(그리고|그 다음에?|그럼|그러면|그러니까|그니까|근데|그런데|또|일단|이제|좋은 아침)${WORD_END}`,
     // Kept before a time alone, where it marks a follow-up: "아니 4시"
     `^(아니[야다요]?|잠깐만?)${WORD_END}(?!,? ${TIME}( 으?로)?$)`,
     `\\s(${WAKE_WORD}|고마워|제발|그리고|좀)$`,
