@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { callFunction, createTestUser, listRecords, type TestUser } from '../dev/testing/test-user';
+
 import { getButton, openApp } from './support/app';
 import { typeMessage } from './support/chat';
 import { expect, test } from './support/fixtures';

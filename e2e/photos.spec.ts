@@ -6,6 +6,7 @@ import { buildDiaryEntry } from '@core/testing/builders';
 
 import { seedPhoto } from '../dev/seed/media';
 import { createTestUser, seedRecords, type TestUser } from '../dev/testing/test-user';
+
 import { getButton, openApp, openTab, setOffline } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getImage, listMediaPaths, pickPhotos } from './support/media';

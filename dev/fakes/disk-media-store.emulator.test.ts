@@ -1,4 +1,5 @@
 import { defineMediaStoreContract } from '../testing/media-store-contract';
+
 import { diskMediaStore } from './disk-media-store';
 
 defineMediaStoreContract(() => diskMediaStore);

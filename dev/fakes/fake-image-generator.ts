@@ -1,4 +1,5 @@
 import type { ImageGenerator } from '../../functions/src/media/image-generator';
+
 import { renderIllustration } from './illustration/render-illustration';
 
 const SAMPLE_MARK = `<rect x="40" y="40" width="330" height="72" rx="36" opacity="0.45"/>

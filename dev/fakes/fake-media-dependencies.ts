@@ -1,5 +1,6 @@
 import type { MediaDependencies } from '../../functions/src/media/media-dependencies';
 import { emulatorDependencies } from '../admin-app';
+
 import { diskMediaStore } from './disk-media-store';
 import { fakeImageGenerator } from './fake-image-generator';
 import { fakePromptModerator } from './fake-prompt-moderator';

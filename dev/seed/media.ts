@@ -8,6 +8,7 @@ import { diskMediaStore } from '../fakes/disk-media-store';
 import { fakeMediaDependencies } from '../fakes/fake-media-dependencies';
 import { renderIllustration } from '../fakes/illustration/render-illustration';
 import type { TestUser } from '../testing/test-user';
+
 import type { SeedContext } from './seed-context';
 
 const IMAGE_PROMPTS = [

@@ -9,6 +9,7 @@ import which from 'which';
 
 import type { S3Config } from '../../functions/src/media/s3-media-store';
 import { LOOPBACK_HOST } from '../emulator-config';
+
 import { startLoopbackServer } from './loopback-server';
 
 const STARTUP_TIMEOUT_MS = 45_000;

@@ -1,5 +1,8 @@
 import type { FileStore } from '@/services/files/file-store';
 
+/** Lets `moveFile` remove a source file that belongs to either store. */
+const deletersByUri = new Map<string, () => Promise<void>>();
+
 async function fetchBlob(url: string, init?: RequestInit): Promise<Blob> {
   const response = await fetch(url, init);
   if (!response.ok) throw new Error(`Request returned status ${response.status}`);
@@ -18,16 +21,24 @@ export function createWebFileStore(cacheName: string): FileStore {
     await cache.put(`/${path}`, new Response(await fetchBlob(url)));
   }
 
+  async function deleteFile(path: string): Promise<void> {
+    const cache = await caches.open(cacheName);
+    await cache.delete(`/${path}`);
+  }
+
   return {
-    moveFile: copyFromUrl,
+    deleteFile,
     downloadFile: copyFromUrl,
+    async moveFile(sourceUri, path) {
+      await copyFromUrl(sourceUri, path);
+      await deletersByUri.get(sourceUri)?.();
+    },
     async getFileInfo(path) {
       const blob = await readBlob(path);
-      return blob ? { uri: URL.createObjectURL(blob), sizeBytes: blob.size } : null;
-    },
-    async deleteFile(path) {
-      const cache = await caches.open(cacheName);
-      await cache.delete(`/${path}`);
+      if (!blob) return null;
+      const uri = URL.createObjectURL(blob);
+      deletersByUri.set(uri, () => deleteFile(path));
+      return { uri, sizeBytes: blob.size };
     },
     async deleteDirectory(path) {
       const cache = await caches.open(cacheName);

@@ -60,7 +60,7 @@ defineScreenshots('image studio', async ({ page, language, t, captureScreen }) =
   await page.getByText(t('images.failures.limitReached.title')).waitFor();
   await captureScreen('images-limit', { isMain: true });
 
-  await getButton(page, t('common.dismiss')).click();
+  await getButton(page, t('common.close')).click();
   await setOffline(page, true);
   await captureScreen('images-offline');
 });

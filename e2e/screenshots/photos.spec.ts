@@ -48,7 +48,7 @@ defineScreenshots('diary photos', async ({ page, language, t, captureScreen }) =
   );
   await getImage(page, t('photos.photo', { position: 10, total: 10 })).waitFor();
   await getButton(page, t('photos.add')).click();
-  await page.getByText(t('photos.limitReached')).waitFor();
+  await page.getByText(t('photos.limitReached', { maxCount: 10 })).waitFor();
   await captureScreen('photos-limit');
 
   await getButton(page, t('common.save')).click();

@@ -9,6 +9,7 @@ import { TEST_TIME_ZONE } from '@core/testing/builders';
 
 import { getMediaPath } from '../../dev/fakes/disk-media-store';
 import { seedRecords, type TestUser } from '../../dev/testing/test-user';
+
 import { getButton } from './app';
 
 export function getImage(page: Page, name: string): Locator {

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { clamp } from 'react-native-reanimated';
 import { z } from 'zod';
 
 import { PhotoThumbnails } from '@/components/photos/photo-thumbnails';
@@ -25,7 +24,7 @@ export function PhotoViewerScreen(): ReactElement {
   const [isZoomedByIndex, setIsZoomedByIndex] = useState<Record<number, boolean>>({});
   const photoKeys = params.keys.split(',', MAX_PHOTO_COUNT);
   const total = photoKeys.length;
-  const selectedIndex = clamp(pageIndex, 0, total - 1);
+  const selectedIndex = Math.min(Math.max(pageIndex, 0), total - 1);
 
   function showPhoto(index: number): void {
     setPageIndex(index);

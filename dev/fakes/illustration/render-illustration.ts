@@ -2,6 +2,7 @@ import { renderAsync } from '@resvg/resvg-js';
 import { join } from 'node:path';
 
 import { PROJECT_ROOT } from '../../project-root';
+
 import { CANVAS_SIZE, createRandomGenerator, type RandomGenerator } from './canvas';
 import { PALETTES } from './palettes';
 import { SCENES } from './scenes';

@@ -4,6 +4,7 @@ import { buildDiaryEntry } from '@core/testing/builders';
 
 import { diskMediaStore } from '../../../dev/fakes/disk-media-store';
 import { createTestUser, seedRecords, type TestUser } from '../../../dev/testing/test-user';
+
 import { deleteUnusedMedia } from './delete-unused-media';
 
 const mediaStore = { ...diskMediaStore, delete: jest.fn() };

@@ -15,6 +15,7 @@ import {
   type TestUser,
 } from '../../../dev/testing/test-user';
 import { getDeletedUserRef } from '../common/deleted-users';
+
 import { generateImage } from './generate-image';
 import type { MediaDependencies } from './media-dependencies';
 

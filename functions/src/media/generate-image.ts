@@ -9,6 +9,7 @@ import type { UsageDay } from '@core/records/usage-day';
 
 import { releaseQuota, reserveQuota } from '../common/quota';
 import { UserRepository } from '../common/repository';
+
 import type { GenerationResult, ImageFile } from './image-generator';
 import type { MediaDependencies } from './media-dependencies';
 

@@ -5,6 +5,7 @@ import {
   type LoopbackServer,
   startLoopbackServer,
 } from '../../../dev/testing/loopback-server';
+
 import { createHttpImageGenerator } from './http-image-generator';
 import type { GenerationResult } from './image-generator';
 

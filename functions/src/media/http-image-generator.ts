@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { ModelServerConfig } from '../model/http-language-model';
 import { postModelRequest } from '../model/post-model-request';
+
 import type { GenerationResult, ImageFile, ImageGenerator } from './image-generator';
 
 // Leaves time within GENERATE_IMAGE_TIMEOUT_SEC to moderate, store the image or release the quota.

@@ -8,6 +8,7 @@ import {
 } from '@core/api/media';
 
 import { defineUserCallable } from '../common/callable';
+
 import { deleteUnusedMedia } from './delete-unused-media';
 import { generateImage } from './generate-image';
 import type { MediaDependencies } from './media-dependencies';

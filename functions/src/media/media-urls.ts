@@ -6,6 +6,7 @@ import { type ParsedMediaKey, parseMediaKey } from '@core/records/media-key';
 
 import { reserveQuota } from '../common/quota';
 import { UserRepository } from '../common/repository';
+
 import type { MediaDependencies } from './media-dependencies';
 
 // Three hours of audio take about 45 MB.

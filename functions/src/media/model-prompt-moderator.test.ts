@@ -1,5 +1,6 @@
 import { type LoopbackServer, startLoopbackServer } from '../../../dev/testing/loopback-server';
 import { createHttpLanguageModel } from '../model/http-language-model';
+
 import { createModelPromptModerator } from './model-prompt-moderator';
 
 jest.mock('firebase-functions/logger', () => ({ warn: jest.fn() }));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { LanguageModel } from '../model/language-model';
+
 import type { PromptModerator } from './prompt-moderator';
 
 const TIMEOUT_MS = 20_000;

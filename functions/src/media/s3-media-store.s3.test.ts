@@ -1,5 +1,6 @@
 import { defineMediaStoreContract } from '../../../dev/testing/media-store-contract';
 import { type SeaweedServer, startSeaweedServer } from '../../../dev/testing/seaweedfs-server';
+
 import { createS3MediaStore } from './s3-media-store';
 
 let server: SeaweedServer;

@@ -3,6 +3,7 @@ import {
   type LoopbackServer,
   startLoopbackServer,
 } from '../../../dev/testing/loopback-server';
+
 import type { MediaStore } from './media-store';
 import { createS3MediaStore } from './s3-media-store';
 

@@ -23,7 +23,7 @@ export function ImageFailureBanner({
   const { isRetryable, ...appearance } = IMAGE_FAILURES[request.status];
   const action = isRetryable
     ? { label: t('common.retry'), onPress: () => onRetry(request.prompt) }
-    : { label: t('common.dismiss'), onPress: () => dispatch(imageRequestRemoved(request.imageId)) };
+    : { label: t('common.close'), onPress: () => dispatch(imageRequestRemoved(request.imageId)) };
   return (
     <Banner
       {...appearance}

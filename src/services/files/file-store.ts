@@ -24,6 +24,6 @@ export interface FileStore {
   deleteDirectory(path: string): Promise<void>;
   /** PUTs the file. Rejects unless the response is 2xx. */
   uploadFile(path: string, options: UploadOptions): Promise<void>;
-  /** Rejects unless the whole of a 2xx response arrives, and then leaves nothing at `path`. */
+  /** Rejects, and writes nothing to `path`, unless the whole of a 2xx response arrives. */
   downloadFile(url: string, path: string): Promise<void>;
 }

@@ -3,6 +3,7 @@ import { TEST_NOW, TEST_USER_ID } from '@core/testing/builders';
 import { selectRecord } from '../record-selectors';
 import { InMemoryFileStore } from '../testing/in-memory-file-store';
 import { createTestStore, type TestStore } from '../testing/test-store';
+
 import { deleteImage, requestImage, saveImageToLibrary } from './image-thunks';
 import { selectImageRequestStatus } from './images-slice';
 

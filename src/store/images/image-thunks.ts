@@ -8,6 +8,7 @@ import { loadMediaUri } from '../media/load-media-uri';
 import { enqueueMutations } from '../queue/queue-thunks';
 import { selectIsOnline } from '../session-slice';
 import type { AppThunk } from '../types';
+
 import {
   type ImageFailure,
   imageRequestChanged,

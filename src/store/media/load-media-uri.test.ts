@@ -1,5 +1,6 @@
 import { InMemoryFileStore } from '../testing/in-memory-file-store';
 import { createTestStore, type TestStore } from '../testing/test-store';
+
 import { loadMediaUri } from './load-media-uri';
 
 let call: jest.Mock;

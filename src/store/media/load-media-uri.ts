@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 
 import { selectIsOnline } from '../session-slice';
 import type { AppThunk } from '../types';
+
 import { MediaDownloader } from './media-downloader';
 
 const getDownloader = weakMapMemoize((services: Services) => new MediaDownloader(services));

@@ -1,5 +1,6 @@
 import { InMemoryFileStore } from '../testing/in-memory-file-store';
 import { createTestStore, type TestStore } from '../testing/test-store';
+
 import { uploadMedia } from './upload-media';
 
 const KEY = 'users/user-1/photos/a.jpg';

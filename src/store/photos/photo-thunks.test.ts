@@ -9,6 +9,7 @@ import { buildDiaryEntry } from '@core/testing/builders';
 import { enqueueMutations } from '../queue/queue-thunks';
 import { InMemoryFileStore } from '../testing/in-memory-file-store';
 import { createTestStore, type TestStore } from '../testing/test-store';
+
 import { attachPhoto, deleteLocalPhoto, uploadPhoto } from './photo-thunks';
 import { draftPhotosDiscarded } from './photos-slice';
 

@@ -2,6 +2,7 @@ import { buildMediaKey } from '@core/records/media-key';
 
 import { uploadMedia } from '../media/upload-media';
 import type { AppThunk } from '../types';
+
 import { localPhotoRemoved, photoAttached } from './photos-slice';
 
 /** Stores a picked photo on the device and returns its key, or null if it cannot be read or stored. */
