@@ -10,6 +10,7 @@ import {
 } from '@core/testing/builders';
 
 import { createTestUser, listRecords, seedRecords, type TestUser } from '../dev/testing/test-user';
+
 import { getButton, openApp, openTab, setOffline } from './support/app';
 import { pickDateTime } from './support/calendar';
 import { expect, test } from './support/fixtures';
@@ -145,7 +146,7 @@ test('the Day view opens from the cache after a cold start offline', async ({ pa
   await expect(getSection(page, 'Diary')).toContainText('I walked by the river.');
 });
 
-test('a day that is not cached says so offline', async ({ page }) => {
+test('a day that is not cached says so until the phone is back online', async ({ page }) => {
   await openApp(page, user);
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('assistantName'));
   await setOffline(page, true);
@@ -153,4 +154,6 @@ test('a day that is not cached says so offline', async ({ page }) => {
   await page.goto('/calendar?date=2020-01-01');
 
   await expect(page.getByRole('heading', { name: 'Not available offline' })).toBeVisible();
+  await setOffline(page, false);
+  await expect(page.getByRole('heading', { name: 'Nothing on this day' })).toBeVisible();
 });

@@ -1,9 +1,9 @@
+import { createFirestoreRecordGateway } from '@/services/records/firestore-record-gateway';
+import type { RecordGateway } from '@/services/records/record-gateway';
 import { buildOpenTasksQuery } from '@core/queries/tasks';
 import { buildCreateMutation, buildUpdateMutation, type Mutation } from '@core/records/mutation';
 import type { Task } from '@core/records/task';
 import { buildEvent, buildTask, TEST_USER_ID } from '@core/testing/builders';
-import { createFirestoreRecordGateway } from '@/services/records/firestore-record-gateway';
-import type { RecordGateway } from '@/services/records/record-gateway';
 
 import {
   connectAs,

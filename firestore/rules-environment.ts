@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
-
 import {
   initializeTestEnvironment,
   type RulesTestContext,
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
+import { readFileSync } from 'node:fs';
 
 import { type CollectionName, getCollectionPath, type RecordOf } from '@core/records/collections';
 import { buildNewMeeting } from '@core/records/meeting';

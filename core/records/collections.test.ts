@@ -1,4 +1,5 @@
 import { buildEvent, buildReminder, buildTask } from '../testing/builders';
+
 import { getCollectionPath, parseRecord } from './collections';
 
 it.each([

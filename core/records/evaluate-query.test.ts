@@ -1,4 +1,5 @@
 import { buildTask } from '../testing/builders';
+
 import { compareValues, evaluateQuery } from './evaluate-query';
 import type { RecordQuery } from './record-query';
 

@@ -1,4 +1,5 @@
 import { buildEvent, buildTask } from '../testing/builders';
+
 import { applyMutation, buildCreateMutation, buildUpdateMutation, hasEffect } from './mutation';
 
 const task = buildTask({ title: 'Report', searchTokens: ['report'] });

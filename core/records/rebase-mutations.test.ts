@@ -11,6 +11,7 @@ import {
   TEST_TIME_ZONE,
   TEST_USER_ID,
 } from '../testing/builders';
+
 import { buildUpdateMutation, type Mutation } from './mutation';
 import { rebaseMutations } from './rebase-mutations';
 

@@ -2,6 +2,7 @@ import { buildEventsInRangeQuery } from '../queries/calendar';
 import { evaluateQuery } from '../records/evaluate-query';
 import type { EventTiming } from '../records/event';
 import { buildDiaryEntry, buildEvent, buildReminder, buildTask } from '../testing/builders';
+
 import { type Agenda, listAgendaKinds, splitAgendaByDay } from './agenda';
 import { buildAllDayTiming, buildTimedTiming } from './event-timing';
 import { listDates } from './local-time';

@@ -3,6 +3,7 @@ import type { CalendarEvent } from '../records/event';
 import type { LocalDate } from '../records/fields';
 import type { Reminder } from '../records/reminder';
 import type { Task } from '../records/task';
+
 import { getEventDateRange, sortDayEvents } from './event-timing';
 import { type DateRange, listDates, toLocalDate } from './local-time';
 import { sortTasks } from './task-order';

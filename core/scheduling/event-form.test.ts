@@ -1,4 +1,5 @@
 import { buildEvent, TEST_TIME_ZONE } from '../testing/builders';
+
 import {
   buildNewEventFormValues,
   eventFormSchema,

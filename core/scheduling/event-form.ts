@@ -17,6 +17,7 @@ import {
   notesSchema,
   titleSchema,
 } from '../records/fields';
+
 import { buildAllDayTiming, buildTimedTiming } from './event-timing';
 import { addInstantMinutes, getHourStart, toInstant, toLocalDate, toLocalTime } from './local-time';
 

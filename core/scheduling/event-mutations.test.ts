@@ -5,6 +5,7 @@ import {
   TEST_TIME_ZONE,
   TEST_USER_ID,
 } from '../testing/builders';
+
 import {
   buildEventCreation,
   buildEventDeletion,

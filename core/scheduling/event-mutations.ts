@@ -8,11 +8,12 @@ import {
   type Mutation,
 } from '../records/mutation';
 import type { Reminder } from '../records/reminder';
+
 import { addInstantMinutes, toInstant } from './local-time';
 
 const ALL_DAY_REMINDER_BASE_TIME = '09:00';
 
-export interface MutationContext {
+interface MutationContext {
   userId: string;
   now: Instant;
   timeZone: string;

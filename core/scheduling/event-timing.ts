@@ -3,6 +3,7 @@ import { subMilliseconds } from 'date-fns';
 import { compareValues } from '../records/evaluate-query';
 import type { EventTiming } from '../records/event';
 import type { Instant } from '../records/fields';
+
 import { type DateRange, toInterval, toLocalDate } from './local-time';
 
 export function buildTimedTiming(start: Instant, end: Instant): EventTiming {

@@ -1,5 +1,6 @@
 import type { EventTiming } from '../records/event';
 import { buildEvent } from '../testing/builders';
+
 import { buildAllDayTiming, buildTimedTiming } from './event-timing';
 import { findOverlappingEvents } from './overlap';
 

@@ -1,4 +1,5 @@
 import { buildTask } from '../testing/builders';
+
 import { sortTasks } from './task-order';
 
 it.each([

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
+import type { QueryStatus } from '@/store/record-selectors';
 import { buildAgendaQueries } from '@core/queries/calendar';
 import { type DayAgenda, splitAgendaByDay } from '@core/scheduling/agenda';
 import type { DateRange } from '@core/scheduling/local-time';
-import type { QueryStatus } from '@/store/record-selectors';
 
 import { useProfile } from './use-profile';
 import { useRecordQuery } from './use-record-query';

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
+import { subscribeToQuery } from '@/store/cache/subscription-thunks';
 import { buildAgendaQueries } from '@core/queries/calendar';
 import { buildScheduledRemindersQuery } from '@core/queries/reminders';
 import { buildOpenTasksQuery } from '@core/queries/tasks';
 import { addLocalDays, getWeekStart } from '@core/scheduling/local-time';
-import { subscribeToQuery } from '@/store/cache/subscription-thunks';
 
 import { useProfile } from './use-profile';
 import { useAppDispatch } from './use-store';

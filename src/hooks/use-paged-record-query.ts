@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
+import { selectHasAllMatches, selectQueryStatus } from '@/store/record-selectors';
 import type { CollectionName } from '@core/records/collections';
 import type { RecordQuery } from '@core/records/record-query';
-import { selectHasAllMatches, selectQueryStatus } from '@/store/record-selectors';
 
 import { type RecordQueryResult, useRecordQuery } from './use-record-query';
 import { useAppSelector } from './use-store';
 
-export interface PagedRecordQueryResult<C extends CollectionName> extends RecordQueryResult<C> {
+interface PagedRecordQueryResult<C extends CollectionName> extends RecordQueryResult<C> {
   hasMore: boolean;
   /** The status of the last requested page, for a list's footer. `status` is that of the first. */
   pageStatus: RecordQueryResult<C>['status'];

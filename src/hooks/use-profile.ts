@@ -1,5 +1,5 @@
-import type { UserProfile } from '@core/records/user-profile';
 import { selectProfile } from '@/store/record-selectors';
+import type { UserProfile } from '@core/records/user-profile';
 
 import { useAppSelector } from './use-store';
 

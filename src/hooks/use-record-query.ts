@@ -1,10 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { useEffect, useMemo, useState } from 'react';
 
-import type { CollectionName, RecordOf } from '@core/records/collections';
-import type { RecordQuery } from '@core/records/record-query';
 import { restartFailedSubscriptions, subscribeToQuery } from '@/store/cache/subscription-thunks';
 import { createQuerySelector, type QueryStatus, selectQueryStatus } from '@/store/record-selectors';
+import type { CollectionName, RecordOf } from '@core/records/collections';
+import type { RecordQuery } from '@core/records/record-query';
 
 import { useAppDispatch, useAppSelector } from './use-store';
 

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
-import type { CollectionName, RecordOf } from '@core/records/collections';
 import { restartFailedSubscriptions, subscribeToRecord } from '@/store/cache/subscription-thunks';
 import { type QueryStatus, selectRecord, selectRecordStatus } from '@/store/record-selectors';
+import type { CollectionName, RecordOf } from '@core/records/collections';
 
 import { useAppDispatch, useAppSelector } from './use-store';
 
-export interface RecordResult<C extends CollectionName> {
+interface RecordResult<C extends CollectionName> {
   /** Null with the status `ready` means that the record does not exist. */
   record: RecordOf<C> | null;
   status: QueryStatus;

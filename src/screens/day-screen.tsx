@@ -2,9 +2,6 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LocalDate } from '@core/records/fields';
-import { listAgendaKinds } from '@core/scheduling/agenda';
-import { getWeekRange } from '@core/scheduling/local-time';
 import { DayHeader } from '@/components/calendar/day-header';
 import { DaySections } from '@/components/calendar/day-sections';
 import { TodayButton } from '@/components/calendar/today-button';
@@ -18,6 +15,9 @@ import { useOpenMic } from '@/hooks/use-open-mic';
 import { useProfile } from '@/hooks/use-profile';
 import { useRecordParams } from '@/hooks/use-record-params';
 import { useToday } from '@/hooks/use-today';
+import type { LocalDate } from '@core/records/fields';
+import { listAgendaKinds } from '@core/scheduling/agenda';
+import { getWeekRange } from '@core/scheduling/local-time';
 
 export function DayScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,12 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  addLocalMonths,
-  countMonthsBetween,
-  type DateRange,
-  getMonthRange,
-} from '@core/scheduling/local-time';
 import { CalendarGrid } from '@/components/calendar/calendar-grid';
 import { MonthLegend } from '@/components/calendar/month-legend';
 import { SwipePager } from '@/components/calendar/swipe-pager';
@@ -24,6 +18,12 @@ import { useAgenda } from '@/hooks/use-agenda';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useRecordParams } from '@/hooks/use-record-params';
 import { useToday } from '@/hooks/use-today';
+import {
+  addLocalMonths,
+  countMonthsBetween,
+  type DateRange,
+  getMonthRange,
+} from '@core/scheduling/local-time';
 
 export function MonthScreen(): ReactElement {
   const { t } = useTranslation();
@@ -38,13 +38,14 @@ export function MonthScreen(): ReactElement {
   const getRange = (index: number): DateRange => getMonthRange(addLocalMonths(selectedDate, index));
   const { days, status, retry } = useAgenda(getRange(monthIndex));
 
-  function renderMonth(index: number): ReactElement {
+  function renderMonth(index: number, isSwiping: boolean): ReactElement {
     return (
       <Card className="mx-gutter px-1.5 pb-2 pt-4">
         <CalendarGrid
           range={getRange(index)}
           days={days}
           selectedDate={selectedDate}
+          isDisabled={isSwiping}
           onSelectDate={(date) => router.dismissTo({ pathname: '/calendar', params: { date } })}
         />
       </Card>

@@ -11,14 +11,14 @@ import type { CollectionCache, RecordsById } from './cache/collection-cache';
 import { coversQuery, getQueryKey } from './cache/query-coverage';
 import { findMatchingRecords } from './cache/record-index';
 import { getPendingRecords, type PendingRecords } from './queue/pending-records';
-import type { CacheState, RootState } from './root-reducer';
+import type { RootState } from './root-reducer';
 import { selectIsOnline, selectSubscriptionStatus, selectUserId } from './session-slice';
 
 /** `uncached` is offline with no cached copy. A cached copy is `ready` whatever the connection does. */
 export type QueryStatus = 'loading' | 'ready' | 'uncached' | 'error';
 
 export function selectCache<C extends CollectionName>(
-  state: { cache: CacheState },
+  state: RootState,
   collection: C,
 ): CollectionCache<C> {
   return state.cache[collection].data;

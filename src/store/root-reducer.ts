@@ -1,4 +1,4 @@
-import { combineReducers } from '@reduxjs/toolkit';
+import { combineReducers, type Reducer, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { CollectionName } from '@core/records/collections';
 
@@ -8,6 +8,7 @@ import { diaryDraftsSlice } from './diary/diary-drafts-slice';
 import { imagesSlice } from './images/images-slice';
 import {
   persistCollection,
+  type Persisted,
   type PersistenceContext,
   persistSlice,
 } from './persistence/persistence';
@@ -17,10 +18,24 @@ import { queueSlice } from './queue/queue-slice';
 import { recordingSlice } from './recording/recording-slice';
 import { sessionSlice } from './session-slice';
 
-export type CacheState = { [C in CollectionName]: { data: CollectionCache<C> } };
+type StateOf<Slice extends { getInitialState(): unknown }> = ReturnType<Slice['getInitialState']>;
 
-export const createRootReducer = (context: PersistenceContext) =>
-  combineReducers({
+export interface RootState {
+  session: StateOf<typeof sessionSlice>;
+  queue: Persisted<StateOf<typeof queueSlice>>;
+  appLock: Persisted<StateOf<typeof appLockSlice>>;
+  chat: Persisted<StateOf<typeof chatSlice>>;
+  diaryDrafts: Persisted<StateOf<typeof diaryDraftsSlice>>;
+  images: StateOf<typeof imagesSlice>;
+  photos: Persisted<StateOf<typeof photosSlice>>;
+  recording: Persisted<StateOf<typeof recordingSlice>>;
+  cache: { [C in CollectionName]: Persisted<{ data: CollectionCache<C> }> };
+}
+
+type RootReducer = Reducer<RootState, UnknownAction, Pick<RootState, 'session'>>;
+
+export function createRootReducer(context: PersistenceContext): RootReducer {
+  return combineReducers({
     session: sessionSlice.reducer,
     queue: persistSlice(context, queueSlice, ['refusedBatchIds', 'sendFailureCount']),
     appLock: persistSlice(context, appLockSlice, ['isAuthenticated', 'promptStatus']),
@@ -47,5 +62,4 @@ export const createRootReducer = (context: PersistenceContext) =>
       supportRequests: persistCollection(context, 'supportRequests'),
     }),
   });
-
-export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
+}

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export type SubscriptionStatus = 'loading' | 'ready' | 'error';
 
 /** State that lasts until the app closes. */
-export interface SessionState {
+interface SessionState {
   userId: string;
   isOnline: boolean;
   /** Unsent data could not be read from or written to the device. */

@@ -7,7 +7,12 @@ import { SubscriptionRegistry } from './cache/subscription-registry';
 import { GuardedStorage } from './persistence/guarded-storage';
 import { MutationSender } from './queue/mutation-sender';
 import { createRootReducer } from './root-reducer';
-import { connectivityChanged, createSessionState, storageStatusChanged } from './session-slice';
+import {
+  connectivityChanged,
+  createSessionState,
+  selectIsOnline,
+  storageStatusChanged,
+} from './session-slice';
 import type { AppStore, SyncContext, ThunkExtra } from './types';
 
 /** One user's Redux store, with its persistence and its connection to the server. */
@@ -24,7 +29,7 @@ export class UserStore {
   static async open(services: Services, userId: string): Promise<UserStore> {
     const userStore = new UserStore(services, userId);
     await userStore.rehydrate();
-    userStore.startSync(services.network, userId);
+    userStore.startSync(services, userId);
     return userStore;
   }
 
@@ -98,10 +103,12 @@ export class UserStore {
     });
   }
 
-  private startSync(network: Services['network'], userId: string): void {
+  private startSync({ network, records }: Services, userId: string): void {
     this.unsubscribeFromNetwork = network.subscribe((isOnline) => {
+      const wasOnline = selectIsOnline(this.store.getState());
       this.store.dispatch(connectivityChanged(isOnline));
       if (!isOnline) return;
+      if (!wasOnline) void records.reconnectListeners();
       this.subscriptions.restartFailed();
       void this.sender.flush();
     });

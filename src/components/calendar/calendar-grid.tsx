@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { LocalDate } from '@core/records/fields';
-import { type DayAgenda, listAgendaKinds } from '@core/scheduling/agenda';
-import { type DateRange, getWeekRange, getWeekStart, listDates } from '@core/scheduling/local-time';
 import { AppText } from '@/components/ui/app-text';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useToday } from '@/hooks/use-today';
+import type { LocalDate } from '@core/records/fields';
+import { type DayAgenda, listAgendaKinds } from '@core/scheduling/agenda';
+import { type DateRange, getWeekRange, getWeekStart, listDates } from '@core/scheduling/local-time';
 
 import { DayCell } from './day-cell';
 
@@ -16,6 +16,7 @@ export interface CalendarGridProps {
   /** A day without an agenda has no dots. */
   days: DayAgenda[];
   selectedDate: LocalDate;
+  isDisabled: boolean;
   onSelectDate: (date: LocalDate) => void;
 }
 
@@ -24,6 +25,7 @@ export function CalendarGrid({
   range,
   days,
   selectedDate,
+  isDisabled,
   onSelectDate,
 }: CalendarGridProps): ReactElement {
   const { t } = useTranslation();
@@ -47,6 +49,7 @@ export function CalendarGrid({
         kinds={kinds}
         isSelected={date === selectedDate}
         isToday={date === today}
+        isDisabled={isDisabled}
         onSelect={onSelectDate}
       />
     );

@@ -2,9 +2,9 @@ import { getDate, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
 import type { LocalDate } from '@core/records/fields';
 import type { AgendaKind } from '@core/scheduling/agenda';
-import { AppText } from '@/components/ui/app-text';
 
 import { KindDot } from './kind-dot';
 
@@ -14,6 +14,7 @@ interface DayCellProps {
   kinds: AgendaKind[];
   isSelected: boolean;
   isToday: boolean;
+  isDisabled: boolean;
   onSelect: (date: LocalDate) => void;
 }
 
@@ -23,6 +24,7 @@ export function DayCell({
   kinds,
   isSelected,
   isToday,
+  isDisabled,
   onSelect,
 }: DayCellProps): ReactElement {
   const unselectedColor = isToday ? 'accent' : 'text';
@@ -31,6 +33,7 @@ export function DayCell({
       role="button"
       aria-label={label}
       aria-selected={isSelected}
+      disabled={isDisabled}
       onPress={() => onSelect(date)}
       className="flex-1 items-center gap-[3px] pb-2 pt-1 active:opacity-60"
     >

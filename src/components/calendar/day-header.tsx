@@ -3,8 +3,6 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LocalDate } from '@core/records/fields';
-import { AGENDA_KINDS } from '@core/scheduling/agenda';
 import { IconButton } from '@/components/ui/icon-button';
 import { TabHeader } from '@/components/ui/screen-header';
 import { useMenu } from '@/components/ui/use-menu';
@@ -12,6 +10,8 @@ import { EDITOR_ROUTES } from '@/constants/editor-routes';
 import { RECORD_APPEARANCE } from '@/constants/record-appearance';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useToday } from '@/hooks/use-today';
+import type { LocalDate } from '@core/records/fields';
+import { AGENDA_KINDS } from '@core/scheduling/agenda';
 
 import { useMonthYearStyle } from './use-month-year-style';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type DayAgenda, listAgendaKinds } from '@core/scheduling/agenda';
 import { DiaryEntryRow } from '@/components/diary/diary-entry-row';
 import { EventRow } from '@/components/events/event-row';
 import { ReminderRow } from '@/components/reminders/reminder-row';
 import { TaskRow } from '@/components/tasks/task-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { Section } from '@/components/ui/section';
+import { type DayAgenda, listAgendaKinds } from '@core/scheduling/agenda';
 
 /** One section for each kind of record that the day has. */
 export function DaySections({ day }: { day: DayAgenda }): ReactElement[] {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { AgendaKind } from '@core/scheduling/agenda';
 import { COLORS } from '@/constants/theme';
+import type { AgendaKind } from '@core/scheduling/agenda';
 
 export function KindDot({ kind }: { kind: AgendaKind }): ReactElement {
   return (

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { AGENDA_KINDS } from '@core/scheduling/agenda';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { COLORS } from '@/constants/theme';
 import type { QueryStatus } from '@/store/record-selectors';
+import { AGENDA_KINDS } from '@core/scheduling/agenda';
 
 import { KindDot } from './kind-dot';
 

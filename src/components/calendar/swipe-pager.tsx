@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -43,29 +43,38 @@ function Page({ pageIndex, isCurrent, position, children }: PageProps): ReactEle
 interface SwipePagerProps {
   index: number;
   onIndexChange: (index: number) => void;
-  renderPage: (index: number) => ReactNode;
+  /** A page disables its buttons while `isSwiping`, so that releasing a swipe does not press one. */
+  renderPage: (index: number, isSwiping: boolean) => ReactNode;
 }
 
 /** Pages horizontally without end. It spans the screen, and is as tall as its current page. */
 export function SwipePager({ index, onIndexChange, renderPage }: SwipePagerProps): ReactElement {
   const { width } = useWindowDimensions();
   const position = useSharedValue(index);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   useEffect(() => {
     // After a jump over several pages, only the adjacent page is mounted to slide from.
-    position.set(clamp(position.get(), index - 1, index + 1));
+    const distance = position.get() - index;
+    if (Math.abs(distance) > 1) position.set(index + Math.sign(distance));
     position.set(withTiming(index, TIMING));
   }, [index, position]);
+
+  function finishSwipe(targetIndex: number): void {
+    if (targetIndex !== index) onIndexChange(targetIndex);
+    setTimeout(() => setIsSwiping(false), ANIMATION_DURATION_MS);
+  }
 
   const panGesture = Gesture.Pan()
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate(({ translationX }) => position.set(index - translationX / width))
     .onEnd(({ translationX, velocityX }) => {
       const pageOffset = Math.round((translationX + velocityX * FLING_PROJECTION_SEC) / width);
       const targetIndex = index - clamp(pageOffset, -1, 1);
       position.set(withTiming(targetIndex, TIMING));
-      if (targetIndex !== index) scheduleOnRN(onIndexChange, targetIndex);
+      scheduleOnRN(finishSwipe, targetIndex);
     });
 
   return (
@@ -78,7 +87,7 @@ export function SwipePager({ index, onIndexChange, renderPage }: SwipePagerProps
             isCurrent={pageIndex === index}
             position={position}
           >
-            {renderPage(pageIndex)}
+            {renderPage(pageIndex, isSwiping)}
           </Page>
         ))}
       </View>

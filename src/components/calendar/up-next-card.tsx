@@ -2,8 +2,6 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildUpcomingEventsQuery } from '@core/queries/calendar';
-import { getHourStart } from '@core/scheduling/local-time';
 import { PressableCard } from '@/components/ui/card';
 import { CardSummary } from '@/components/ui/card-summary';
 import { Icon } from '@/components/ui/icon';
@@ -14,6 +12,8 @@ import { useEventCountdown } from '@/hooks/use-event-countdown';
 import { useNow } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
 import { useRecordQuery } from '@/hooks/use-record-query';
+import { buildUpcomingEventsQuery } from '@core/queries/calendar';
+import { getHourStart } from '@core/scheduling/local-time';
 
 const CANDIDATE_COUNT = 10;
 

@@ -2,6 +2,8 @@ import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAgenda } from '@/hooks/use-agenda';
+import { useToday } from '@/hooks/use-today';
 import type { LocalDate } from '@core/records/fields';
 import {
   addLocalDays,
@@ -9,8 +11,6 @@ import {
   getWeekRange,
   getWeekStart,
 } from '@core/scheduling/local-time';
-import { useAgenda } from '@/hooks/use-agenda';
-import { useToday } from '@/hooks/use-today';
 
 import { CalendarGrid, type CalendarGridProps } from './calendar-grid';
 import { SwipePager } from './swipe-pager';
@@ -40,10 +40,11 @@ export function WeekStrip({ selectedDate, onSelectDate }: WeekStripProps): React
     <SwipePager
       index={selectedIndex}
       onIndexChange={(index) => onSelectDate(getPageDate(index))}
-      renderPage={(index) => (
+      renderPage={(index, isSwiping) => (
         <WeekPage
           range={getWeekRange(getPageDate(index))}
           selectedDate={selectedDate}
+          isDisabled={isSwiping}
           onSelectDate={onSelectDate}
         />
       )}

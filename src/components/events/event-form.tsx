@@ -1,13 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CalendarEvent } from '@core/records/event';
-import type { LocalDate } from '@core/records/fields';
-import {
-  buildNewEventFormValues,
-  eventFormSchema,
-  toEventFormValues,
-} from '@core/scheduling/event-form';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -15,6 +8,13 @@ import { useProfile } from '@/hooks/use-profile';
 import { useRecord } from '@/hooks/use-record';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServices } from '@/hooks/use-services';
+import type { CalendarEvent } from '@core/records/event';
+import type { LocalDate } from '@core/records/fields';
+import {
+  buildNewEventFormValues,
+  eventFormSchema,
+  toEventFormValues,
+} from '@core/scheduling/event-form';
 
 import { EventReminderField } from './event-reminder-field';
 import { EventTimingFields } from './event-timing-fields';

@@ -3,9 +3,6 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { REMINDER_OFFSETS_MIN, type ReminderOffsetMin } from '@core/records/event';
-import { type EventFormValues, toEventFields } from '@core/scheduling/event-form';
-import { getReminderFireAt } from '@core/scheduling/event-mutations';
 import { AlertPermissionBanner } from '@/components/reminders/alert-permission-banner';
 import { AppText } from '@/components/ui/app-text';
 import { ListGroup } from '@/components/ui/list-group';
@@ -14,6 +11,9 @@ import { useOptionPicker } from '@/components/ui/use-option-picker';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
+import { REMINDER_OFFSETS_MIN, type ReminderOffsetMin } from '@core/records/event';
+import { type EventFormValues, toEventFields } from '@core/scheduling/event-form';
+import { getReminderFireAt } from '@core/scheduling/event-mutations';
 
 const OFFSET_OPTIONS = [null, ...REMINDER_OFFSETS_MIN];
 

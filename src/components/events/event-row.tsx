@@ -2,12 +2,12 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import type { CalendarEvent } from '@core/records/event';
-import type { LocalDate } from '@core/records/fields';
 import { Badge } from '@/components/ui/badge';
 import { EDITOR_ROUTES } from '@/constants/editor-routes';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useEventCountdown } from '@/hooks/use-event-countdown';
+import type { CalendarEvent } from '@core/records/event';
+import type { LocalDate } from '@core/records/fields';
 
 import { EventSummary } from './event-summary';
 

@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useProfile } from '@/hooks/use-profile';
 import type { CalendarEvent } from '@core/records/event';
 import type { LocalDate } from '@core/records/fields';
 import { getEventDateRange } from '@core/scheduling/event-timing';
 import { countDaysBetween } from '@core/scheduling/local-time';
-import { AppText } from '@/components/ui/app-text';
-import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { useProfile } from '@/hooks/use-profile';
 
 /** The time column's two lines, for the part of `event` that falls on `date`. */
 function useTimeLines(event: CalendarEvent, date: LocalDate): [string, string?] {

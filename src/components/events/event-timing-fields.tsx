@@ -3,13 +3,13 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { LocalDate, LocalTime } from '@core/records/fields';
-import { type EventFormValues, getEndForStart } from '@core/scheduling/event-form';
 import { AppText } from '@/components/ui/app-text';
 import { FieldError } from '@/components/ui/field-error';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { SwitchRow } from '@/components/ui/switch-row';
+import type { LocalDate, LocalTime } from '@core/records/fields';
+import { type EventFormValues, getEndForStart } from '@core/scheduling/event-form';
 
 import { DateTimeButton } from './date-time-button';
 

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useToast } from '@/components/ui/toast-host';
+import { useProfile } from '@/hooks/use-profile';
+import { useServices } from '@/hooks/use-services';
+import { useAppDispatch } from '@/hooks/use-store';
+import { enqueueMutations } from '@/store/queue/queue-thunks';
 import type { CalendarEvent } from '@core/records/event';
+import type { Reminder } from '@core/records/reminder';
 import {
   type EventFormValues,
   getEditedEventFields,
@@ -13,12 +19,6 @@ import {
   buildEventRestoration,
   buildEventUpdate,
 } from '@core/scheduling/event-mutations';
-import { useToast } from '@/components/ui/toast-host';
-import type { Reminder } from '@core/records/reminder';
-import { useProfile } from '@/hooks/use-profile';
-import { useServices } from '@/hooks/use-services';
-import { useAppDispatch } from '@/hooks/use-store';
-import { enqueueMutations } from '@/store/queue/queue-thunks';
 
 import { useOverlapCheck } from './use-overlap-check';
 

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { buildEventsInRangeQuery } from '@core/queries/calendar';
-import type { CalendarEvent, EventTiming } from '@core/records/event';
-import type { LocalDate } from '@core/records/fields';
-import { getEventDateRange, sortDayEvents } from '@core/scheduling/event-timing';
-import { findOverlappingEvents } from '@core/scheduling/overlap';
 import { ListGroup } from '@/components/ui/list-group';
 import { useConfirmation } from '@/components/ui/use-confirmation';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useProfile } from '@/hooks/use-profile';
 import { useAppStore } from '@/hooks/use-store';
 import { loadQuery } from '@/store/cache/load-query';
+import { buildEventsInRangeQuery } from '@core/queries/calendar';
+import type { CalendarEvent, EventTiming } from '@core/records/event';
+import type { LocalDate } from '@core/records/fields';
+import { getEventDateRange, sortDayEvents } from '@core/scheduling/event-timing';
+import { findOverlappingEvents } from '@core/scheduling/overlap';
 
 import { EventSummary } from './event-summary';
 

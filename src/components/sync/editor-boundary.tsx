@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CollectionName, RecordOf } from '@core/records/collections';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useRecord } from '@/hooks/use-record';
+import type { CollectionName, RecordOf } from '@core/records/collections';
 
 import { QueryBoundary } from './query-boundary';
 

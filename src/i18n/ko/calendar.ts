@@ -25,7 +25,7 @@ export const calendar: typeof english = {
   },
   upNext: '다음 일정',
   countdown: { now: '진행 중', minutes: '{{minuteCount}}분 후' },
-  dayOfEvent: '{{dayNumber}}/{{dayCount}}일째',
+  dayOfEvent: '{{dayCount}}일 중 {{dayNumber}}일째',
   editor: {
     newTitle: '새 일정',
     editTitle: '일정 수정',

@@ -2,9 +2,11 @@ import { addDays } from 'date-fns';
 import { FirebaseError } from 'firebase/app';
 import {
   collection,
+  disableNetwork,
   doc,
   type DocumentReference,
   type DocumentSnapshot,
+  enableNetwork,
   type Firestore,
   getDocsFromServer,
   limit,
@@ -99,6 +101,12 @@ class FirestoreRecordGateway implements RecordGateway {
   ): Promise<RecordOf<C>[]> {
     const snapshot = await getDocsFromServer(this.buildQuery(userId, recordQuery));
     return snapshot.docs.flatMap((document) => readRecord(recordQuery.collection, document) ?? []);
+  }
+
+  // On React Native the SDK gets no connectivity events, and backs off for up to a minute.
+  async reconnectListeners(): Promise<void> {
+    await disableNetwork(this.firestore);
+    await enableNetwork(this.firestore);
   }
 
   async commitBatch(userId: string, batch: MutationBatch): Promise<CommitResult> {

@@ -43,6 +43,8 @@ export interface RecordGateway {
     userId: string,
     query: RecordQuery<C>,
   ): Promise<RecordOf<C>[]>;
+  /** Makes the listeners reconnect now rather than after their backoff. */
+  reconnectListeners(): Promise<void>;
   /** Applies a batch at most once, however often it is sent. Never rejects. */
   commitBatch(userId: string, batch: MutationBatch): Promise<CommitResult>;
 }

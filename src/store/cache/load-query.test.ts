@@ -3,6 +3,7 @@ import { buildCreateMutation } from '@core/records/mutation';
 import { buildTask } from '@core/testing/builders';
 
 import { createTestStore, type TestStore } from '../testing/test-store';
+
 import { loadQuery } from './load-query';
 
 let device: TestStore;

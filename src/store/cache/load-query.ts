@@ -3,6 +3,7 @@ import type { RecordQuery } from '@core/records/record-query';
 
 import { createQuerySelector, type QueryStatus, selectQueryStatus } from '../record-selectors';
 import type { AppStore } from '../types';
+
 import { subscribeToQuery } from './subscription-thunks';
 
 const LOAD_TIMEOUT_MS = 5_000;

@@ -1,11 +1,12 @@
+import type { Unsubscribe } from '@/services/records/record-gateway';
 import type { CollectionName, RecordOf } from '@core/records/collections';
 import { getRecordKey, type RecordRef, toDocument } from '@core/records/rebase-mutations';
 import type { RecordQuery } from '@core/records/record-query';
-import type { Unsubscribe } from '@/services/records/record-gateway';
 
 import { selectCache } from '../record-selectors';
 import { subscriptionStatusChanged } from '../session-slice';
 import type { SyncContext } from '../types';
+
 import { documentsReceived, querySynced } from './collection-cache';
 import { diffSnapshot } from './diff-snapshot';
 import { getQueryKey } from './query-coverage';

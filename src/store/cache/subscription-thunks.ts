@@ -1,6 +1,6 @@
+import type { Unsubscribe } from '@/services/records/record-gateway';
 import type { CollectionName } from '@core/records/collections';
 import type { RecordQuery } from '@core/records/record-query';
-import type { Unsubscribe } from '@/services/records/record-gateway';
 
 import type { AppThunk } from '../types';
 

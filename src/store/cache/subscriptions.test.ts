@@ -12,6 +12,7 @@ import {
   selectRecordStatus,
 } from '../record-selectors';
 import { createTestStore, type TestStore } from '../testing/test-store';
+
 import { documentsReceived } from './collection-cache';
 import {
   restartFailedSubscriptions,
@@ -201,6 +202,15 @@ describe('record status', () => {
 });
 
 describe('listeners', () => {
+  it('reconnects as soon as the phone is back online', () => {
+    const reconnectListeners = jest.spyOn(device.gateway, 'reconnectListeners');
+    device.setOnline(false);
+
+    device.setOnline(true);
+
+    expect(reconnectListeners).toHaveBeenCalledTimes(1);
+  });
+
   it('shares one listener between equal queries', () => {
     const subscribe = jest.spyOn(device.gateway, 'subscribeToQuery');
 

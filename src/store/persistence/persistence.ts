@@ -1,11 +1,17 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
-import { createTransform, type PersistConfig, persistReducer } from 'redux-persist';
+import {
+  createTransform,
+  type PersistConfig,
+  persistReducer,
+  type PersistState,
+} from 'redux-persist';
 
 import type { CollectionName } from '@core/records/collections';
 import type { Instant } from '@core/records/fields';
 
 import { type CollectionCache, createCollectionReducer } from '../cache/collection-cache';
 import { evictRecords } from '../cache/eviction';
+
 import type { GuardedStorage } from './guarded-storage';
 
 /** Raise it, and add a `migrate` function below, when the shape of persisted state changes. */
@@ -21,7 +27,8 @@ export interface PersistenceContext {
   unsentStorage: GuardedStorage;
 }
 
-type PersistedReducer<State> = ReturnType<typeof persistReducer<State>>;
+export type Persisted<State> = State & { _persist: PersistState };
+type PersistedReducer<State> = Reducer<Persisted<State>>;
 
 function persistForUser<State>(
   userId: string,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildOpenTasksQuery } from '@core/queries/tasks';
 import {
@@ -13,6 +13,7 @@ import { buildTask } from '@core/testing/builders';
 import { subscribeToQuery } from '../cache/subscription-thunks';
 import { createQuerySelector, selectRecord } from '../record-selectors';
 import { createMemoryStorage, createTestStore } from '../testing/test-store';
+
 import { enqueueMutations } from './queue-thunks';
 
 const taskId = fc.constantFrom('a', 'b', 'c');

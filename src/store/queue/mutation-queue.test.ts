@@ -8,8 +8,9 @@ import {
 import { buildTask } from '@core/testing/builders';
 
 import { subscribeToQuery } from '../cache/subscription-thunks';
-import { selectRecord } from '../record-selectors';
+import { selectRecord, selectRefusedTitles } from '../record-selectors';
 import { createTestStore, type TestStore } from '../testing/test-store';
+
 import { selectPendingBatchCount, selectRefusedBatchCount } from './queue-slice';
 import {
   discardRefusedBatches,
@@ -164,6 +165,10 @@ describe('a refused batch', () => {
 
   it('stays visible', () => {
     expect(getVisibleTask()?.title).toBe('Final report');
+  });
+
+  it('is listed by the title of its record', () => {
+    expect(selectRefusedTitles(device.store.getState())).toEqual(['Final report']);
   });
 
   it('blocks a later edit of the same record', async () => {

@@ -1,5 +1,5 @@
-import { type RecordState, toDocument } from '@core/records/rebase-mutations';
 import type { MutationBatch } from '@/services/records/record-gateway';
+import { type RecordState, toDocument } from '@core/records/rebase-mutations';
 
 import { documentsReceived } from '../cache/collection-cache';
 import { selectCache } from '../record-selectors';
@@ -7,6 +7,7 @@ import { getRetryDelayMs } from '../retry-delay';
 import type { RootState } from '../root-reducer';
 import { selectIsOnline } from '../session-slice';
 import type { SyncContext } from '../types';
+
 import {
   batchAcknowledged,
   batchRefused,

@@ -1,8 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import type { MutationBatch } from '@/services/records/record-gateway';
 import type { CollectionName, RecordOf } from '@core/records/collections';
 import { applyMutation, filterMutations } from '@core/records/mutation';
-import type { MutationBatch } from '@/services/records/record-gateway';
 
 import type { RecordsById } from '../cache/collection-cache';
 

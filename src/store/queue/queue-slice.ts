@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { getRecordKey } from '@core/records/rebase-mutations';
 import type { MutationBatch } from '@/services/records/record-gateway';
+import { getRecordKey } from '@core/records/rebase-mutations';
 
-export interface QueueState {
+interface QueueState {
   /** Unacknowledged batches, oldest first. */
   batches: MutationBatch[];
   /** Not persisted, so each launch sends a refused batch once more. */

@@ -1,6 +1,7 @@
 import { hasEffect, type Mutation } from '@core/records/mutation';
 
 import type { AppThunk } from '../types';
+
 import {
   batchEnqueued,
   refusalsCleared,

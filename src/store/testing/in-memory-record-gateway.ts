@@ -1,3 +1,10 @@
+import type {
+  CommitResult,
+  MutationBatch,
+  RecordGateway,
+  SnapshotObserver,
+  Unsubscribe,
+} from '@/services/records/record-gateway';
 import type { CollectionName, RecordOf } from '@core/records/collections';
 import { evaluateQuery } from '@core/records/evaluate-query';
 import { filterMutations, type Mutation } from '@core/records/mutation';
@@ -9,13 +16,6 @@ import {
   toDocument,
 } from '@core/records/rebase-mutations';
 import type { RecordQuery } from '@core/records/record-query';
-import type {
-  CommitResult,
-  MutationBatch,
-  RecordGateway,
-  SnapshotObserver,
-  Unsubscribe,
-} from '@/services/records/record-gateway';
 
 /** One user's server records, for tests. Listeners are notified synchronously. */
 export class InMemoryRecordGateway implements RecordGateway {
@@ -49,6 +49,10 @@ export class InMemoryRecordGateway implements RecordGateway {
   ): Promise<RecordOf<C>[]> {
     if (!this.isReachable) throw new Error('InMemoryRecordGateway is unreachable');
     return evaluateQuery(this.listRecords(query.collection), query);
+  }
+
+  async reconnectListeners(): Promise<void> {
+    this.notifyListeners();
   }
 
   async commitBatch(_userId: string, batch: MutationBatch): Promise<CommitResult> {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Services } from '@/services/services';
 import { buildCreateMutation } from '@core/records/mutation';
 import { buildProfile, TEST_NOW, TEST_USER_ID } from '@core/testing/builders';
-import type { Services } from '@/services/services';
 
 import type { AppStore } from '../types';
 import { UserStore } from '../user-store';
+
 import { InMemoryRecordGateway } from './in-memory-record-gateway';
 
 export interface TestStore {
