@@ -1,6 +1,7 @@
 import { buildTask } from '@core/testing/builders';
 
 import { createTestUser, listRecords, seedRecords } from '../dev/testing/test-user';
+
 import { openSettings, pressAndConfirm } from './support/account';
 import { getButton, openApp } from './support/app';
 import { getMessageField, getSendButton, seedMessageCount, typeMessage } from './support/chat';

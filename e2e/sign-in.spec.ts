@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildMessage } from '@core/testing/builders';
 
 import { createTestUser, seedRecords, signInTestUser } from '../dev/testing/test-user';
+
 import {
   openLoginPage,
   openSettings,

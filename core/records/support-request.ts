@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_SUPPORT_BODY_LENGTH } from '../limits';
+
 import { ownedRecordSchema } from './fields';
 
 export const supportBodySchema = z.string().trim().min(1).max(MAX_SUPPORT_BODY_LENGTH);

@@ -1,4 +1,5 @@
 import { buildProfile, TEST_NOW } from '../testing/builders';
+
 import { isPremium } from './user-profile';
 
 describe('isPremium', () => {

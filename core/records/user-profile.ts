@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from '../limits';
+
 import { type Instant, instantSchema, languageSchema, ownedRecordSchema } from './fields';
 
 const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);

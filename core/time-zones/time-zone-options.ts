@@ -1,9 +1,10 @@
 import { formatInTimeZone, getTimezoneOffset } from 'date-fns-tz';
 
 import type { Instant, Language } from '../records/fields';
+
 import { TIME_ZONE_NAMES } from './time-zone-names';
 
-export interface TimeZoneOption {
+interface TimeZoneOption {
   /** An IANA time zone name. */
   value: string;
   /** "Seoul (GMT+9)". */

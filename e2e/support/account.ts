@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { FIRESTORE_PORT } from '../../dev/emulator-config';
 import { TEST_PASSWORD, type TestUser } from '../../dev/testing/test-user';
+
 import { getButton, setOffline } from './app';
 
 export async function openLoginPage(page: Page): Promise<void> {

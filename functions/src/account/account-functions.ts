@@ -8,6 +8,7 @@ import {
 } from '@core/api/account';
 
 import { defineUserCallable, parseRequest } from '../common/callable';
+
 import { contactSupport } from './contact-support';
 import { deleteAccount, type DeletionDependencies, purgeDeletedAccounts } from './delete-account';
 import { redeemLoginCode } from './login-codes';

@@ -15,6 +15,7 @@ import {
   seedRecords,
   type TestUser,
 } from '../../../dev/testing/test-user';
+
 import { contactSupport } from './contact-support';
 import { deleteAccount, type DeletionDependencies, purgeDeletedAccounts } from './delete-account';
 import { redeemReceipt } from './subscriptions';

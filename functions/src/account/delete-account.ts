@@ -10,6 +10,7 @@ import { getDeletedUserRef } from '../common/deleted-users';
 import type { BaseDependencies } from '../common/dependencies';
 import { UserRepository } from '../common/repository';
 import type { MediaStore } from '../media/media-store';
+
 import { releaseSubscriptions } from './subscriptions';
 
 /** Longer than any function runs and than any upload URL or token is valid. */

@@ -5,6 +5,7 @@ import { AUTH_PORT, LOOPBACK_HOST } from '../../../dev/emulator-config';
 import { createTestUser, type TestUser } from '../../../dev/testing/test-user';
 import { getDeletedUserRef } from '../common/deleted-users';
 import type { BaseDependencies } from '../common/dependencies';
+
 import { issueLoginCode, redeemLoginCode } from './login-codes';
 
 // The example pair in RFC 7636, appendix B.

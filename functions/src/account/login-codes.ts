@@ -8,6 +8,7 @@ import type { RedeemLoginCodeRequest } from '@core/api/account';
 
 import { assertUserNotDeleted } from '../common/deleted-users';
 import type { BaseDependencies } from '../common/dependencies';
+
 import { computeDigest } from './digest';
 
 const CODE_SIZE_BYTES = 32;

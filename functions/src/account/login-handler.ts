@@ -7,6 +7,7 @@ import { type LoginCallback, type LoginRequest, loginRequestSchema } from '@core
 
 import { parseRequest } from '../common/callable';
 import type { BaseDependencies } from '../common/dependencies';
+
 import { issueLoginCode } from './login-codes';
 
 type Response = Parameters<HttpsFunction>[1];

@@ -6,6 +6,7 @@ import { TEST_NOW } from '@core/testing/builders';
 import { emulatorDependencies } from '../../../dev/admin-app';
 import { buildFakeReceipt, fakeReceiptVerifier } from '../../../dev/fakes/fake-receipt';
 import { createTestUser, type TestUser } from '../../../dev/testing/test-user';
+
 import { redeemReceipt } from './subscriptions';
 
 const APRIL = '2027-04-10T01:00:00.000Z';

@@ -7,6 +7,7 @@ import { isPremium, type UserProfile } from '@core/records/user-profile';
 import type { BaseDependencies } from '../common/dependencies';
 import { UserRepository } from '../common/repository';
 import { isWriteConflict } from '../common/write-conflict';
+
 import { computeDigest } from './digest';
 import type { ReceiptVerifier } from './receipt-verifier';
 

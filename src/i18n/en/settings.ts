@@ -99,7 +99,7 @@ export const settings = {
   deleteAccount: {
     title: 'Delete account',
     heading: 'This can’t be undone',
-    message: 'Your account is deleted along with:',
+    message: 'Everything in your account goes with it.',
     removed: {
       conversations: 'Conversations and settings',
       diary: 'Diary entries, moods and photos',

@@ -5,14 +5,14 @@ export interface Session {
   email: string;
 }
 
-export interface SessionObserver {
+interface SessionObserver {
   onChange(session: Session | null): void;
   /** The session ended without `signOut`, as after a password reset or a deletion on another device. */
   onRevoke(session: Session): void;
 }
 
 export const SIGN_IN_FAILURES = ['unreachable', 'refused'] as const;
-export type SignInFailure = (typeof SIGN_IN_FAILURES)[number];
+type SignInFailure = (typeof SIGN_IN_FAILURES)[number];
 export type SignInResult = 'signedIn' | 'cancelled' | SignInFailure;
 
 export interface AuthService {

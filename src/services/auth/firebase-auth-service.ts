@@ -5,6 +5,7 @@ import { createFirebaseApiClient } from '../api/firebase-api-client';
 import type { FirebaseClients } from '../firebase/firebase-clients';
 import type { KeyValueStorage } from '../services';
 import { StoredValue } from '../stored-value';
+
 import type { AuthService } from './auth-service';
 import { HostedLogin } from './hosted-login';
 import type { LoginBrowser } from './login-browser';

@@ -7,6 +7,7 @@ import type { Language } from '@core/records/fields';
 import type { ApiClient } from '../api/api-client';
 import type { KeyValueStorage } from '../services';
 import { StoredValue } from '../stored-value';
+
 import type { SignInResult } from './auth-service';
 import type { LoginBrowser } from './login-browser';
 

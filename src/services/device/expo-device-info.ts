@@ -1,3 +1,4 @@
+import { getTimezoneOffset } from 'date-fns-tz';
 import Constants from 'expo-constants';
 import { getCalendars, getLocales } from 'expo-localization';
 
@@ -13,5 +14,9 @@ export const expoDeviceInfo: DeviceInfo = {
     );
     return languages.find((language) => language !== undefined) ?? 'en';
   },
-  getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+  getTimeZone() {
+    const [{ timeZone }] = getCalendars();
+    // A phone can report a zone that the JavaScript runtime does not know.
+    return timeZone && !Number.isNaN(getTimezoneOffset(timeZone)) ? timeZone : 'UTC';
+  },
 };

@@ -4,6 +4,7 @@ import { buildProfile } from '@core/testing/builders';
 
 import { selectProfile } from '../record-selectors';
 import { createTestStore } from '../testing/test-store';
+
 import { syncReceipt, upgradePlan } from './premium-thunks';
 
 const PURCHASE = { status: 'purchased', receipt: 'receipt-1' } as const;

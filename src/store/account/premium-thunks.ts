@@ -8,7 +8,7 @@ import type { AppThunk } from '../types';
 /** `unverified` means that the server did not answer, so the same receipt can be tried again. */
 export type UpgradeFailure =
   Exclude<PurchaseResult['status'], 'purchased'> | 'alreadyRedeemed' | 'rejected' | 'unverified';
-export type UpgradeResult = 'upgraded' | UpgradeFailure;
+type UpgradeResult = 'upgraded' | UpgradeFailure;
 
 export type UpgradeMethod = 'purchase' | 'restore';
 

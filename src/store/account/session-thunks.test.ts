@@ -8,6 +8,7 @@ import { openUserStore, purgeUserStore } from '../store-registry';
 import { FakeAudioRecorder } from '../testing/fake-audio-recorder';
 import { InMemoryFileStore } from '../testing/in-memory-file-store';
 import { createMemoryStorage, createTestStore } from '../testing/test-store';
+
 import { clearRevokedSession, deleteAccount, signOut } from './session-thunks';
 
 const PHOTO_KEY = 'users/user-1/photos/photo-1.jpg';
@@ -159,6 +160,15 @@ describe('clearRevokedSession', () => {
 
     expect(fixture.readStorage()).not.toContain('Mina');
     expect(fixture.readStorage()).toContain('Unsent task');
+  });
+
+  it('stops a running recording', async () => {
+    fixture.setOnline(false);
+    await fixture.store.dispatch(startRecording('Weekly sync'));
+
+    await clearRevokedSession(fixture.services, TEST_USER_ID);
+
+    expect(fixture.recorder.session).toBeNull();
   });
 
   it('removes unsent changes after a deletion whose response was lost', async () => {

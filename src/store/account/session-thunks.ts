@@ -5,8 +5,9 @@ import { clearPushToken } from '../alerts/push-token-thunks';
 import { clearAlerts } from '../alerts/reconcile-alerts';
 import { flushMutationQueue } from '../queue/queue-thunks';
 import { finishRecording } from '../recording/recording-thunks';
-import { clearUserStore, purgeUserStore } from '../store-registry';
+import { clearUserStore, openUserStore, purgeUserStore } from '../store-registry';
 import type { AppThunk } from '../types';
+
 import { getDeletionState } from './deletion-state';
 
 const FINAL_SYNC_TIMEOUT_MS = 5_000;
@@ -69,6 +70,8 @@ export function deleteAccount(): AppThunk<Promise<boolean>> {
 
 /** Cleans up after the server ends a session. That includes a deletion whose response the app missed. */
 export async function clearRevokedSession(services: Services, userId: string): Promise<void> {
+  const store = await openUserStore(services, userId);
+  await store.dispatch(finishRecording());
   const deletionState = await getDeletionState(services).read();
   const removeLocalData = deletionState?.userId === userId ? purgeLocalData : clearLocalData;
   await removeLocalData(services, userId).catch(reportCleanupFailure);
