@@ -1,6 +1,7 @@
 import { addLocalDays, getWeekStart } from '@core/scheduling/local-time';
 
 import { createTestUser, listRecords } from '../dev/testing/test-user';
+
 import { getButton, openApp, openTab, setOffline } from './support/app';
 import { speakSentence } from './support/chat';
 import { createDiaryUser, getDiaryTextField, getPastDate } from './support/diary';

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { json } from 'node:stream/consumers';
 
 import { createTestUser } from '../dev/testing/test-user';
+
 import { getButton, openApp, setPreviewSetting } from './support/app';
 import { backgroundAndResumeApp } from './support/app-state';
 import { createDiaryUser } from './support/diary';

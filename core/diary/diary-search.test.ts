@@ -2,6 +2,7 @@ import assert from 'node:assert';
 
 import { buildSearchTokens } from '../records/search-tokens';
 import { buildDiaryEntry } from '../testing/builders';
+
 import {
   buildSearchExcerpt,
   matchesSearchTerms,

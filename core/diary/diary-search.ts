@@ -1,5 +1,6 @@
 import type { DiaryEntry } from '../records/diary-entry';
 import { buildKeywordTokens, buildSearchTokens, splitWords } from '../records/search-tokens';
+
 import { getKoreanStem } from './korean-stem';
 
 /** One Hangul letter: a syllable that the user is still composing. */

@@ -1,4 +1,5 @@
 import { buildDiaryEntry } from '../testing/builders';
+
 import { getChartRange, getMoodChange, roundMood, summarizePeriod } from './mood-trend';
 
 const WEEK = { startDate: '2027-03-08', endDate: '2027-03-14' };

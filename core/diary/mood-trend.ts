@@ -54,15 +54,17 @@ export function listMoods(entries: DiaryEntry[]): Mood[] {
   return entries.flatMap(({ mood }) => mood ?? []);
 }
 
+export function getMeanMood(moods: Mood[]): number | null {
+  return moods.length === 0 ? null : moods.reduce((sum, mood) => sum + mood, 0) / moods.length;
+}
+
 export function summarizePeriod(period: DateRange, entries: DiaryEntry[]): MoodPeriod {
   const periodEntries = entries.filter(
     ({ date }) => date >= period.startDate && date <= period.endDate,
   );
-  const moods = listMoods(periodEntries);
-  const moodSum = moods.reduce((sum, mood) => sum + mood, 0);
   return {
     ...period,
-    meanMood: moods.length === 0 ? null : moodSum / moods.length,
+    meanMood: getMeanMood(listMoods(periodEntries)),
     entryCount: periodEntries.length,
   };
 }

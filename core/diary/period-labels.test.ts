@@ -1,5 +1,6 @@
 import { DateFormatter } from '../formatting/date-formatter';
 import { TEST_TIME_ZONE } from '../testing/builders';
+
 import { formatPeriod } from './period-labels';
 
 it.each([

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns';
 import type { DateFormatter, DateStyle } from '../formatting/date-formatter';
 import type { LocalDate } from '../records/fields';
 import type { DateRange } from '../scheduling/local-time';
+
 import type { MoodScale } from './mood-trend';
 
 function formatEnds(

@@ -1,4 +1,5 @@
 import { buildDiaryEntry } from '../testing/builders';
+
 import { type DiaryMarkdownLabels, escapeMarkdown, formatDiaryMarkdown } from './diary-markdown';
 
 const LABELS: DiaryMarkdownLabels = {

@@ -4,6 +4,7 @@ import { addLocalDays, toInstant } from '@core/scheduling/local-time';
 import { buildDiaryEntry } from '@core/testing/builders';
 
 import { seedRecords } from '../testing/test-user';
+
 import sampleEntries from './diary-entries.json';
 import { seedPhoto } from './media';
 import type { SeedContext } from './seed-context';

@@ -41,7 +41,11 @@ export function MoodLine({
     };
   });
   const firstColumnIndex = means[0]?.columnIndex;
-  if (firstColumnIndex === undefined) return null;
+  const lastColumnIndex = means.at(-1)?.columnIndex;
+  if (firstColumnIndex === undefined || lastColumnIndex === undefined) return null;
+  // LineChart finds the area's last corner from its `spacing` prop, not from the points' own.
+  const meanSpacing =
+    ((lastColumnIndex - firstColumnIndex) * columnWidth) / Math.max(means.length - 1, 1);
 
   return (
     <View
@@ -53,7 +57,7 @@ export function MoodLine({
         data={points}
         width={width}
         height={height}
-        spacing={columnWidth}
+        spacing={meanSpacing}
         initialSpacing={(firstColumnIndex + 0.5) * columnWidth}
         endSpacing={0}
         yAxisOffset={AXIS_MINIMUM}

@@ -34,8 +34,10 @@ export function AppLockCover({ isLocked }: { isLocked: boolean }): ReactElement 
       <Screen isScrollable={false} footer={isLocked && <UnlockButton />}>
         <View className="flex-1 items-center justify-center gap-2 px-gutter">
           <Glow className="inset-x-0 inset-y-[12%]" />
-          <Logo size={96} />
-          <AppText role="heading" variant="display" className="pt-4 text-center">
+          <View className="pb-4">
+            <Logo size={96} />
+          </View>
+          <AppText role="heading" variant="display" className="text-center">
             {t(isLocked ? 'privacy.appLock.lockedTitle' : 'common.appName')}
           </AppText>
           {isLocked && (

@@ -3,7 +3,7 @@ export const privacy = {
     label: 'App lock',
     prompt: 'Confirm it’s you',
     lockedTitle: 'Doran is locked',
-    lockedMessage: 'Use your face, fingerprint or passcode to continue.',
+    lockedMessage: 'Use your face, fingerprint or passcode.',
     unlock: 'Unlock',
     unavailableTitle: 'Set a screen lock first',
     unavailableMessage:
@@ -14,7 +14,7 @@ export const privacy = {
     message: 'Save a copy or send it to another app. Photos, images and audio aren’t included.',
     formats: { json: 'All records', markdown: 'Diary only' },
     inProgress: 'Preparing your export',
-    offline: 'You’re offline. Connect to export everything.',
+    offline: 'You’re offline. Connect to export.',
     failed: 'Couldn’t export your data. Try again.',
     diaryTitle: '{{userCallName}}’s diary',
   },

@@ -7,6 +7,7 @@ import { selectRecord } from '../record-selectors';
 import { InMemoryFileStore } from '../testing/in-memory-file-store';
 import { createTestStore, type TestStore } from '../testing/test-store';
 import type { AppStore } from '../types';
+
 import { draftChanged, selectDraft } from './diary-drafts-slice';
 import { createDiaryEntry, deleteDiaryEntry, updateDiaryEntry } from './diary-thunks';
 

@@ -11,6 +11,7 @@ import { draftPhotosDiscarded } from '../photos/photos-slice';
 import { enqueueMutations } from '../queue/queue-thunks';
 import { selectCache, selectRecord } from '../record-selectors';
 import type { AppThunk } from '../types';
+
 import { draftRemoved, selectDraft } from './diary-drafts-slice';
 
 export function createDiaryEntry(

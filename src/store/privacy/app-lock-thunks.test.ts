@@ -2,6 +2,7 @@ import type { AuthenticationResult } from '@/services/device-security/device-sec
 
 import { createTestStore, type TestStore } from '../testing/test-store';
 import type { AppStore } from '../types';
+
 import { appBackgrounded, selectIsAppLocked, selectIsAppLockEnabled } from './app-lock-slice';
 import { openPendingPrompt, setAppLockEnabled } from './app-lock-thunks';
 

@@ -2,6 +2,7 @@ import { i18n } from '@/i18n/i18n';
 import type { AuthenticationResult } from '@/services/device-security/device-security';
 
 import type { AppThunk } from '../types';
+
 import {
   appLockToggled,
   promptClosed,

@@ -8,6 +8,7 @@ import { buildDiaryEntry, buildProfile, buildTask } from '@core/testing/builders
 
 import { enqueueMutations } from '../queue/queue-thunks';
 import { createTestStore, type TestStore } from '../testing/test-store';
+
 import { type ExportFormat, exportUserData } from './export-thunks';
 
 const PROFILE = buildProfile({ pushToken: 'device-token' });
