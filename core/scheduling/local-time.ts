@@ -11,9 +11,11 @@ import {
   parseISO,
   startOfISOWeek,
 } from 'date-fns';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz';
 
 import type { Instant, LocalDate, LocalTime } from '../records/fields';
+
+import { readWallClock } from './wall-clock';
 
 /** Both ends are inclusive. */
 export interface DateRange {
@@ -22,19 +24,19 @@ export interface DateRange {
 }
 
 export function toLocalDate(instant: Instant, timeZone: string): LocalDate {
-  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+  return readWallClock(instant, timeZone).date;
 }
 
 export function toLocalTime(instant: Instant, timeZone: string): LocalTime {
-  return formatInTimeZone(instant, timeZone, 'HH:mm');
+  return readWallClock(instant, timeZone).time;
 }
 
 /** A time that daylight saving skips moves forward with the clocks: 02:30 becomes 03:30. */
 export function toInstant(date: LocalDate, time: LocalTime, timeZone: string): Instant {
   // date-fns-tz resolves a skipped time to before the gap, where it reads as an earlier time.
   const instant = fromZonedTime(`${date}T${time}`, timeZone);
-  const wallClock = formatInTimeZone(instant, timeZone, "yyyy-MM-dd'T'HH:mm");
-  const gapMin = differenceInMinutes(`${date}T${time}Z`, `${wallClock}Z`);
+  const wallClock = readWallClock(instant.toISOString(), timeZone);
+  const gapMin = differenceInMinutes(`${date}T${time}Z`, `${wallClock.date}T${wallClock.time}Z`);
   return addMinutes(instant, Math.max(gapMin, 0)).toISOString();
 }
 
