@@ -7,12 +7,10 @@ import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { Logo } from '@/components/ui/logo';
-import { useNow } from '@/hooks/use-now';
-import { useProfile } from '@/hooks/use-profile';
+import { useIsPremium } from '@/hooks/use-is-premium';
 import { useRecord } from '@/hooks/use-record';
 import { useToday } from '@/hooks/use-today';
 import { FREE_DAILY_MESSAGE_LIMIT } from '@core/limits';
-import { isPremium } from '@core/records/user-profile';
 
 const LOW_REMAINING_COUNT = 3;
 
@@ -32,7 +30,7 @@ function UsageBadge(): ReactElement | null {
 export function ChatHeader(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const hasMessageLimit = !isPremium(useProfile(), useNow());
+  const hasMessageLimit = !useIsPremium();
   return (
     <View className="min-h-16 flex-row items-center gap-2 px-gutter">
       <Logo size={24} />

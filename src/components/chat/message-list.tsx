@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo, View } from 'react-native';
 
@@ -17,6 +17,7 @@ import { toLocalDate } from '@core/scheduling/local-time';
 
 import { AssistantMessage } from './assistant-message';
 import { OutgoingBubble } from './outgoing-bubble';
+import { useConversationScroll } from './use-conversation-scroll';
 import { UserBubble } from './user-bubble';
 
 export const MESSAGE_PAGE_SIZE = 30;
@@ -84,25 +85,26 @@ export const MessageList = memo(function MessageList(): ReactElement {
     loadMore,
   } = usePagedRecordQuery(buildRecentMessagesQuery, MESSAGE_PAGE_SIZE);
   const outgoingMessages = useAppSelector(selectOutgoingMessages);
-  const listRef = useRef<FlatList<Message>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0 });
-  }, [outgoingMessages]);
+  const { listRef, handleListLayout, revealMessageStart } = useConversationScroll(
+    outgoingMessages.at(-1)?.messageId,
+  );
 
   function renderMessage({ item, index }: ListRenderItemInfo<Message>): ReactElement {
     return (
-      <MessageRow
-        message={item}
-        previousMessage={messages[index + 1]}
-        isLatest={index === 0 && outgoingMessages.length === 0}
-      />
+      <View onLayout={(event) => index === 0 && revealMessageStart(item.id, event)}>
+        <MessageRow
+          message={item}
+          previousMessage={messages[index + 1]}
+          isLatest={index === 0 && outgoingMessages.length === 0}
+        />
+      </View>
     );
   }
 
   return (
     <FlatList
       ref={listRef}
+      onLayout={handleListLayout}
       inverted
       data={messages}
       renderItem={renderMessage}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import {
@@ -11,19 +12,16 @@ import { COLORS } from '@/constants/theme';
 
 export function Logo({ size }: { size: number }): ReactElement {
   return (
-    <Svg
-      aria-hidden
-      width={size}
-      height={size}
-      viewBox={`0 0 ${LOGO_VIEW_BOX_SIZE} ${LOGO_VIEW_BOX_SIZE}`}
-    >
-      <Path d={LOGO_BUBBLE_PATH} fill={COLORS.accent} />
-      <Path
-        d={LOGO_BARS_PATH}
-        stroke={COLORS.onAccent}
-        strokeWidth={LOGO_BAR_WIDTH}
-        strokeLinecap="round"
-      />
-    </Svg>
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox={`0 0 ${LOGO_VIEW_BOX_SIZE} ${LOGO_VIEW_BOX_SIZE}`}>
+        <Path d={LOGO_BUBBLE_PATH} fill={COLORS.accent} />
+        <Path
+          d={LOGO_BARS_PATH}
+          stroke={COLORS.onAccent}
+          strokeWidth={LOGO_BAR_WIDTH}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
   );
 }
