@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { QueryBoundary } from '@/components/sync/query-boundary';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -33,7 +32,7 @@ type GridItem = GeneratedImage | ImageRequest;
 
 function renderGridItem({ item }: { item: GridItem }): ReactElement {
   return (
-    <View style={styles.cell}>
+    <View className="w-1/2 p-1.5">
       {'id' in item ? <ImageCard image={item} /> : <PendingImageCard prompt={item.prompt} />}
     </View>
   );
@@ -76,14 +75,14 @@ export function ImageStudio(): ReactElement {
   const pendingRequests = requests.filter(({ status }) => status === 'generating');
   const items: GridItem[] = [...pendingRequests, ...images];
 
+  // FlashList throws if a cell is removed before its layout event, as on a quick refusal.
   return (
-    <FlashList
+    <FlatList
       data={items}
       numColumns={COLUMN_COUNT}
       keyExtractor={(item) => ('id' in item ? item.id : item.imageId)}
       renderItem={renderGridItem}
       onEndReached={loadMore}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
@@ -99,7 +98,7 @@ export function ImageStudio(): ReactElement {
         </View>
       }
       ListFooterComponent={
-        <View style={styles.cell}>
+        <View className="p-1.5">
           <QueryBoundary
             status={pageStatus}
             onRetry={retry}
@@ -115,5 +114,4 @@ export function ImageStudio(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER - CELL_PADDING, paddingBottom: FLOATING_MIC_CLEARANCE },
-  cell: { padding: CELL_PADDING },
 });
