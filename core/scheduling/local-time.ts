@@ -85,7 +85,7 @@ export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
 
 /** Rounds down in `timeZone`, whose hours can start at half past the hours of UTC. */
 export function getHourStart(instant: Instant, timeZone: string): Instant {
-  const minute = Number(formatInTimeZone(instant, timeZone, 'm'));
+  const minute = Number(toLocalTime(instant, timeZone).slice(-2));
   return addMinutes(`${instant.slice(0, 16)}Z`, -minute).toISOString();
 }
 
