@@ -28,7 +28,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'nativewind',
-  '@shopify/flash-list',
   '@notifee',
   'gifted-charts-core',
   'immer',

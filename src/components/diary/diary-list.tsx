@@ -1,6 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, type ListRenderItemInfo, View } from 'react-native';
 
 import { ListFooter, type ListFooterProps } from '@/components/sync/list-footer';
 import { QueryBoundary } from '@/components/sync/query-boundary';
@@ -59,10 +58,8 @@ export function DiaryList({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={entries}
-      keyExtractor={({ id }) => id}
-      getItemType={({ photoKeys }) => (photoKeys.length > 0 ? 'photos' : 'text')}
       renderItem={renderEntry}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -75,8 +72,6 @@ export function DiaryList({
       }
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
-      // Otherwise a new entry is inserted above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}

@@ -1,7 +1,6 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, type ListRenderItemInfo, View } from 'react-native';
 
 import { RecordMeetingCard } from '@/components/recorder/record-meeting-card';
 import { ListFooter } from '@/components/sync/list-footer';
@@ -49,9 +48,8 @@ export function MeetingList(): ReactElement {
   }
 
   return (
-    <FlashList
+    <FlatList
       data={meetings}
-      keyExtractor={({ id }) => id}
       renderItem={renderMeeting}
       ListHeaderComponent={
         <View className="gap-3 pb-3">
@@ -72,8 +70,6 @@ export function MeetingList(): ReactElement {
         meetings.length > 0 ? <ListFooter status={pageStatus} onRetry={retry} /> : null
       }
       onEndReached={loadMore}
-      // Otherwise a new meeting is inserted above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: FLOATING_MIC_CLEARANCE }}
     />

@@ -1,6 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
+import { FlatList, type ListRenderItemInfo, View } from 'react-native';
 
 import { QueryBoundary } from '@/components/sync/query-boundary';
 import { AppText } from '@/components/ui/app-text';
@@ -45,6 +44,6 @@ export function TranscriptList({ meetingId }: { meetingId: string }): ReactEleme
     );
   }
   return (
-    <FlashList data={lines} renderItem={renderLine} contentContainerStyle={{ padding: GUTTER }} />
+    <FlatList data={lines} renderItem={renderLine} contentContainerStyle={{ padding: GUTTER }} />
   );
 }

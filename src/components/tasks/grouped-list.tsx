@@ -1,6 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, type ListRenderItemInfo, View } from 'react-native';
 
 import { QueryBoundary } from '@/components/sync/query-boundary';
 import { FLOATING_MIC_CLEARANCE } from '@/components/ui/screen';
@@ -66,9 +65,8 @@ export function GroupedList<Item extends { id: string }>({
 
   const isEmpty = items.length === 0;
   return (
-    <FlashList
+    <FlatList
       data={items}
-      keyExtractor={({ id }) => id}
       renderItem={renderItem}
       ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
       ListFooterComponent={
@@ -81,7 +79,6 @@ export function GroupedList<Item extends { id: string }>({
         </QueryBoundary>
       }
       onEndReached={onEndReached}
-      maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: FLOATING_MIC_CLEARANCE }}
     />
