@@ -1,9 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
-import { LOOPBACK_HOST, PREVIEW_PORT } from './dev/emulator-config';
-
-const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;
+import { CHROMIUM_LAUNCH_OPTIONS, PREVIEW_SERVER_ARGS, PREVIEW_URL } from './e2e/support/preview';
 
 export default defineConfig({
   timeout: 90_000,
@@ -19,14 +16,14 @@ export default defineConfig({
     timezoneId: 'Asia/Seoul',
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
   },
   projects: [
     { name: 'flows', testDir: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 240_000 },
   ],
   webServer: {
-    command: `sirv dev/web/dist --single --quiet --host ${LOOPBACK_HOST} --port ${PREVIEW_PORT}`,
+    command: `sirv ${PREVIEW_SERVER_ARGS.join(' ')}`,
     url: PREVIEW_URL,
     reuseExistingServer: true,
   },

@@ -75,7 +75,6 @@ export function ImageStudio(): ReactElement {
   const pendingRequests = requests.filter(({ status }) => status === 'generating');
   const items: GridItem[] = [...pendingRequests, ...images];
 
-  // FlashList throws if a cell is removed before its layout event, as on a quick refusal.
   return (
     <FlatList
       data={items}
