@@ -1,6 +1,6 @@
-const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const path = require('node:path');
 
 /** The Metro config of an Expo project root that shares this repository's source and packages. */
 function createMetroConfig(projectRoot) {

@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const reactNativePlugin = require('eslint-plugin-react-native');
-const { defineConfig, globalIgnores } = require('eslint/config');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 const PRODUCTION_FILES = ['index.ts', '{src,core,functions,login-page}/**/*.{ts,tsx}'];
@@ -71,6 +71,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['functions/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
+  // NativeWind's preset has no typings to import.
+  { files: ['tailwind.config.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 
 import { createBaseDependencies } from '../functions/src/common/admin-dependencies';
+
 import { AUTH_PORT, EMULATOR_PROJECT_ID, FIRESTORE_PORT, LOOPBACK_HOST } from './emulator-config';
 
 process.env.FIRESTORE_EMULATOR_HOST ??= `${LOOPBACK_HOST}:${FIRESTORE_PORT}`;

@@ -4,6 +4,7 @@ import { addInstantMinutes } from '@core/scheduling/local-time';
 import { buildMessage, TEST_TIME_ZONE } from '@core/testing/builders';
 
 import { createTestUser, listRecords, seedRecords } from '../dev/testing/test-user';
+
 import { getButton, openApp, setOffline } from './support/app';
 import {
   getMessageField,

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 import { existsSync, readFileSync } from 'node:fs';
 
-import { getButton, openApp, openTab, setOffline, setPreviewSetting } from './support/app';
-import { expect, test } from './support/fixtures';
 import { getMediaPath } from '../dev/fakes/disk-media-store';
 import { SAMPLE_MEETING } from '../dev/fakes/sample-meeting';
 import { seedReadyMeeting, seedUploadedMeeting } from '../dev/seed/meetings';
 import { createTestUser, listRecords, type TestUser } from '../dev/testing/test-user';
+
+import { getButton, openApp, openTab, setOffline, setPreviewSetting } from './support/app';
+import { expect, test } from './support/fixtures';
 
 const PROCESSING_TIMEOUT_MS = 60_000;
 

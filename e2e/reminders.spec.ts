@@ -7,6 +7,7 @@ import { emulatorDependencies } from '../dev/admin-app';
 import { createFakePushSender } from '../dev/fakes/fake-push-sender';
 import { createTestUser, listRecords, seedRecords, type TestUser } from '../dev/testing/test-user';
 import { sendDueReminders } from '../functions/src/reminders/send-due-reminders';
+
 import { getButton, openApp, openTab } from './support/app';
 import { speakSentence } from './support/chat';
 import { expect, test } from './support/fixtures';

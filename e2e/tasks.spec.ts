@@ -5,6 +5,7 @@ import type { Task } from '@core/records/task';
 import { buildTask } from '@core/testing/builders';
 
 import { createTestUser, listRecords, seedRecords, type TestUser } from '../dev/testing/test-user';
+
 import { getButton, openApp, openTab, setOffline } from './support/app';
 import { speakSentence } from './support/chat';
 import { expect, test } from './support/fixtures';

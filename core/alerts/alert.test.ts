@@ -1,5 +1,6 @@
 import type { Language } from '../records/fields';
 import { buildEvent, buildProfile, buildReminder } from '../testing/builders';
+
 import { buildAlert } from './alert';
 
 it.each<[Language, string]>([

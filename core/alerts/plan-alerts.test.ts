@@ -1,6 +1,7 @@
 import type { Reminder } from '../records/reminder';
 import { addInstantMinutes } from '../scheduling/local-time';
 import { buildProfile, buildReminder, TEST_NOW } from '../testing/builders';
+
 import { type Alert, buildAlert } from './alert';
 import { planAlerts } from './plan-alerts';
 

@@ -1,5 +1,6 @@
 import type { Instant } from '../records/fields';
 import type { Reminder } from '../records/reminder';
+
 import { type Alert, getAlertWindowStart } from './alert';
 
 /** Android allows 50 pending notifications, and iOS 64. */

@@ -1,4 +1,5 @@
 import { buildAllDayTiming, buildTimedTiming } from '../scheduling/event-timing';
+
 import { DateFormatter } from './date-formatter';
 
 const createFormatter = (language) => new DateFormatter(language, 'Asia/Seoul', '2027-03-10');

@@ -1,7 +1,8 @@
-import { buildTodoTask } from './todo-task';
 import { taskSchema } from '../records/task';
 import { buildProfile } from '../testing/builders';
 import { buildMeeting } from '../testing/meeting-builders';
+
+import { buildTodoTask } from './todo-task';
 
 /** The meeting is on Wednesday 2027-03-10, and the task is added ten days later. */
 function buildTaskFor(todo: string) {

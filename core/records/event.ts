@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_TITLE_LENGTH } from '../limits';
+
 import {
   idSchema,
   instantSchema,

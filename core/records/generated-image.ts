@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_IMAGE_PROMPT_LENGTH } from '../limits';
+
 import { ownedRecordSchema } from './fields';
 
 export const imagePromptSchema = z.string().trim().min(1).max(MAX_IMAGE_PROMPT_LENGTH);

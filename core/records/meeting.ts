@@ -5,6 +5,7 @@ import {
   MAX_MEETING_DURATION_SEC,
   MAX_TITLE_LENGTH,
 } from '../limits';
+
 import { instantSchema, type OwnedRecord, ownedRecordSchema } from './fields';
 
 /** `no-speech` is the result of a `ready` meeting; the others say why one is `failed`. */

@@ -1,4 +1,5 @@
 import { buildReminder, TEST_NOW, TEST_TIME_ZONE } from '../testing/builders';
+
 import {
   buildNewReminderFormValues,
   buildReminderEdit,

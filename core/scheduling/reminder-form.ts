@@ -11,6 +11,7 @@ import {
 } from '../records/fields';
 import { buildCreateMutation, buildUpdateMutation, type Mutation } from '../records/mutation';
 import type { Reminder } from '../records/reminder';
+
 import {
   addInstantMinutes,
   addLocalDays,

@@ -1,4 +1,5 @@
 import { buildEvent, buildReminder } from '../testing/builders';
+
 import { buildReminderDeletion, buildReminderRestoration } from './reminder-mutations';
 
 const REMINDER = buildReminder({ sourceEventId: 'event-1' });

@@ -1,4 +1,5 @@
 import { buildTask, TEST_NOW } from '../testing/builders';
+
 import { buildTaskEdit, toTaskFormValues } from './task-form';
 
 const INITIAL_VALUES = toTaskFormValues(buildTask());

@@ -1,5 +1,6 @@
-import { TEST_NOW, TEST_USER_ID } from './builders';
 import { buildNewMeeting, type Meeting } from '../records/meeting';
+
+import { TEST_NOW, TEST_USER_ID } from './builders';
 
 export function buildMeeting(overrides: Partial<Meeting> = {}): Meeting {
   return {

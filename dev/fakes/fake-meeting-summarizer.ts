@@ -1,5 +1,6 @@
-import { SAMPLE_MEETING } from './sample-meeting';
 import type { MeetingSummarizer } from '../../functions/src/meetings/meeting-summarizer';
+
+import { SAMPLE_MEETING } from './sample-meeting';
 
 const SAMPLE_LABELS = { en: 'Sample', ko: '예시' };
 

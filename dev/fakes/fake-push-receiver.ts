@@ -13,6 +13,7 @@ import type { PushService } from '@/services/push/push-service';
 import { type Alert, alertSchema } from '@core/alerts/alert';
 
 import { EMULATOR_PROJECT_ID, FIRESTORE_PORT } from '../emulator-config';
+
 import { getPushInboxPath } from './push-inbox';
 
 const TOKEN_STORAGE_KEY = 'fakePushToken';

@@ -1,6 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { PushService } from '../../functions/src/reminders/push-service';
+
 import { getPushInboxPath } from './push-inbox';
 
 /** Records each send in Firestore, from where `createFakePushReceiver` delivers it. */

@@ -1,7 +1,8 @@
 import { BufferSource, Input, MP4 } from 'mediabunny';
 
-import { SAMPLE_MEETING } from './sample-meeting';
 import type { Transcriber } from '../../functions/src/meetings/transcriber';
+
+import { SAMPLE_MEETING } from './sample-meeting';
 
 const NOTICES = {
   en: 'This is a sample transcript, because no transcription server is set.',

@@ -5,6 +5,7 @@ import { DEV_HOST } from '../dev-host';
 import { getFunctionsUrl, PREVIEW_PORT } from '../emulator-config';
 import { createDemoUser } from '../seed/seed-accounts';
 import { TEST_PASSWORD } from '../testing/test-user';
+
 import { runCommand } from './run-command';
 
 const DEMO_EMAILS = { en: 'english@doran.test', ko: 'korean@doran.test' };

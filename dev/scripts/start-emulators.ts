@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import devConfig from '../../firebase.dev.json';
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../emulator-config';
+
 import { runCommand } from './run-command';
 
 const DATA_DIRECTORY = '.local/emulator-data';

@@ -3,11 +3,12 @@ import type { Meeting } from '@core/records/meeting';
 import { addLocalDays, toInstant } from '@core/scheduling/local-time';
 import { buildMeeting } from '@core/testing/meeting-builders';
 
-import type { SeedContext } from './seed-context';
 import { diskMediaStore } from '../fakes/disk-media-store';
 import { buildSampleAudio } from '../fakes/sample-audio';
 import { SAMPLE_MEETING, type SampleMeeting } from '../fakes/sample-meeting';
 import { seedRecords, type TestUser } from '../testing/test-user';
+
+import type { SeedContext } from './seed-context';
 
 const LINE_DURATION_SEC = 9;
 

@@ -3,6 +3,7 @@ import { addLocalDays, toInstant } from '@core/scheduling/local-time';
 import { buildReminder } from '@core/testing/builders';
 
 import { seedRecords } from '../testing/test-user';
+
 import type { SeedContext } from './seed-context';
 
 /** `day` counts from today. */

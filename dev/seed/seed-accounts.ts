@@ -3,6 +3,7 @@ import { toLocalDate } from '@core/scheduling/local-time';
 import { TEST_TIME_ZONE } from '@core/testing/builders';
 
 import { createTestUser, type TestUser } from '../testing/test-user';
+
 import { seedDiary } from './diary';
 import { seedEvents } from './events';
 import { seedImages } from './media';

@@ -4,6 +4,7 @@ import { addLocalDays, toInstant } from '@core/scheduling/local-time';
 import { buildTask } from '@core/testing/builders';
 
 import { seedRecords } from '../testing/test-user';
+
 import type { SeedContext } from './seed-context';
 
 /** `dueDay` and `doneDay` count days from today. */

@@ -2,10 +2,11 @@ import { existsSync, readFileSync } from 'node:fs';
 
 import type { MeetingDependencies } from '../../functions/src/meetings/meeting-dependencies';
 import { emulatorDependencies } from '../admin-app';
-import { type LoopbackServer, startLoopbackServer } from './loopback-server';
 import { diskMediaStore, getMediaPath } from '../fakes/disk-media-store';
 import { fakeMeetingSummarizer } from '../fakes/fake-meeting-summarizer';
 import { fakeTranscriber } from '../fakes/fake-transcriber';
+
+import { type LoopbackServer, startLoopbackServer } from './loopback-server';
 
 /** Serves the files of `diskMediaStore` at `/<key>`, without the Functions emulator. */
 export function startMediaServer(): Promise<LoopbackServer> {

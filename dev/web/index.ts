@@ -7,6 +7,7 @@ import { createFirebaseClients } from '@/services/firebase/firebase-clients';
 
 import { createEmulatorClients } from '../emulator-clients';
 import { LOOPBACK_HOST } from '../emulator-config';
+
 import { createWebServices } from './web-services';
 
 declare global {

@@ -6,9 +6,10 @@ import type {
   CaptureResult,
 } from '@/services/recorder/audio-recorder';
 
+import { buildSampleAudio } from '../fakes/sample-audio';
+
 import { createPreviewPermission } from './preview-permission';
 import { getPreviewSettingKey, readPreviewSetting } from './preview-settings';
-import { buildSampleAudio } from '../fakes/sample-audio';
 
 const TICK_INTERVAL_MS = 100;
 const MIN_FILE_DURATION_SEC = 1;

@@ -5,6 +5,7 @@ import type {
 import type { Alert } from '@core/alerts/alert';
 
 import { InMemoryAlerts } from '../fakes/in-memory-alerts';
+
 import { renderNotificationCards } from './notification-cards';
 import { createPreviewPermission } from './preview-permission';
 import { readPreviewSetting } from './preview-settings';

@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 import { LOOPBACK_HOST } from '../emulator-config';
 import { createFakeBilling } from '../fakes/fake-billing';
 import { createFakePushReceiver } from '../fakes/fake-push-receiver';
+
 import { readPreviewSetting } from './preview-settings';
 import { createWebAudioRecorder } from './web-audio-recorder';
 import { webDateTimePicker } from './web-date-time-picker';

@@ -1,11 +1,12 @@
 import { addDays } from 'date-fns';
 
+import { buildScheduledRemindersQuery } from '@core/queries/reminders';
+
 import { createDemoUser } from '../../dev/seed/seed-accounts';
 import { createTestUser } from '../../dev/testing/test-user';
 import { getButton, openApp, openTab } from '../support/app';
 import { dragRow } from '../support/reminders';
 import { defineScreenshots } from '../support/screenshots';
-import { buildScheduledRemindersQuery } from '@core/queries/reminders';
 
 defineScreenshots('reminders', async ({ page, language, t, captureScreen }) => {
   const user = await createDemoUser(language);

@@ -4,6 +4,7 @@ import { toLocalDate } from '@core/scheduling/local-time';
 import { TEST_TIME_ZONE } from '@core/testing/builders';
 
 import { seedUsage, type TestUser } from '../../dev/testing/test-user';
+
 import { getButton, setPreviewSetting } from './app';
 
 export function getMicButton(page: Page): Locator {

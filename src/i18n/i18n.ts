@@ -1,8 +1,8 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { appendHonorific } from '@core/formatting/korean-honorific';
 import { appendParticle } from '@core/assistant/reply/korean-particles';
+import { appendHonorific } from '@core/formatting/korean-honorific';
 
 import * as en from './en';
 import * as ko from './ko';

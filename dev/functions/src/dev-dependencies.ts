@@ -14,6 +14,7 @@ import { fakePromptModerator } from '../../fakes/fake-prompt-moderator';
 import { createFakePushSender } from '../../fakes/fake-push-sender';
 import { fakeReceiptVerifier } from '../../fakes/fake-receipt';
 import { fakeTranscriber } from '../../fakes/fake-transcriber';
+
 import { devLoginConfig } from './dev-login-config';
 
 /** Uses the real adapter for each AI server whose address is set, and a stand-in for everything else. */

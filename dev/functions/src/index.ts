@@ -4,6 +4,7 @@ import { purgeDeletedAccounts } from '../../../functions/src/account/delete-acco
 import { createFunctions } from '../../../functions/src/create-functions';
 import { failExpiredMeetingRuns } from '../../../functions/src/meetings/meeting-cleanup';
 import { sendDueReminders } from '../../../functions/src/reminders/send-due-reminders';
+
 import { createDevDependencies } from './dev-dependencies';
 import { serveMedia } from './serve-media';
 

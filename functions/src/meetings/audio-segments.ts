@@ -2,9 +2,10 @@ import * as logger from 'firebase-functions/logger';
 
 import { MAX_MEETING_DURATION_SEC } from '@core/limits';
 
+import type { MediaStore } from '../media/media-store';
+
 import { ProcessingError } from './processing-error';
 import { type AudioClip, splitAudio } from './split-audio';
-import type { MediaStore } from '../media/media-store';
 
 const DOWNLOAD_TIMEOUT_MS = 2 * 60 * 1000;
 

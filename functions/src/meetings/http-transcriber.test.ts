@@ -1,6 +1,3 @@
-import { createHttpTranscriber, type TranscriptionServerConfig } from './http-transcriber';
-import { splitAudio } from './split-audio';
-import type { TranscriptionResult } from './transcriber';
 import { measureAudioDuration } from '../../../dev/fakes/fake-transcriber';
 import { buildSampleAudio } from '../../../dev/fakes/sample-audio';
 import {
@@ -8,6 +5,10 @@ import {
   type LoopbackServer,
   startLoopbackServer,
 } from '../../../dev/testing/loopback-server';
+
+import { createHttpTranscriber, type TranscriptionServerConfig } from './http-transcriber';
+import { splitAudio } from './split-audio';
+import type { TranscriptionResult } from './transcriber';
 
 jest.mock('firebase-functions/logger');
 

@@ -2,12 +2,13 @@ import { existsSync } from 'node:fs';
 
 import { buildMeeting } from '@core/testing/meeting-builders';
 
-import { deleteMeetingContent, failExpiredMeetingRuns } from './meeting-cleanup';
 import { emulatorDependencies } from '../../../dev/admin-app';
 import { diskMediaStore, getMediaPath } from '../../../dev/fakes/disk-media-store';
 import { SAMPLE_MEETING } from '../../../dev/fakes/sample-meeting';
 import { seedReadyMeeting, seedUploadedMeeting } from '../../../dev/seed/meetings';
 import { createTestUser, listRecords, seedRecords } from '../../../dev/testing/test-user';
+
+import { deleteMeetingContent, failExpiredMeetingRuns } from './meeting-cleanup';
 
 // The sweep covers every user, so its clock precedes the leases of all other tests.
 const dependencies = {

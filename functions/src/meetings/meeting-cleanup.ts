@@ -1,10 +1,11 @@
 import { buildTranscriptQuery } from '@core/queries/meetings';
 import type { Meeting } from '@core/records/meeting';
 
-import type { MeetingDependencies } from './meeting-dependencies';
 import type { BaseDependencies } from '../common/dependencies';
 import { UserRepository } from '../common/repository';
 import { isWriteConflict } from '../common/write-conflict';
+
+import type { MeetingDependencies } from './meeting-dependencies';
 
 const MAX_EXPIRED_RUN_COUNT = 200;
 

@@ -4,11 +4,12 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { processMeetingRequestSchema } from '@core/api/meeting';
 import { parseRecord } from '@core/records/collections';
 
+import { defineUserCallable } from '../common/callable';
+
 import { deleteMeetingContent, failExpiredMeetingRuns } from './meeting-cleanup';
 import type { MeetingDependencies } from './meeting-dependencies';
 import { RUN_TIMEOUT_MIN } from './meeting-run';
 import { processMeeting } from './process-meeting';
-import { defineUserCallable } from '../common/callable';
 
 export type { MeetingDependencies };
 

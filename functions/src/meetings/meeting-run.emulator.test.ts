@@ -1,7 +1,8 @@
 import { buildMeeting } from '@core/testing/meeting-builders';
 
-import { MeetingRun } from './meeting-run';
 import { createTestUser, listRecords, seedRecords } from '../../../dev/testing/test-user';
+
+import { MeetingRun } from './meeting-run';
 
 afterEach(() => jest.restoreAllMocks());
 

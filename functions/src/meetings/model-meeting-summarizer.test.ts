@@ -1,6 +1,7 @@
+import type { LanguageModel } from '../model/language-model';
+
 import type { MeetingNotes } from './meeting-summarizer';
 import { createModelMeetingSummarizer } from './model-meeting-summarizer';
-import type { LanguageModel } from '../model/language-model';
 
 const NOTES: MeetingNotes = {
   title: 'Launch',

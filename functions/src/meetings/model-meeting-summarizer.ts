@@ -4,11 +4,12 @@ import { z } from 'zod';
 import { MAX_MEETING_LIST_ITEM_COUNT, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@core/limits';
 import type { Language } from '@core/records/fields';
 
+import type { CompletionRequest, LanguageModel } from '../model/language-model';
+
 import type { MeetingSummarizer } from './meeting-summarizer';
 import { NOTES_PROMPT } from './notes-prompt';
 import { OVERVIEW_PROMPT } from './overview-prompt';
 import { ProcessingError } from './processing-error';
-import type { CompletionRequest, LanguageModel } from '../model/language-model';
 
 // Sized for a 4,096-token context. UTF-8 bytes track tokens in both languages; characters do not.
 const MAX_INPUT_SIZE_BYTES = 6_000;

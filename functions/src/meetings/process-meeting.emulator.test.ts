@@ -2,9 +2,6 @@ import type { Meeting } from '@core/records/meeting';
 import { usageDaySchema } from '@core/records/usage-day';
 import { TEST_NOW } from '@core/testing/builders';
 
-import type { MeetingDependencies } from './meeting-dependencies';
-import { processMeeting } from './process-meeting';
-import { ProcessingError } from './processing-error';
 import { fakeTranscriber } from '../../../dev/fakes/fake-transcriber';
 import { buildSampleAudio } from '../../../dev/fakes/sample-audio';
 import { seedUploadedMeeting } from '../../../dev/seed/meetings';
@@ -19,6 +16,10 @@ import {
   seedRecords,
   type TestUser,
 } from '../../../dev/testing/test-user';
+
+import type { MeetingDependencies } from './meeting-dependencies';
+import { processMeeting } from './process-meeting';
+import { ProcessingError } from './processing-error';
 
 jest.mock('firebase-functions/logger');
 

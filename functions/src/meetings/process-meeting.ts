@@ -4,12 +4,13 @@ import * as logger from 'firebase-functions/logger';
 import type { ProcessMeetingRequest, ProcessMeetingResponse } from '@core/api/meeting';
 import { type Meeting, type MeetingError, toMeetingDuration } from '@core/records/meeting';
 
+import { reserveQuota } from '../common/quota';
+import { UserRepository } from '../common/repository';
+
 import type { MeetingDependencies } from './meeting-dependencies';
 import { MeetingRun, type RunResult } from './meeting-run';
 import { ProcessingError } from './processing-error';
 import { transcribeMeeting } from './transcribe-meeting';
-import { reserveQuota } from '../common/quota';
-import { UserRepository } from '../common/repository';
 
 async function generateNotes(
   dependencies: MeetingDependencies,

@@ -1,6 +1,7 @@
-import { type AudioClip, splitAudio } from './split-audio';
 import { measureAudioDuration } from '../../../dev/fakes/fake-transcriber';
 import { buildSampleAudio } from '../../../dev/fakes/sample-audio';
+
+import { type AudioClip, splitAudio } from './split-audio';
 
 async function listClips(bytes: Uint8Array): Promise<AudioClip[]> {
   const clips = [];

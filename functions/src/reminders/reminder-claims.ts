@@ -3,6 +3,7 @@ import type { DocumentReference, QueryDocumentSnapshot, Timestamp } from 'fireba
 import { addInstantMinutes } from '@core/scheduling/local-time';
 
 import { isWriteConflict } from '../common/write-conflict';
+
 import type { ReminderDependencies } from './reminder-dependencies';
 
 const CLAIM_COLLECTION = 'reminderClaims';

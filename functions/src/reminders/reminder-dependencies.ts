@@ -1,4 +1,5 @@
 import type { BaseDependencies } from '../common/dependencies';
+
 import type { PushService } from './push-service';
 
 export interface ReminderDependencies extends Pick<BaseDependencies, 'firestore' | 'getNow'> {

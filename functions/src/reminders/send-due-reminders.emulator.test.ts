@@ -8,6 +8,7 @@ import { buildProfile, buildReminder, TEST_NOW, TEST_USER_ID } from '@core/testi
 
 import { createIsolatedFirestore } from '../../../dev/testing/isolated-firestore';
 import { UserRepository } from '../common/repository';
+
 import { claimReminder } from './reminder-claims';
 import type { ReminderDependencies } from './reminder-dependencies';
 import { sendDueReminders } from './send-due-reminders';

@@ -9,6 +9,7 @@ import type { UserProfile } from '@core/records/user-profile';
 
 import { UserRepository } from '../common/repository';
 import { isWriteConflict } from '../common/write-conflict';
+
 import { claimReminder, releaseExpiredClaims } from './reminder-claims';
 import type { ReminderDependencies } from './reminder-dependencies';
 

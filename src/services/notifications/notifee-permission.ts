@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { PermissionSource, PermissionStatus } from '../permission';
 import type { KeyValueStorage } from '../services';
 import { StoredValue } from '../stored-value';
+
 import { REMINDER_GROUP_ID } from './notifee-notification';
 
 export function createNotifeePermission(storage: KeyValueStorage): PermissionSource {

@@ -14,6 +14,7 @@ import { type Alert, isSameOccurrence } from '@core/alerts/alert';
 import type { Language } from '@core/records/fields';
 
 import type { KeyValueStorage } from '../services';
+
 import { listActionLabels } from './action-labels';
 import { REMINDER_GROUP_ID, toAlert, toNotification } from './notifee-notification';
 import { createNotifeePermission } from './notifee-permission';

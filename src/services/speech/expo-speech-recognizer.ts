@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { joinTexts } from '@core/formatting/join-texts';
 
 import type { PermissionStatus } from '../permission';
+
 import { RecognitionTask } from './recognition-task';
 import {
   type RecognitionError,

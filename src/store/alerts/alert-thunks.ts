@@ -10,6 +10,7 @@ import { enqueueMutations, flushMutationQueue } from '../queue/queue-thunks';
 import { selectHasPendingMutation, selectRecord } from '../record-selectors';
 import type { RootState } from '../root-reducer';
 import type { AppThunk } from '../types';
+
 import { AlertLedger } from './alert-ledger';
 import { enqueueAlertTask } from './alert-task-queue';
 

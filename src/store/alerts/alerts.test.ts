@@ -13,6 +13,7 @@ import { loadQuery } from '../cache/load-query';
 import { enqueueMutations, flushMutationQueue } from '../queue/queue-thunks';
 import { selectProfile } from '../record-selectors';
 import { createTestStore, type TestStore } from '../testing/test-store';
+
 import { applyAlertAction, receivePush } from './alert-thunks';
 import { clearPushToken } from './push-token-thunks';
 import { clearAlerts, reconcileAlerts, refreshAlerts } from './reconcile-alerts';

@@ -16,6 +16,7 @@ import {
 } from '../record-selectors';
 import type { RootState } from '../root-reducer';
 import type { AppThunk } from '../types';
+
 import { AlertLedger } from './alert-ledger';
 import { enqueueAlertTask } from './alert-task-queue';
 import { registerPushToken } from './push-token-thunks';

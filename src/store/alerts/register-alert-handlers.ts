@@ -2,6 +2,7 @@ import type { Services } from '@/services/services';
 
 import { openUserStore } from '../store-registry';
 import type { AppThunk } from '../types';
+
 import { applyAlertAction, receivePush } from './alert-thunks';
 
 /** Handles notification buttons and push messages without React, so also while the app is closed. */

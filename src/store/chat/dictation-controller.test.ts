@@ -1,6 +1,7 @@
 import { buildProfile } from '@core/testing/builders';
 
 import { createChatTestStore } from '../testing/chat-test-store';
+
 import { draftTyped, selectDraft } from './chat-slice';
 import { DictationController } from './dictation-controller';
 

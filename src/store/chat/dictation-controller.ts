@@ -6,6 +6,7 @@ import { MAX_MESSAGE_LENGTH } from '@core/limits';
 import type { UserProfile } from '@core/records/user-profile';
 
 import type { AppStore } from '../types';
+
 import {
   contextDateCleared,
   draftSpoken,

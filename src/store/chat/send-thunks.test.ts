@@ -3,6 +3,7 @@ import { buildProfile, buildTask } from '@core/testing/builders';
 
 import { enqueueMutations } from '../queue/queue-thunks';
 import { createChatTestStore } from '../testing/chat-test-store';
+
 import {
   dictationRequested,
   draftSpoken,

@@ -7,6 +7,7 @@ import { flushMutationQueue } from '../queue/queue-thunks';
 import { selectProfile } from '../record-selectors';
 import { selectIsOnline } from '../session-slice';
 import type { AppThunk } from '../types';
+
 import {
   draftCleared,
   limitPromptRequested,

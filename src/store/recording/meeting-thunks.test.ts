@@ -1,9 +1,10 @@
 import { buildCreateMutation } from '@core/records/mutation';
 import { buildMeeting } from '@core/testing/meeting-builders';
 
-import { retryProcessing } from './meeting-thunks';
 import { documentsReceived } from '../cache/collection-cache';
 import { createTestStore } from '../testing/test-store';
+
+import { retryProcessing } from './meeting-thunks';
 
 it.each([
   ['processing', true],

@@ -4,6 +4,7 @@ import { buildDeleteMutation } from '@core/records/mutation';
 import { enqueueMutations } from '../queue/queue-thunks';
 import { selectRecord } from '../record-selectors';
 import type { AppThunk } from '../types';
+
 import { removeMeetingUpload } from './meeting-upload';
 
 /** Resolves to whether the server took the request. The result arrives through the meeting's listener. */

@@ -1,11 +1,12 @@
 import { buildDeleteMutation } from '@core/records/mutation';
 import { buildMeeting } from '@core/testing/meeting-builders';
 
+import { InMemoryFileStore } from '../testing/in-memory-file-store';
+import { createTestStore, type TestStore } from '../testing/test-store';
+
 import { deleteMeeting } from './meeting-thunks';
 import { queueMeetingUpload, startMeetingUploads } from './meeting-upload';
 import { selectPendingUploads, selectUploadState, uploadRetryRequested } from './recording-slice';
-import { InMemoryFileStore } from '../testing/in-memory-file-store';
-import { createTestStore, type TestStore } from '../testing/test-store';
 
 const KEYS = ['users/user-1/audio/meeting-1-0.aac', 'users/user-1/audio/meeting-1-1.aac'];
 const MEETING = buildMeeting({ audioKeys: KEYS });

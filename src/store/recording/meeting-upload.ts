@@ -7,6 +7,7 @@ import { selectHasPendingMutation } from '../record-selectors';
 import { getRetryDelayMs } from '../retry-delay';
 import { selectIsOnline } from '../session-slice';
 import type { AppStore, AppThunk } from '../types';
+
 import {
   fileUploaded,
   type PendingUpload,

@@ -2,6 +2,7 @@ import { FakeAudioRecorder } from '../testing/fake-audio-recorder';
 import { InMemoryFileStore } from '../testing/in-memory-file-store';
 import { createTestStore, type TestStore } from '../testing/test-store';
 import type { AppThunk } from '../types';
+
 import {
   recordingRenamed,
   selectIsRecording,

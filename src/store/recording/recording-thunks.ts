@@ -8,6 +8,7 @@ import { buildMediaKey } from '@core/records/media-key';
 import { buildNewMeeting, type Meeting } from '@core/records/meeting';
 
 import type { AppThunk } from '../types';
+
 import { queueMeetingUpload } from './meeting-upload';
 import {
   type ActiveRecording,
