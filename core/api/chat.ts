@@ -18,6 +18,7 @@ export interface ChatResponse {
   /**
    * Brings the app's cache up to date without a refetch: a `create` with the whole document for
    * both messages, the usage day and each written or cited record, and a `delete` for each removed one.
+   * A spoken undo adds its own mutations.
    */
   documents: Mutation[];
 }

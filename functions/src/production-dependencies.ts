@@ -1,11 +1,12 @@
 import { initializeApp } from 'firebase-admin/app';
-import { defineJsonSecret } from 'firebase-functions/params';
+import { defineSecret } from 'firebase-functions/params';
 import path from 'node:path';
 import { z } from 'zod';
 
 import { APP_REDIRECT_URI } from '@core/api/login';
 
 import { createBaseDependencies } from './common/admin-dependencies';
+import { parseJson } from './common/parse-json';
 import { readSetting } from './common/settings';
 import {
   createConfiguredImageGenerator,
@@ -17,8 +18,11 @@ import { createModelPromptModerator } from './media/model-prompt-moderator';
 import { createS3MediaStore } from './media/s3-media-store';
 import { createModelMeetingSummarizer } from './meetings/model-meeting-summarizer';
 
-/** One JSON secret, because a deployment cannot leave a declared secret unset. */
-export const serviceKeysSecret = defineJsonSecret('SERVICE_KEYS');
+/**
+ * One JSON secret, because a deployment cannot leave a declared secret unset. `defineJsonSecret`
+ * would quote a malformed value in its error.
+ */
+export const serviceKeysSecret = defineSecret('SERVICE_KEYS');
 
 const serviceKeysSchema = z.object({
   MEDIA_STORE_ACCESS_KEY_ID: z.string(),
@@ -30,8 +34,14 @@ const serviceKeysSchema = z.object({
 
 const adminApp = initializeApp();
 
+function readServiceKeys(): z.infer<typeof serviceKeysSchema> {
+  const keys = parseJson(serviceKeysSecret.value());
+  if (keys === null) throw new Error('Secret SERVICE_KEYS is not set or is not valid JSON');
+  return serviceKeysSchema.parse(keys);
+}
+
 export function createProductionDependencies(): Dependencies {
-  const keys = serviceKeysSchema.parse(serviceKeysSecret.value());
+  const keys = readServiceKeys();
   const languageModel = createConfiguredLanguageModel(keys.MODEL_API_KEY);
   return {
     ...createBaseDependencies(adminApp),

@@ -42,6 +42,14 @@ function parseLoginRequest({ redirectUris }: LoginConfig, query: unknown): Login
   return loginRequest;
 }
 
+function sendAsset({ pageDirectory }: LoginConfig, fileName: string, response: Response): void {
+  // Every deployment has the same file times, so revalidation could keep an outdated file.
+  const options = { root: pageDirectory, etag: false, lastModified: false, maxAge: '5m' };
+  response.sendFile(fileName, options, (error) => {
+    if (error && !response.headersSent) response.sendStatus(404);
+  });
+}
+
 async function renderPage(
   { apiKey, pageDirectory }: LoginConfig,
   { language }: LoginRequest,
@@ -72,10 +80,7 @@ export async function handleLoginRequest(
 ): Promise<void> {
   const { loginConfig } = dependencies;
   if (typeof request.query.asset === 'string' && request.query.asset !== '') {
-    response.sendFile(request.query.asset, { root: loginConfig.pageDirectory }, (error) => {
-      if (error && !response.headersSent) response.sendStatus(404);
-    });
-    return;
+    return sendAsset(loginConfig, request.query.asset, response);
   }
 
   response.set(SECURITY_HEADERS);

@@ -29,7 +29,6 @@ export function createMediaFunctions(getDependencies: () => MediaDependencies): 
     getMediaUrls: defineUserCallable(getDependencies, getMediaUrlsRequestSchema, getMediaUrls),
     generateImage: defineUserCallable(getDependencies, generateImageRequestSchema, generateImage, {
       timeoutSeconds: GENERATE_IMAGE_TIMEOUT_SEC,
-      memory: '512MiB',
       concurrency: 20,
     }),
     deleteEntryPhotos: onDocumentDeleted(ENTRY_TRIGGER_OPTIONS, ({ data }) =>
