@@ -1,10 +1,13 @@
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import type { ModelServerConfig } from '../model/http-language-model';
-import { postModelRequest } from '../model/post-model-request';
+import {
+  buildEndpointUrl,
+  type ModelServerConfig,
+  postModelRequest,
+} from '../model/post-model-request';
 
-import type { GenerationResult, ImageFile, ImageGenerator } from './image-generator';
+import type { ImageFile, ImageGenerator } from './image-generator';
 
 // Leaves time within GENERATE_IMAGE_TIMEOUT_SEC to moderate, store the image or release the quota.
 const TIMEOUT_MS = 200_000;
@@ -23,15 +26,15 @@ const refusalResponseSchema = z.object({
   error: z.object({ code: z.enum(['content_policy_violation', 'moderation_blocked']) }),
 });
 
-function postGeneration(config: ModelServerConfig, prompt: string): Promise<Response> {
-  const body = {
+function buildRequestBody(modelName: string, prompt: string): object {
+  return {
+    model: modelName,
     // LocalAI reads the text after `|` as a negative prompt.
     prompt: prompt.replaceAll('|', ' '),
     n: 1,
     size: IMAGE_SIZE,
     response_format: 'b64_json',
   };
-  return postModelRequest(config, 'images/generations', body, TIMEOUT_MS);
 }
 
 function decodeImage(body: unknown): ImageFile | null {
@@ -45,22 +48,25 @@ function decodeImage(body: unknown): ImageFile | null {
   return match ? { bytes, format: match.format } : null;
 }
 
-// A response body or an error message can quote the prompt, so neither is logged.
-function reportFailure(status: number | null): GenerationResult {
-  logger.warn('Image server returned no image', { status });
-  return { ok: false, reason: 'unavailable' };
-}
-
 /** An `ImageGenerator` on any server that implements the `images/generations` protocol. */
-export function createHttpImageGenerator(config: ModelServerConfig): ImageGenerator {
+export function createHttpImageGenerator({
+  baseUrl,
+  modelName,
+  apiKey,
+}: ModelServerConfig): ImageGenerator {
   return {
     async generateImage(prompt) {
-      const response = await postGeneration(config, prompt).catch(() => null);
-      if (!response) return reportFailure(null);
-      const body: unknown = await response.json().catch(() => null);
+      const { status, body } = await postModelRequest({
+        url: buildEndpointUrl(baseUrl, 'images/generations'),
+        apiKey,
+        body: buildRequestBody(modelName, prompt),
+        timeoutMs: TIMEOUT_MS,
+      });
       if (refusalResponseSchema.safeParse(body).success) return { ok: false, reason: 'refused' };
-      const file = response.ok ? decodeImage(body) : null;
-      return file ? { ok: true, file } : reportFailure(response.status);
+      const file = decodeImage(body);
+      if (file) return { ok: true, file };
+      logger.warn('Image server returned no image', { status });
+      return { ok: false, reason: 'unavailable' };
     },
   };
 }

@@ -1,3 +1,5 @@
+import * as logger from 'firebase-functions/logger';
+
 import { measureAudioDuration } from '../../../dev/fakes/fake-transcriber';
 import { buildSampleAudio } from '../../../dev/fakes/sample-audio';
 import {
@@ -118,5 +120,13 @@ describe('the result', () => {
 
   it('is a failure when the server never answers', async () => {
     expect(await transcribeSample(null, { timeoutMs: 50 })).toEqual({ ok: false });
+  });
+});
+
+it('logs only the status of a failure', async () => {
+  await transcribeSample({ body: 'A transcript as plain text' });
+
+  expect(logger.warn).toHaveBeenLastCalledWith('Transcription server returned no transcript', {
+    status: 200,
   });
 });

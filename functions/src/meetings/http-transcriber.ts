@@ -1,8 +1,10 @@
 import * as logger from 'firebase-functions/logger';
-import { Agent, fetch, FormData } from 'undici';
+import { FormData } from 'undici';
 import { z } from 'zod';
 
 import type { TranscriptLine } from '@core/records/meeting';
+
+import { postModelRequest } from '../model/post-model-request';
 
 import type { Transcriber, TranscriptionRequest } from './transcriber';
 
@@ -38,8 +40,7 @@ function isSpeech(phrase: z.infer<typeof phraseSchema>): boolean {
   );
 }
 
-function parseLines(body: unknown): TranscriptLine[] {
-  const { text, segments } = transcriptionSchema.parse(body);
+function listLines({ text, segments }: z.infer<typeof transcriptionSchema>): TranscriptLine[] {
   const phrases = segments?.length ? segments.filter(isSpeech) : [{ start: 0, text }];
   return phrases
     .map((phrase) => ({ startSec: phrase.start, text: phrase.text.trim() }))
@@ -62,28 +63,13 @@ export function createHttpTranscriber({
   apiKey,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: TranscriptionServerConfig): Transcriber {
-  // The default dispatcher waits only 300 s for headers, which a server sends after transcribing.
-  const dispatcher = new Agent({ headersTimeout: timeoutMs, bodyTimeout: timeoutMs });
-
   return {
     async transcribeAudio(request) {
-      try {
-        const response = await fetch(url, {
-          method: 'POST',
-          headers: apiKey ? { Authorization: `Bearer ${apiKey}` } : {},
-          body: buildForm(modelName, request),
-          signal: AbortSignal.timeout(timeoutMs),
-          dispatcher,
-        });
-        if (response.ok) return { ok: true, lines: parseLines(await response.json()) };
-        await response.body?.cancel();
-        logger.warn('Transcription request failed', { status: response.status });
-      } catch (error) {
-        // The error's message can quote the transcript.
-        logger.warn('Transcription request failed', {
-          errorName: error instanceof Error ? error.name : null,
-        });
-      }
+      const form = buildForm(modelName, request);
+      const { status, body } = await postModelRequest({ url, apiKey, body: form, timeoutMs });
+      const transcription = transcriptionSchema.safeParse(body).data;
+      if (status === 200 && transcription) return { ok: true, lines: listLines(transcription) };
+      logger.warn('Transcription server returned no transcript', { status });
       return { ok: false };
     },
   };

@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import {
@@ -16,7 +17,7 @@ const schema = z.object({ title: z.string().max(5_000), count: z.int() });
 
 let server: LoopbackServer;
 
-async function generateFrom(
+async function generateReply(
   response: LoopbackResponse | null,
   timeoutMs = 30_000,
 ): Promise<CompletionResult<unknown>> {
@@ -37,21 +38,25 @@ async function generateFrom(
 afterEach(() => server.close());
 
 it('returns a valid reply', async () => {
-  const result = await generateFrom(buildCompletionResponse('{"title":"치과","count":1}'));
+  const result = await generateReply(buildCompletionResponse('{"title":"치과","count":1}'));
 
   expect(result).toEqual({ ok: true, value: { title: '치과', count: 1 } });
 });
 
 it('posts to chat/completions with the key', async () => {
-  await generateFrom({});
+  await generateReply({});
 
   expect(server.requests).toMatchObject([
-    { method: 'POST', url: '/v1/chat/completions', headers: { authorization: 'Bearer test-key' } },
+    {
+      method: 'POST',
+      url: '/v1/chat/completions',
+      headers: { authorization: 'Bearer test-key', 'content-type': 'application/json' },
+    },
   ]);
 });
 
 it('sends the input as JSON in the user turn', async () => {
-  await generateFrom({});
+  await generateReply({});
 
   expect(JSON.parse(String(server.requests[0]?.body)).messages).toEqual([
     { role: 'system', content: 'Extract the title.' },
@@ -60,7 +65,7 @@ it('sends the input as JSON in the user turn', async () => {
 });
 
 it('sends the schema without length or safe-integer bounds', async () => {
-  await generateFrom({});
+  await generateReply({});
 
   const { json_schema: jsonSchema } = JSON.parse(String(server.requests[0]?.body)).response_format;
   expect(jsonSchema.schema.properties).toEqual({
@@ -83,9 +88,17 @@ it.each([
     'invalid-reply',
   ],
 ])('reports %s', async (_description, response, reason) => {
-  expect(await generateFrom(response)).toEqual({ ok: false, reason });
+  expect(await generateReply(response)).toEqual({ ok: false, reason });
 });
 
 it('reports a timeout', async () => {
-  expect(await generateFrom(null, 50)).toEqual({ ok: false, reason: 'timeout' });
+  expect(await generateReply(null, 50)).toEqual({ ok: false, reason: 'timeout' });
+});
+
+it('logs only the status of an invalid reply', async () => {
+  await generateReply(buildCompletionResponse('Today I walked by the river'));
+
+  expect(logger.warn).toHaveBeenLastCalledWith('Language model returned no valid reply', {
+    status: 200,
+  });
 });

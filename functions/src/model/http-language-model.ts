@@ -1,15 +1,15 @@
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import type { CompletionRequest, CompletionResult, LanguageModel } from './language-model';
-import { postModelRequest } from './post-model-request';
+import { parseJson } from '../common/parse-json';
 
-export interface ModelServerConfig {
-  /** The address that precedes `/chat/completions`, usually ending in `/v1`. */
-  baseUrl: string;
-  modelName: string;
-  apiKey?: string;
-}
+import type { CompletionFailure, CompletionRequest, LanguageModel } from './language-model';
+import {
+  buildEndpointUrl,
+  type ModelServerConfig,
+  type ModelStatus,
+  postModelRequest,
+} from './post-model-request';
 
 const choiceSchema = z.object({
   message: z.object({ content: z.string() }),
@@ -20,7 +20,6 @@ const choiceSchema = z.object({
     .refine((reason) => reason !== 'length'),
 });
 const completionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
-const namedErrorSchema = z.object({ name: z.string() }).catch({ name: 'Error' });
 
 /** Omits the bounds that some servers reject or compile to huge grammars. `schema` still enforces them. */
 function toDecodingSchema(schema: z.ZodType): object {
@@ -34,11 +33,9 @@ function toDecodingSchema(schema: z.ZodType): object {
   });
 }
 
-function postCompletion<T>(
-  config: ModelServerConfig,
-  request: CompletionRequest<T>,
-): Promise<Response> {
-  const body = {
+function buildRequestBody<T>(modelName: string, request: CompletionRequest<T>): object {
+  return {
+    model: modelName,
     temperature: 0,
     messages: [
       { role: 'system', content: request.instructions },
@@ -49,34 +46,36 @@ function postCompletion<T>(
       json_schema: { name: 'reply', schema: toDecodingSchema(request.schema) },
     },
   };
-  return postModelRequest(config, 'chat/completions', body, request.timeoutMs);
 }
 
-// Only the error's name is logged: its message can quote the user's text.
-function reportFailure(error: unknown): CompletionResult<never> {
-  const { name } = namedErrorSchema.parse(error);
-  logger.warn('Language model request failed', { errorName: name });
-  if (name === 'TimeoutError' || name === 'AbortError') return { ok: false, reason: 'timeout' };
-  if (name === 'SyntaxError' || name === 'ZodError') return { ok: false, reason: 'invalid-reply' };
-  return { ok: false, reason: 'unavailable' };
+function readReply(body: unknown): unknown {
+  const completion = completionSchema.safeParse(body).data;
+  return completion ? parseJson(completion.choices[0].message.content) : null;
+}
+
+function classifyFailure(status: ModelStatus): CompletionFailure {
+  if (status === 'timeout') return 'timeout';
+  return status === 200 ? 'invalid-reply' : 'unavailable';
 }
 
 /** A `LanguageModel` on any server that implements the `chat/completions` protocol. */
-export function createHttpLanguageModel(config: ModelServerConfig): LanguageModel {
+export function createHttpLanguageModel({
+  baseUrl,
+  modelName,
+  apiKey,
+}: ModelServerConfig): LanguageModel {
   return {
     async generateJson(request) {
-      try {
-        const response = await postCompletion(config, request);
-        if (!response.ok) {
-          await response.body?.cancel();
-          logger.warn('Language model request failed', { status: response.status });
-          return { ok: false, reason: 'unavailable' };
-        }
-        const [choice] = completionSchema.parse(await response.json()).choices;
-        return { ok: true, value: request.schema.parse(JSON.parse(choice.message.content)) };
-      } catch (error) {
-        return reportFailure(error);
-      }
+      const { status, body } = await postModelRequest({
+        url: buildEndpointUrl(baseUrl, 'chat/completions'),
+        apiKey,
+        body: buildRequestBody(modelName, request),
+        timeoutMs: request.timeoutMs,
+      });
+      const reply = request.schema.safeParse(readReply(body));
+      if (reply.success) return { ok: true, value: reply.data };
+      logger.warn('Language model returned no valid reply', { status });
+      return { ok: false, reason: classifyFailure(status) };
     },
   };
 }

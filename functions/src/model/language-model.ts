@@ -9,8 +9,8 @@ export interface CompletionRequest<T> {
   timeoutMs: number;
 }
 
-export type CompletionResult<T> =
-  { ok: true; value: T } | { ok: false; reason: 'timeout' | 'unavailable' | 'invalid-reply' };
+export type CompletionFailure = 'timeout' | 'unavailable' | 'invalid-reply';
+export type CompletionResult<T> = { ok: true; value: T } | { ok: false; reason: CompletionFailure };
 
 export interface LanguageModel {
   /** Returns the model's reply, validated against `request.schema`. */
