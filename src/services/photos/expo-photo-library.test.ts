@@ -6,6 +6,7 @@ const mockRequestPermissions = jest.fn();
 
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
   requestPermissionsAsync: (isWriteOnly: boolean) => mockRequestPermissions({ isWriteOnly }),
 }));
 

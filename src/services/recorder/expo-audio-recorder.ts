@@ -1,6 +1,8 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
+import { createExpoPermission } from '../expo-permission';
+
 import type { AudioRecorder } from './audio-recorder';
 import { isStorageFull, readCapturedAudio } from './capture-files';
 import { CaptureSession } from './capture-session';
@@ -20,8 +22,10 @@ export function createExpoAudioRecorder(): AudioRecorder {
   let session: CaptureSession | null = null;
 
   return {
-    getPermission: async () => (await getRecordingPermissionsAsync()).status,
-    requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
+    ...createExpoPermission({
+      getResponse: getRecordingPermissionsAsync,
+      requestResponse: requestRecordingPermissionsAsync,
+    }),
     async startCapture({ maxDurationSec, onEnd }) {
       if (isStorageFull()) return { ok: false, error: 'storage-full' };
       try {

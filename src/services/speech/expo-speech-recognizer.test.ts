@@ -126,10 +126,41 @@ describe('on iOS', () => {
     });
   });
 
+  it.each([
+    ['keeps the audio session until an aborted task ends', [], 0],
+    ['deactivates the audio session when an aborted task ends', ['end'], 1],
+  ])('%s', (_description, events, expectedCallCount) => {
+    startRecognition(IOS).session.abort();
+
+    emitEvents(...events);
+
+    expect(ExpoSpeechRecognitionModule.setAudioSessionActiveIOS).toHaveBeenCalledTimes(
+      expectedCallCount,
+    );
+  });
+
+  it('aborts a task again if it starts after its abort', () => {
+    startRecognition(IOS).session.abort();
+
+    emitEvents('end', 'start');
+
+    expect(ExpoSpeechRecognitionModule.abort).toHaveBeenCalledTimes(2);
+  });
+
+  it('lets the task that follows an aborted one start', () => {
+    startRecognition(IOS).session.abort();
+    startRecognition(IOS);
+
+    emitEvents('start');
+
+    expect(ExpoSpeechRecognitionModule.abort).toHaveBeenCalledTimes(1);
+  });
+
   it('reports restricted speech recognition as denied', async () => {
     ExpoSpeechRecognitionModule.getPermissionsAsync.mockResolvedValue({
       granted: false,
       status: 'denied',
+      canAskAgain: false,
       restricted: true,
     });
 

@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 
 import { joinTexts } from '@core/formatting/join-texts';
 
-import type { PermissionStatus } from '../permission';
+import { createExpoPermission } from '../expo-permission';
 
 import { RecognitionTask } from './recognition-task';
 import {
@@ -83,8 +83,12 @@ class ContinuousRecognition implements RecognitionSession {
   }
 
   abort(): void {
+    // The native abort is asynchronous, and iOS rejects deactivating an audio session that is in use.
+    const subscription = ExpoSpeechRecognitionModule.addListener('end', () => {
+      subscription.remove();
+      this.releaseDevice();
+    });
     this.task.abort();
-    this.releaseDevice();
   }
 
   private startTask(): RecognitionTask {
@@ -144,21 +148,10 @@ function classifyError(errorCode: string | null, durationMs: number): Recognitio
   return hasReachedTaskLimit ? null : 'interrupted';
 }
 
-function toPermissionStatus({
-  granted,
-  status,
-}: {
-  granted: boolean;
-  status: string;
-}): PermissionStatus {
-  if (granted) return 'granted';
-  return status === 'undetermined' ? 'undetermined' : 'denied';
-}
-
 export const expoSpeechRecognizer: SpeechRecognizer = {
-  getPermission: async () =>
-    toPermissionStatus(await ExpoSpeechRecognitionModule.getPermissionsAsync()),
-  requestPermission: async () =>
-    toPermissionStatus(await ExpoSpeechRecognitionModule.requestPermissionsAsync()),
+  ...createExpoPermission({
+    getResponse: () => ExpoSpeechRecognitionModule.getPermissionsAsync(),
+    requestResponse: () => ExpoSpeechRecognitionModule.requestPermissionsAsync(),
+  }),
   startRecognition: (options) => new ContinuousRecognition(options),
 };

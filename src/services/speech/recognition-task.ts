@@ -17,6 +17,9 @@ interface TaskCallbacks extends Pick<RecognitionOptions, 'onTranscript' | 'onLev
   onEnd: (result: { transcript: string; errorCode: string | null }) => void;
 }
 
+/** iOS starts asynchronously, so an aborted task can still start and hold the microphone. */
+let lateStartSubscription: { remove(): void } | undefined;
+
 /** One run of the native recognizer, from `start` to `end`. */
 export class RecognitionTask {
   private finalTranscript = '';
@@ -30,6 +33,7 @@ export class RecognitionTask {
     options: ExpoSpeechRecognitionOptions,
     private readonly callbacks: TaskCallbacks,
   ) {
+    lateStartSubscription?.remove();
     this.subscriptions = [
       ExpoSpeechRecognitionModule.addListener('start', () => {
         this.isEndExpected = true;
@@ -51,6 +55,10 @@ export class RecognitionTask {
 
   abort(): void {
     this.removeListeners();
+    lateStartSubscription?.remove();
+    lateStartSubscription = ExpoSpeechRecognitionModule.addListener('start', () =>
+      ExpoSpeechRecognitionModule.abort(),
+    );
     ExpoSpeechRecognitionModule.abort();
   }
 
