@@ -5,6 +5,7 @@ import notifee, {
   type Event,
   EventType,
 } from '@notifee/react-native';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { Platform } from 'react-native';
 
 import { createMemoryStorage } from '@/store/testing/test-store';
@@ -98,13 +99,26 @@ it('reports a button that is pressed while the app is closed', async () => {
 
 it('reports the press that launched the app once', async () => {
   const detail = { notification: toNotification(ALERT), pressAction: { id: 'default' } };
-  const initialNotification = Promise.resolve(detail);
-  jest.mocked(notifee.getInitialNotification).mockReturnValue(initialNotification);
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue(detail);
   await emitBackgroundEvent({ type: EventType.PRESS, detail });
   const listener = jest.fn();
 
   scheduler.subscribeToPresses(listener);
-  await initialNotification;
+  await flushPromises();
+
+  expect(listener.mock.calls).toEqual([[ALERT]]);
+});
+
+it('does not repeat the launching press when Android restores the app', async () => {
+  const detail = { notification: toNotification(ALERT), pressAction: { id: 'default' } };
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue(detail);
+  const storage = createMemoryStorage();
+  const listener = jest.fn();
+  createNotifeeScheduler(storage).subscribeToPresses(listener);
+  await flushPromises();
+
+  createNotifeeScheduler(storage).subscribeToPresses(listener);
+  await flushPromises();
 
   expect(listener.mock.calls).toEqual([[ALERT]]);
 });

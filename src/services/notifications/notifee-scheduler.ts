@@ -10,10 +10,11 @@ import notifee, {
 import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n/i18n';
-import { type Alert, isSameOccurrence } from '@core/alerts/alert';
+import { type Alert, isSameOccurrence, occurrenceSchema } from '@core/alerts/alert';
 import type { Language } from '@core/records/fields';
 
 import type { KeyValueStorage } from '../services';
+import { StoredValue } from '../stored-value';
 
 import { listActionLabels } from './action-labels';
 import { REMINDER_GROUP_ID, toAlert, toNotification } from './notifee-notification';
@@ -60,10 +61,20 @@ function toAlerts(entries: { notification: Notification }[]): Alert[] {
   return entries.flatMap(({ notification }) => toAlert(notification) ?? []);
 }
 
-function createEventSource(): Pick<
-  NotificationScheduler,
-  'setActionHandler' | 'subscribeToPresses'
-> {
+/** Returns each launching press once. Android repeats it whenever it restores the app's task. */
+async function consumeLaunchPress(storage: KeyValueStorage): Promise<Alert | undefined> {
+  const alert = toAlert((await notifee.getInitialNotification())?.notification);
+  if (!alert) return undefined;
+
+  const storedPress = new StoredValue(storage, 'launchPress', occurrenceSchema);
+  const previousPress = await storedPress.read();
+  await storedPress.write({ reminderId: alert.reminderId, fireAt: alert.fireAt });
+  return previousPress && isSameOccurrence(previousPress, alert) ? undefined : alert;
+}
+
+function createEventSource(
+  storage: KeyValueStorage,
+): Pick<NotificationScheduler, 'setActionHandler' | 'subscribeToPresses'> {
   let pressListener: ((alert: Alert) => void) | undefined;
   // A press that launches the app arrives before any screen has subscribed.
   let unreportedPress: Alert | undefined;
@@ -92,11 +103,7 @@ function createEventSource(): Pick<
       pressListener = listener;
       if (unreportedPress) listener(unreportedPress);
       unreportedPress = undefined;
-      if (Platform.OS === 'android') {
-        void notifee
-          .getInitialNotification()
-          .then((initial) => reportPress(toAlert(initial?.notification)));
-      }
+      if (Platform.OS === 'android') void consumeLaunchPress(storage).then(reportPress);
       return () => {
         pressListener = undefined;
       };
@@ -107,7 +114,7 @@ function createEventSource(): Pick<
 export function createNotifeeScheduler(storage: KeyValueStorage): NotificationScheduler {
   return {
     ...createNotifeePermission(storage),
-    ...createEventSource(),
+    ...createEventSource(storage),
     canScheduleExactly,
     scheduleAlert,
     displayAlert,
