@@ -87,6 +87,7 @@ const config: ExpoConfig = {
       'expo-build-properties',
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
+    './plugins/with-accent-color',
     './plugins/with-notification-icon',
     './plugins/with-storage-size',
   ],

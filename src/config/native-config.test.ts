@@ -5,12 +5,14 @@ const INTROSPECT_COMMAND =
 
 let infoPlist;
 let manifest;
+let androidStyles;
 
 beforeAll(() => {
   const { ios, android } = JSON.parse(execSync(INTROSPECT_COMMAND, { encoding: 'utf8' }))._internal
     .modResults;
   infoPlist = ios.infoPlist;
   manifest = android.manifest.manifest;
+  androidStyles = android.styles.resources.style;
 });
 
 it('acceptance check 10: iOS has the audio background mode and no other', () => {
@@ -62,4 +64,10 @@ it('asks iOS only for permissions that the app uses', () => {
 
 it('turns Android backup off', () => {
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+});
+
+it("gives Android's dialogs the app's primary colour", () => {
+  const appTheme = androidStyles.find(({ $ }) => $.name === 'AppTheme');
+
+  expect(appTheme.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorPrimary' });
 });
