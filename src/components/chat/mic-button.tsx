@@ -1,13 +1,14 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GestureResponderEvent } from 'react-native';
+import { type GestureResponderEvent, useWindowDimensions } from 'react-native';
 
 import { RoundButton } from './round-button';
 import type { Dictation } from './use-dictation';
 
 const CANCEL_DISTANCE = 80;
+const HOLD_DELAY_MS = 500;
 
-/** Listening starts on touch. A short press leaves it running; a hold sends on release. */
+/** Listening starts on touch. A short press leaves it running, a hold sends on release, and a slide cancels. */
 export function MicButton({
   dictation,
   size,
@@ -16,17 +17,32 @@ export function MicButton({
   size?: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const originRef = useRef({ pageX: 0, pageY: 0 });
+  const { height: windowHeight } = useWindowDimensions();
+  const touchOriginRef = useRef<{ pageX: number; pageY: number }>(null);
+  const holdTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   function handlePressIn({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    originRef.current = { pageX, pageY };
+    touchOriginRef.current = { pageX, pageY };
+    // `onLongPress` never fires for a touch that drifts by 10 points.
+    holdTimerRef.current = setTimeout(dictation.markHeld, HOLD_DELAY_MS);
     dictation.start();
   }
 
-  function handlePressOut({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    const distance = Math.hypot(pageX - originRef.current.pageX, pageY - originRef.current.pageY);
-    if (distance >= CANCEL_DISTANCE) dictation.cancel();
-    else if (dictation.status === 'held') dictation.finish();
+  function handlePressMove({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const origin = touchOriginRef.current;
+    if (origin && Math.hypot(pageX - origin.pageX, pageY - origin.pageY) >= CANCEL_DISTANCE)
+      dictation.cancel();
+  }
+
+  function handlePressOut(): void {
+    clearTimeout(holdTimerRef.current);
+    if (dictation.status === 'held') dictation.finish();
+  }
+
+  function handlePress(): void {
+    // A screen reader activates the button without a touch.
+    if (!touchOriginRef.current) dictation.start();
+    touchOriginRef.current = null;
   }
 
   return (
@@ -34,12 +50,12 @@ export function MicButton({
       icon="mic"
       label={t('chat.mic.start')}
       size={size}
-      pressRetentionOffset={CANCEL_DISTANCE}
+      // A touch that left this range and returned would press in, and start listening, again.
+      pressRetentionOffset={windowHeight}
       onPressIn={handlePressIn}
-      onLongPress={dictation.markHeld}
+      onPressMove={handlePressMove}
       onPressOut={handlePressOut}
-      // A screen reader activates the button without a touch.
-      onPress={dictation.start}
+      onPress={handlePress}
     />
   );
 }
