@@ -18,6 +18,7 @@ import { toLocalDate } from '@core/scheduling/local-time';
 import { AssistantMessage } from './assistant-message';
 import { OutgoingBubble } from './outgoing-bubble';
 import { useConversationScroll } from './use-conversation-scroll';
+import { useReplyAnnouncement } from './use-reply-announcement';
 import { UserBubble } from './user-bubble';
 
 export const MESSAGE_PAGE_SIZE = 30;
@@ -88,6 +89,7 @@ export const MessageList = memo(function MessageList(): ReactElement {
   const { listRef, handleListLayout, revealMessageStart } = useConversationScroll(
     outgoingMessages.at(-1)?.messageId,
   );
+  useReplyAnnouncement(outgoingMessages.at(-1));
 
   function renderMessage({ item, index }: ListRenderItemInfo<Message>): ReactElement {
     return (

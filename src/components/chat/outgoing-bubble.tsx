@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Chip } from '@/components/ui/chip';
+import { FieldError } from '@/components/ui/field-error';
 import { Icon } from '@/components/ui/icon';
 import { Logo } from '@/components/ui/logo';
 import { Pulse } from '@/components/ui/pulse';
@@ -39,9 +40,7 @@ function FailureActions({ message }: { message: OutgoingMessage }): ReactElement
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2">
       <Icon name="alert-circle" size={16} color="danger" />
-      <AppText role="alert" variant="caption" color="danger">
-        {t('chat.notSent')}
-      </AppText>
+      <FieldError message={t('chat.notSent')} />
       <Chip
         role="button"
         label={t('common.edit')}

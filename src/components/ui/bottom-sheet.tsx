@@ -20,7 +20,13 @@ export function BottomSheet({ label, onDismiss, children }: BottomSheetProps): R
   useAndroidBack(onDismiss);
 
   return (
-    <View role="dialog" aria-modal aria-label={label} className="absolute inset-0 overflow-hidden">
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={onDismiss}
+      className="absolute inset-0 overflow-hidden"
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + GUTTER }]}

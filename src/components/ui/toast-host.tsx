@@ -1,6 +1,7 @@
 import { createContext, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -75,9 +76,9 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <Animated.View
-          key={toast.message}
-          entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
+        <KeyboardStickyView
+          // The keyboard covers the home bar and the tab bar, so the toast need not clear them.
+          offset={{ opened: insets.bottom + TAB_BAR_HEIGHT }}
           style={{
             position: 'absolute',
             left: GUTTER,
@@ -86,8 +87,10 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
             pointerEvents: toast.onUndo ? 'auto' : 'none',
           }}
         >
-          <ToastView toast={toast} onClose={() => setToast(null)} />
-        </Animated.View>
+          <Animated.View key={toast.message} entering={FadeInDown.duration(ANIMATION_DURATION_MS)}>
+            <ToastView toast={toast} onClose={() => setToast(null)} />
+          </Animated.View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );
