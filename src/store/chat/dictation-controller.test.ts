@@ -2,42 +2,42 @@ import { buildProfile } from '@core/testing/builders';
 
 import { createChatTestStore } from '../testing/chat-test-store';
 
-import { draftTyped, selectDraft } from './chat-slice';
+import { draftTyped, messageReturnedToDraft, selectDraft } from './chat-slice';
 import { DictationController } from './dictation-controller';
 
 const COMMAND = 'Dentist Thursday at 2pm';
 const DIARY_UTTERANCE = 'Today I walked along the river and felt great';
 
-let context;
+let testStore;
 let onEnd;
 
 function startDictation(transcript, profileOverrides = {}) {
   const controller = new DictationController(
-    context.store,
-    context.services,
+    testStore.store,
+    testStore.services,
     buildProfile(profileOverrides),
     { onLevel: jest.fn(), onEnd },
   );
-  context.getRecognition().onTranscript(transcript);
+  testStore.getRecognition().onTranscript(transcript);
   return controller;
 }
 
 async function listSentTextsAfter(delayMs) {
   await jest.advanceTimersByTimeAsync(delayMs);
-  return context.callApi.mock.calls.map(([, request]) => request.text);
+  return testStore.callApi.mock.calls.map(([, request]) => request.text);
 }
 
-const getDraft = () => selectDraft(context.store.getState());
+const getDraft = () => selectDraft(testStore.store.getState());
 
 beforeEach(async () => {
-  context = await createChatTestStore();
+  testStore = await createChatTestStore();
   onEnd = jest.fn();
   jest.useFakeTimers();
 });
 
 afterEach(() => {
   jest.useRealTimers();
-  return context.close();
+  return testStore.close();
 });
 
 it('sends the transcript when the user finishes', async () => {
@@ -56,7 +56,7 @@ it('measures silence from the last new word', async () => {
   startDictation(COMMAND);
   await jest.advanceTimersByTimeAsync(1_500);
 
-  context.getRecognition().onTranscript(`${COMMAND} for two hours`);
+  testStore.getRecognition().onTranscript(`${COMMAND} for two hours`);
 
   expect(await listSentTextsAfter(1_500)).toEqual([]);
 });
@@ -80,7 +80,7 @@ it('leaves the transcript in the draft when the user reviews before sending', ()
 });
 
 it('appends speech to a typed draft', () => {
-  context.store.dispatch(draftTyped('Dentist'));
+  testStore.store.dispatch(draftTyped('Dentist'));
 
   startDictation('Thursday at 2pm');
 
@@ -88,17 +88,35 @@ it('appends speech to a typed draft', () => {
 });
 
 it('restores the typed draft on cancel', () => {
-  context.store.dispatch(draftTyped('Dentist'));
+  testStore.store.dispatch(draftTyped('Dentist'));
 
   startDictation('Thursday at 2pm').cancel();
 
   expect(getDraft()).toBe('Dentist');
 });
 
+it('keeps a message that returns to the draft during dictation', () => {
+  startDictation('Call');
+
+  testStore.store.dispatch(messageReturnedToDraft({ text: 'Buy milk.' }));
+  testStore.getRecognition().onTranscript('Call Mina');
+
+  expect(getDraft()).toBe('Buy milk. Call Mina');
+});
+
+it('keeps a returned message on cancel', () => {
+  const controller = startDictation('Call');
+
+  testStore.store.dispatch(messageReturnedToDraft({ text: 'Buy milk.' }));
+  controller.cancel();
+
+  expect(getDraft()).toBe('Buy milk.');
+});
+
 it('keeps the transcript after a recognition error', () => {
   startDictation(DIARY_UTTERANCE);
 
-  context.getRecognition().onEnd('interrupted');
+  testStore.getRecognition().onEnd('interrupted');
 
   expect(getDraft()).toBe(DIARY_UTTERANCE);
 });
@@ -106,7 +124,7 @@ it('keeps the transcript after a recognition error', () => {
 it('keeps the transcript when the connection drops before sending', () => {
   const controller = startDictation(COMMAND);
 
-  context.setOnline(false);
+  testStore.setOnline(false);
   controller.finish();
 
   expect(getDraft()).toBe(COMMAND);
@@ -115,15 +133,20 @@ it('keeps the transcript when the connection drops before sending', () => {
 it('keeps an unfinished transcript across a relaunch', async () => {
   startDictation(DIARY_UTTERANCE);
 
-  await context.restart();
+  await testStore.restart();
 
   expect(getDraft()).toBe(DIARY_UTTERANCE);
 });
 
-it('stops at 10,000 characters and keeps them', () => {
+it('stops at 10,000 characters', () => {
   startDictation('가'.repeat(10_005));
 
   expect(onEnd).toHaveBeenCalledWith('lengthLimit');
+});
+
+it('keeps the first 10,000 characters of a longer transcript', () => {
+  startDictation('가'.repeat(10_005));
+
   expect(getDraft()).toHaveLength(10_000);
 });
 

@@ -29,8 +29,10 @@ interface DictationCallbacks {
 
 /** One press of the mic: appends speech to the draft, then sends, keeps or discards it. */
 export class DictationController {
-  private readonly initialDraft: string;
   private readonly session: RecognitionSession;
+  /** The draft without this dictation's transcript. */
+  private baseDraft: string;
+  private lastWrittenDraft: string;
   private transcript = '';
   private phase: 'listening' | 'finishing' | 'ended' = 'listening';
   private isHeld = false;
@@ -42,7 +44,8 @@ export class DictationController {
     private readonly profile: UserProfile,
     private readonly callbacks: DictationCallbacks,
   ) {
-    this.initialDraft = selectDraft(store.getState());
+    this.baseDraft = selectDraft(store.getState());
+    this.lastWrittenDraft = this.baseDraft;
     services.speechSynthesizer.stopSpeaking();
     services.haptics.playImpact();
     this.restartSilenceTimer();
@@ -78,7 +81,8 @@ export class DictationController {
   cancel(): void {
     if (this.phase === 'ended') return;
     this.session.abort();
-    this.store.dispatch(draftTyped(this.initialDraft));
+    this.updateBaseDraft();
+    this.store.dispatch(draftTyped(this.baseDraft));
     this.store.dispatch(contextDateCleared());
     this.endDictation(null);
   }
@@ -87,11 +91,19 @@ export class DictationController {
     if (transcript === this.transcript) return;
     this.transcript = transcript;
     this.restartSilenceTimer();
-    const draft = joinTexts(this.initialDraft, transcript);
-    this.store.dispatch(
-      draftSpoken(draft.slice(0, Math.max(MAX_MESSAGE_LENGTH, this.initialDraft.length))),
-    );
+    this.updateBaseDraft();
+    const draft = joinTexts(this.baseDraft, transcript);
+    this.lastWrittenDraft = draft.slice(0, Math.max(MAX_MESSAGE_LENGTH, this.baseDraft.length));
+    this.store.dispatch(draftSpoken(this.lastWrittenDraft));
     if (draft.length >= MAX_MESSAGE_LENGTH) this.interrupt('lengthLimit');
+  }
+
+  /** A message that the server refuses during dictation returns to the start of the draft. */
+  private updateBaseDraft(): void {
+    const draft = selectDraft(this.store.getState());
+    if (draft === this.lastWrittenDraft) return;
+    const returnedText = draft.slice(0, draft.length - this.lastWrittenDraft.trim().length);
+    this.baseDraft = joinTexts(returnedText, this.baseDraft);
   }
 
   private restartSilenceTimer(): void {

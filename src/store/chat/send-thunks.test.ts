@@ -14,25 +14,25 @@ import {
 } from './chat-slice';
 import { enqueueMessage, sendDraft } from './send-thunks';
 
-let context;
+let testStore;
 
 function sendText(text, buildDraftAction = draftTyped) {
-  context.store.dispatch(buildDraftAction(text));
-  return context.store.dispatch(sendDraft());
+  testStore.store.dispatch(buildDraftAction(text));
+  return testStore.store.dispatch(sendDraft());
 }
 
 /** Makes the next call hang, and resolves once it has been made. */
 function suspendNextCall() {
   return new Promise((resolve) =>
-    context.callApi.mockImplementationOnce(() => new Promise(() => resolve())),
+    testStore.callApi.mockImplementationOnce(() => new Promise(() => resolve())),
   );
 }
 
 beforeEach(async () => {
-  context = await createChatTestStore();
+  testStore = await createChatTestStore();
 });
 
-afterEach(() => context.close());
+afterEach(() => testStore.close());
 
 it.each([
   ['blank', ' \n'],
@@ -40,25 +40,25 @@ it.each([
 ])('does not send a draft that is %s', async (_description, text) => {
   await sendText(text);
 
-  expect(context.callApi).not.toHaveBeenCalled();
+  expect(testStore.callApi).not.toHaveBeenCalled();
 });
 
 it('sends the context date with the message', async () => {
-  context.store.dispatch(dictationRequested('2027-03-02'));
+  testStore.store.dispatch(dictationRequested('2027-03-02'));
 
   await sendText('We went skating');
 
-  expect(context.callApi.mock.lastCall[1].contextDate).toBe('2027-03-02');
+  expect(testStore.callApi.mock.lastCall[1].contextDate).toBe('2027-03-02');
 });
 
 it('syncs pending edits before it calls chat', async () => {
   const callPromise = suspendNextCall();
 
-  void context.store.dispatch(enqueueMutations([buildCreateMutation('tasks', buildTask())]));
+  void testStore.store.dispatch(enqueueMutations([buildCreateMutation('tasks', buildTask())]));
   void sendText('What are my tasks?');
   await callPromise;
 
-  expect(context.gateway.listRecords('tasks')).toHaveLength(1);
+  expect(testStore.gateway.listRecords('tasks')).toHaveLength(1);
 });
 
 it('holds a follow-up until the previous message is answered', async () => {
@@ -68,16 +68,18 @@ it('holds a follow-up until the previous message is answered', async () => {
 
   await sendText('Make it 4pm');
 
-  expect(context.callApi).toHaveBeenCalledTimes(1);
+  expect(testStore.callApi).toHaveBeenCalledTimes(1);
 });
 
 it('retries a failed message with the same messageId and sentAt', async () => {
-  context.callApi.mockResolvedValueOnce({ ok: false, code: 'unavailable' });
+  testStore.callApi.mockResolvedValueOnce({ ok: false, code: 'unavailable' });
   await sendText('Remind me in 5 minutes');
 
-  await context.store.dispatch(enqueueMessage(selectOutgoingMessages(context.store.getState())[0]));
+  await testStore.store.dispatch(
+    enqueueMessage(selectOutgoingMessages(testStore.store.getState())[0]),
+  );
 
-  const [firstCall, secondCall] = context.callApi.mock.calls;
+  const [firstCall, secondCall] = testStore.callApi.mock.calls;
   expect(secondCall).toEqual(firstCall);
 });
 
@@ -86,18 +88,18 @@ it('shows a message that was being sent as failed after a relaunch', async () =>
   void sendText('Dentist Thursday at 2pm');
   await callPromise;
 
-  const state = (await context.restart()).getState();
+  const state = (await testStore.restart()).getState();
 
   expect(selectOutgoingMessages(state)).toMatchObject([{ text: 'Dentist Thursday at 2pm' }]);
   expect(selectSendingMessageIds(state)).toEqual([]);
 });
 
 it('returns the text to the draft at the daily limit', async () => {
-  context.callApi.mockResolvedValueOnce({ ok: false, code: 'resource-exhausted' });
+  testStore.callApi.mockResolvedValueOnce({ ok: false, code: 'resource-exhausted' });
 
   await sendText('Buy oat milk');
 
-  expect(selectDraft(context.store.getState())).toBe('Buy oat milk');
+  expect(selectDraft(testStore.store.getState())).toBe('Buy oat milk');
 });
 
 it.each([
@@ -107,12 +109,12 @@ it.each([
 ])(
   'speaks $expectedCalls after a $input message when readRepliesAloud is $readRepliesAloud',
   async ({ readRepliesAloud, input, expectedCalls }) => {
-    await context.store.dispatch(
+    await testStore.store.dispatch(
       enqueueMutations([buildUpdateMutation('users', buildProfile(), { readRepliesAloud })]),
     );
 
     await sendText('Hello', input === 'spoken' ? draftSpoken : draftTyped);
 
-    expect(context.speakText.mock.calls).toEqual(expectedCalls);
+    expect(testStore.speakText.mock.calls).toEqual(expectedCalls);
   },
 );
