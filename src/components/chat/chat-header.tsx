@@ -41,7 +41,7 @@ export function ChatHeader(): ReactElement {
       <IconButton
         icon="settings-outline"
         label={t('chat.settings')}
-        onPress={() => router.push('/settings')}
+        onPress={() => router.navigate('/settings')}
       />
     </View>
   );

@@ -33,6 +33,6 @@ export function useCardRecord({ type, id, title }: CardRef): CardRecordState {
     ...(record ? describeRecord(record) : { title: title || t('chat.card.diaryEntry') }),
     record,
     isDeleted: record === null && status === 'ready',
-    openEditor: () => router.push({ pathname: EDITOR_ROUTES[type], params: { id } }),
+    openEditor: () => router.navigate({ pathname: EDITOR_ROUTES[type], params: { id } }),
   };
 }

@@ -51,10 +51,18 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactElement {
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const activeRouteName = state.routes[state.index]?.name;
+  const activeRoute = state.routes[state.index];
+
+  function selectTab(routeName: string): void {
+    // On this event, the active tab's stack returns to its first screen.
+    if (routeName === activeRoute?.name)
+      navigation.emit({ type: 'tabPress', target: activeRoute.key, canPreventDefault: true });
+    else navigation.navigate(routeName);
+  }
+
   return (
     <View>
-      {activeRouteName !== 'index' && <FloatingMic />}
+      {activeRoute?.name !== 'index' && <FloatingMic />}
       <RecordingBar />
       <View
         role="tablist"
@@ -65,8 +73,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           <TabButton
             key={tab.routeName}
             tab={tab}
-            isActive={tab.routeName === activeRouteName}
-            onPress={() => navigation.navigate(tab.routeName)}
+            isActive={tab.routeName === activeRoute?.name}
+            onPress={() => selectTab(tab.routeName)}
           />
         ))}
       </View>
