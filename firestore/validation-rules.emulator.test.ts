@@ -93,6 +93,7 @@ it.each([
   ['users', { timeZone: '' }],
   ['users', { readRepliesAloud: 'yes' }],
   ['events', { title: '' }],
+  ['events', { title: '  ' }],
   ['events', { start: '2027-03-11T07:00:00.000Z', end: '2027-03-11T06:00:00.000Z' }],
   ['events', { start: '2027-03-11T05:00:00+09:00' }],
   ['events', { allDay: true }],

@@ -1,6 +1,13 @@
 import { buildProfile, TEST_NOW } from '../testing/builders';
 
-import { isPremium } from './user-profile';
+import { isPremium, userProfileSchema } from './user-profile';
+
+it.each([
+  ['Asia/Seoul', 'Asia/Seoul'],
+  ['Mars/Olympus', 'UTC'],
+])('reads the time zone %s as %s', (timeZone, expected) => {
+  expect(userProfileSchema.parse(buildProfile({ timeZone })).timeZone).toBe(expected);
+});
 
 describe('isPremium', () => {
   it.each([

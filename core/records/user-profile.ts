@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from '../limits';
+import { isKnownTimeZone } from '../scheduling/wall-clock';
 
 import { type Instant, instantSchema, languageSchema, ownedRecordSchema } from './fields';
 
@@ -12,7 +13,8 @@ export const userProfileSchema = ownedRecordSchema.extend({
   assistantName: nameSchema,
   userCallName: nameSchema,
   language: languageSchema,
-  timeZone: z.string().min(1),
+  /** The rules check only its form. An unknown zone reads as UTC, since every date operation would throw. */
+  timeZone: z.string().refine(isKnownTimeZone).catch('UTC'),
   readRepliesAloud: z.boolean(),
   reviewBeforeSending: z.boolean(),
   pushToken: z.string().nullable(),

@@ -19,6 +19,16 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
+/** Whether this JavaScript engine has rules for `timeZone`. */
+export function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    getFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /**
  * The date and time that `instant` has in `timeZone`. date-fns-tz's `formatInTimeZone` passes
  * through the device's zone, so it is wrong for an hour that the device's daylight saving skips.

@@ -1,10 +1,12 @@
 import { type AccountDependencies, createAccountFunctions } from './account/account-functions';
-import { type ChatDependencies, createChatFunctions } from './chat/chat-functions';
+import { createChatFunctions } from './chat/chat-functions';
+import type { ChatDependencies } from './chat/handle-chat';
 import type { MediaDependencies } from './media/media-dependencies';
 import { createMediaFunctions } from './media/media-functions';
 import type { MeetingDependencies } from './meetings/meeting-dependencies';
 import { createMeetingFunctions } from './meetings/meeting-functions';
-import { createReminderFunctions, type ReminderDependencies } from './reminders/reminder-functions';
+import type { ReminderDependencies } from './reminders/reminder-dependencies';
+import { createReminderFunctions } from './reminders/reminder-functions';
 
 export type Dependencies = AccountDependencies &
   ChatDependencies &

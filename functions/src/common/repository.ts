@@ -1,10 +1,17 @@
-import type { DocumentReference, Firestore, Query, WriteBatch } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Query,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 
 import {
   type CollectionName,
   getCollectionPath,
-  parseRecord,
+  RECORD_SCHEMAS,
   type RecordOf,
 } from '@core/records/collections';
 import type { Mutation } from '@core/records/mutation';
@@ -13,6 +20,20 @@ import type { UserProfile } from '@core/records/user-profile';
 
 import { assertUserNotDeleted, getDeletedUserRef } from './deleted-users';
 import { isWriteConflict } from './write-conflict';
+
+/**
+ * The rules accept some values that the schemas reject, such as February 30. Such a document reads
+ * as absent, as it does in the app, so that it cannot fail every call that comes across it.
+ */
+export function readRecord<C extends CollectionName>(
+  collection: C,
+  snapshot: DocumentSnapshot,
+): RecordOf<C> | null {
+  if (!snapshot.exists) return null;
+  const record = RECORD_SCHEMAS[collection].safeParse(snapshot.data()).data;
+  if (!record) logger.warn(`Document ${snapshot.ref.path} does not match its schema`);
+  return record ?? null;
+}
 
 /** Typed access to one user's records. */
 export class UserRepository {
@@ -29,8 +50,7 @@ export class UserRepository {
     collection: C,
     id: string,
   ): Promise<RecordOf<C> | null> {
-    const snapshot = await this.getRef(collection, id).get();
-    return snapshot.exists ? parseRecord(collection, snapshot.data()) : null;
+    return readRecord(collection, await this.getRef(collection, id).get());
   }
 
   async getProfile(): Promise<UserProfile> {
@@ -42,12 +62,13 @@ export class UserRepository {
   async queryRecords<C extends CollectionName>(
     recordQuery: RecordQuery<C>,
   ): Promise<RecordOf<C>[]> {
-    const { collection, filters, orderBy, limit } = recordQuery;
-    let query: Query = this.firestore.collection(getCollectionPath(this.userId, collection));
-    for (const { field, operator, value } of filters) query = query.where(field, operator, value);
-    for (const { field, direction } of orderBy) query = query.orderBy(field, direction);
-    const snapshot = await query.limit(limit).get();
-    return snapshot.docs.map((document) => parseRecord(collection, document.data()));
+    const { docs } = await this.buildQuery(recordQuery).get();
+    return docs.flatMap((snapshot) => readRecord(recordQuery.collection, snapshot) ?? []);
+  }
+
+  /** Unlike `queryRecords`, it counts a malformed document. */
+  async hasMatch(recordQuery: RecordQuery): Promise<boolean> {
+    return !(await this.buildQuery(recordQuery).select().get()).empty;
   }
 
   /** The batch fails once the account is deleted, so a call in flight cannot leave data behind. */
@@ -76,5 +97,17 @@ export class UserRepository {
 
   commitMutations(mutations: Mutation[]): Promise<void> {
     return this.commitBatch(this.buildBatch(mutations));
+  }
+
+  private buildQuery<C extends CollectionName>({
+    collection,
+    filters,
+    orderBy,
+    limit,
+  }: RecordQuery<C>): Query {
+    let query: Query = this.firestore.collection(getCollectionPath(this.userId, collection));
+    for (const { field, operator, value } of filters) query = query.where(field, operator, value);
+    for (const { field, direction } of orderBy) query = query.orderBy(field, direction);
+    return query.limit(limit);
   }
 }

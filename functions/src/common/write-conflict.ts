@@ -14,3 +14,8 @@ const writeConflictSchema = z.object({
 export function isWriteConflict(error: unknown): boolean {
   return writeConflictSchema.safeParse(error).success;
 }
+
+/** A rejection handler for a write that is unnecessary once another writer has come first. */
+export function ignoreWriteConflict(error: unknown): void {
+  if (!isWriteConflict(error)) throw error;
+}

@@ -40,6 +40,14 @@ describe('deleteMeetingContent', () => {
     expect(existsSync(getMediaPath(meeting.audioKeys[0]))).toBe(false);
   });
 
+  it('deletes the audio of a meeting with an impossible date', async () => {
+    const meeting = await seedUploadedMeeting(await createTestUser());
+
+    await deleteMeetingContent(dependencies, { ...meeting, startedAt: '2027-02-30T01:00:00.000Z' });
+
+    expect(existsSync(getMediaPath(meeting.audioKeys[0]))).toBe(false);
+  });
+
   it("deletes only that meeting's transcript", async () => {
     const user = await createTestUser();
     await seedReadyMeeting(user, SAMPLE_MEETING.en, { id: 'deleted' });

@@ -1,13 +1,16 @@
 import { buildTranscriptQuery } from '@core/queries/meetings';
-import type { Meeting } from '@core/records/meeting';
+import { meetingSchema } from '@core/records/meeting';
 
 import type { BaseDependencies } from '../common/dependencies';
 import { UserRepository } from '../common/repository';
-import { isWriteConflict } from '../common/write-conflict';
+import { ignoreWriteConflict } from '../common/write-conflict';
 
 import type { MeetingDependencies } from './meeting-dependencies';
 
 const MAX_EXPIRED_RUN_COUNT = 200;
+
+// Only fields that the rules validate fully, so that no malformed meeting can keep its audio.
+const deletedMeetingSchema = meetingSchema.pick({ id: true, userId: true, audioKeys: true });
 
 /** Marks as failed each meeting whose run died, so that none stays in `processing`. */
 export async function failExpiredMeetingRuns({
@@ -22,23 +25,20 @@ export async function failExpiredMeetingRuns({
     .get();
   const patch = { status: 'failed', error: 'interrupted', leaseExpiresAt: null, runId: null };
 
+  // A conflict means that the meeting was retried, renamed or deleted after the query.
   await Promise.all(
-    snapshot.docs.map(async ({ ref, updateTime }) => {
-      try {
-        await ref.update(patch, { lastUpdateTime: updateTime });
-      } catch (error) {
-        // A conflict means that the meeting was retried, renamed or deleted after the query.
-        if (!isWriteConflict(error)) throw error;
-      }
-    }),
+    snapshot.docs.map(({ ref, updateTime }) =>
+      ref.update(patch, { lastUpdateTime: updateTime }).catch(ignoreWriteConflict),
+    ),
   );
 }
 
 /** Deletes the audio and the transcript of a deleted meeting. */
 export async function deleteMeetingContent(
   { firestore, mediaStore }: Pick<MeetingDependencies, 'firestore' | 'mediaStore'>,
-  meeting: Meeting,
+  document: unknown,
 ): Promise<void> {
+  const meeting = deletedMeetingSchema.parse(document);
   const repository = new UserRepository(firestore, meeting.userId);
   const segments = await repository.queryRecords(buildTranscriptQuery(meeting.id));
   await Promise.all([

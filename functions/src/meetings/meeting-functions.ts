@@ -2,16 +2,13 @@ import { onDocumentDeleted } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { processMeetingRequestSchema } from '@core/api/meeting';
-import { parseRecord } from '@core/records/collections';
 
 import { defineUserCallable } from '../common/callable';
 
 import { deleteMeetingContent, failExpiredMeetingRuns } from './meeting-cleanup';
 import type { MeetingDependencies } from './meeting-dependencies';
-import { RUN_TIMEOUT_MIN } from './meeting-run';
+import { MEETING_RUN_TIMEOUT_MIN } from './meeting-run';
 import { processMeeting } from './process-meeting';
-
-export type { MeetingDependencies };
 
 export function createMeetingFunctions(getDependencies: () => MeetingDependencies): object {
   return {
@@ -20,14 +17,14 @@ export function createMeetingFunctions(getDependencies: () => MeetingDependencie
       getDependencies,
       processMeetingRequestSchema,
       processMeeting,
-      { timeoutSeconds: RUN_TIMEOUT_MIN * 60, memory: '1GiB', concurrency: 2 },
+      { timeoutSeconds: MEETING_RUN_TIMEOUT_MIN * 60, memory: '1GiB', concurrency: 2 },
     ),
     failExpiredMeetingRuns: onSchedule('every 2 minutes', () =>
       failExpiredMeetingRuns(getDependencies()),
     ),
     deleteMeetingContent: onDocumentDeleted(
       { document: 'users/{userId}/meetings/{meetingId}', retry: true },
-      ({ data }) => deleteMeetingContent(getDependencies(), parseRecord('meetings', data?.data())),
+      ({ data }) => deleteMeetingContent(getDependencies(), data?.data()),
     ),
   };
 }

@@ -3,15 +3,14 @@ import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { randomUUID } from 'node:crypto';
 
-import { parseRecord } from '@core/records/collections';
 import type { Instant } from '@core/records/fields';
 import type { Meeting, TranscriptSegment } from '@core/records/meeting';
 import { addInstantMinutes } from '@core/scheduling/local-time';
 
-import type { UserRepository } from '../common/repository';
+import { readRecord, type UserRepository } from '../common/repository';
 
 /** The longest timeout that a callable can have. */
-export const RUN_TIMEOUT_MIN = 60;
+export const MEETING_RUN_TIMEOUT_MIN = 60;
 const LEASE_DURATION_MIN = 3;
 const LEASE_RENEWAL_INTERVAL_MS = 60_000;
 
@@ -22,9 +21,10 @@ function hasActiveRun({ leaseExpiresAt }: Meeting, now: Instant): boolean {
   return leaseExpiresAt !== null && leaseExpiresAt > now;
 }
 
-function parseMeeting(snapshot: DocumentSnapshot): Meeting {
-  if (!snapshot.exists) throw new HttpsError('not-found', `Meeting ${snapshot.id} does not exist`);
-  return parseRecord('meetings', snapshot.data());
+function requireMeeting(snapshot: DocumentSnapshot): Meeting {
+  const meeting = readRecord('meetings', snapshot);
+  if (!meeting) throw new HttpsError('not-found', `Meeting ${snapshot.id} does not exist`);
+  return meeting;
 }
 
 /**
@@ -43,13 +43,13 @@ export class MeetingRun {
     private readonly getNow: () => Instant,
   ) {
     this.ref = repository.getRef('meetings', meetingId);
-    this.deadline = addInstantMinutes(getNow(), RUN_TIMEOUT_MIN);
+    this.deadline = addInstantMinutes(getNow(), MEETING_RUN_TIMEOUT_MIN);
   }
 
-  /** Takes the lease and renews it until `finish`, unless the meeting is ready or has an active run. */
-  async claim(): Promise<{ meeting: Meeting; isClaimed: boolean }> {
+  /** Takes the lease and renews it until `saveResult`, unless the meeting is ready or has an active run. */
+  async claimLease(): Promise<{ meeting: Meeting; isClaimed: boolean }> {
     const claim = await this.repository.firestore.runTransaction(async (transaction) => {
-      const meeting = parseMeeting(await transaction.get(this.ref));
+      const meeting = requireMeeting(await transaction.get(this.ref));
       const isClaimed = meeting.status !== 'ready' && !hasActiveRun(meeting, this.getNow());
       if (isClaimed)
         transaction.update(this.ref, { ...this.buildLease(), status: 'processing', error: null });
@@ -61,13 +61,13 @@ export class MeetingRun {
   }
 
   saveSegment(segment: TranscriptSegment, progress: number): Promise<void> {
-    return this.commit(() => ({ progress }), segment);
+    return this.commitPatch(() => ({ progress }), segment);
   }
 
   /** A title that the owner set, also during the run, takes precedence over `result.title`. */
-  finish(result: RunResult): Promise<void> {
+  saveResult(result: RunResult): Promise<void> {
     clearInterval(this.renewalTimer);
-    return this.commit(({ title }) => ({
+    return this.commitPatch(({ title }) => ({
       ...result,
       title: title || (result.title ?? ''),
       leaseExpiresAt: null,
@@ -82,19 +82,19 @@ export class MeetingRun {
 
   private async renewLease(): Promise<void> {
     try {
-      await this.commit(() => this.buildLease());
+      await this.commitPatch(() => this.buildLease());
     } catch (error) {
       logger.warn(`Could not renew the lease of meeting ${this.ref.id}`, error);
     }
   }
 
-  private commit(
+  private commitPatch(
     buildPatch: (meeting: Meeting) => Partial<Meeting> & { runId?: string | null },
     segment?: TranscriptSegment,
   ): Promise<void> {
     return this.repository.firestore.runTransaction(async (transaction) => {
       const snapshot = await transaction.get(this.ref);
-      const meeting = parseMeeting(snapshot);
+      const meeting = requireMeeting(snapshot);
       if (snapshot.get('runId') !== this.runId) {
         throw new HttpsError(
           'aborted',

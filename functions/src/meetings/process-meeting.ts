@@ -52,7 +52,7 @@ export async function processMeeting(
 ): Promise<ProcessMeetingResponse> {
   const repository = new UserRepository(dependencies.firestore, userId);
   const run = new MeetingRun(repository, meetingId, dependencies.getNow);
-  const { meeting, isClaimed } = await run.claim();
+  const { meeting, isClaimed } = await run.claimLease();
   if (!isClaimed) return { status: meeting.status };
 
   const result = await generateNotes(dependencies, run, meeting).catch(
@@ -61,6 +61,6 @@ export async function processMeeting(
       return { status: 'failed', error: getErrorCode(error) };
     },
   );
-  await run.finish(result);
+  await run.saveResult(result);
   return { status: result.status };
 }

@@ -3,8 +3,8 @@ import type { Alert } from '@core/alerts/alert';
 /** The server's side of push. */
 export interface PushService {
   /**
-   * Rejects if the message was not accepted. `data` names the reminder and its occurrence, which
-   * lets the phone drop a message that its own alarm has already covered.
+   * Rejects if the message was not accepted; the caller does not log the reason. `data` names the
+   * reminder and its occurrence, so the phone can drop a message that its own alarm has covered.
    */
   send(
     token: string,

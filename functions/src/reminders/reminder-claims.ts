@@ -2,14 +2,14 @@ import type { DocumentReference, QueryDocumentSnapshot, Timestamp } from 'fireba
 
 import { addInstantMinutes } from '@core/scheduling/local-time';
 
-import { isWriteConflict } from '../common/write-conflict';
+import { ignoreWriteConflict } from '../common/write-conflict';
 
 import type { ReminderDependencies } from './reminder-dependencies';
 
 const CLAIM_COLLECTION = 'reminderClaims';
 const MAX_EXPIRED_CLAIM_COUNT = 500;
 /** A run is stopped at its timeout, so a claim older than this has no owner. */
-export const RUN_TIMEOUT_MIN = 2;
+export const REMINDER_RUN_TIMEOUT_MIN = 2;
 
 interface ReminderClaim {
   ref: DocumentReference;
@@ -27,7 +27,7 @@ export async function claimReminder(
     .batch()
     // Changes nothing. A batch can state a precondition only on a document that it writes.
     .update(snapshot.ref, { status: 'scheduled' }, { lastUpdateTime: snapshot.updateTime })
-    .create(ref, { expiresAt: addInstantMinutes(getNow(), RUN_TIMEOUT_MIN) })
+    .create(ref, { expiresAt: addInstantMinutes(getNow(), REMINDER_RUN_TIMEOUT_MIN) })
     .commit();
   return { ref, reminderUpdateTime: reminderWrite?.writeTime ?? snapshot.updateTime };
 }
@@ -45,10 +45,6 @@ export async function releaseExpiredClaims({
   if (docs.length === 0) return;
   const batch = firestore.batch();
   for (const claim of docs) batch.delete(claim.ref, { lastUpdateTime: claim.updateTime });
-  try {
-    await batch.commit();
-  } catch (error) {
-    // An overlapping run has released them.
-    if (!isWriteConflict(error)) throw error;
-  }
+  // An overlapping run may have released them.
+  await batch.commit().catch(ignoreWriteConflict);
 }

@@ -1,10 +1,18 @@
+import * as logger from 'firebase-functions/logger';
+
 import { buildCreateMutation } from '@core/records/mutation';
 import type { Reminder } from '@core/records/reminder';
 import {
   buildReminderReschedule,
   buildReminderStatusChange,
 } from '@core/scheduling/reminder-mutations';
-import { buildProfile, buildReminder, TEST_NOW, TEST_USER_ID } from '@core/testing/builders';
+import {
+  buildEvent,
+  buildProfile,
+  buildReminder,
+  TEST_NOW,
+  TEST_USER_ID,
+} from '@core/testing/builders';
 
 import { createIsolatedFirestore } from '../../../dev/testing/isolated-firestore';
 import { UserRepository } from '../common/repository';
@@ -20,7 +28,7 @@ let dependencies: ReminderDependencies;
 let repository: UserRepository;
 
 beforeEach(async () => {
-  send.mockReset();
+  send.mockReset().mockResolvedValue(undefined);
   dependencies = {
     firestore: createIsolatedFirestore(),
     getNow: () => TEST_NOW,
@@ -39,7 +47,7 @@ function seedReminder(overrides: Partial<Reminder> = {}): Promise<void> {
 }
 
 async function getStatus(id = 'reminder-1'): Promise<string | undefined> {
-  return (await repository.getRecord('reminders', id))?.status;
+  return (await repository.getRef('reminders', id).get()).get('status');
 }
 
 it("pushes a due reminder to its owner's token", async () => {
@@ -82,6 +90,44 @@ it('only marks the reminder of a user with no push token', async () => {
 
   expect(send).not.toHaveBeenCalled();
   expect(await getStatus()).toBe('sent');
+});
+
+it.each([{ text: ' ' }, { fireAt: '2027-02-30T01:00:00.000Z' }])(
+  'takes a reminder with %j out of later runs',
+  async (fields) => {
+    await seedReminder(fields);
+
+    await sendDueReminders(dependencies);
+
+    expect(await getStatus()).toBe('sent');
+  },
+);
+
+it.each([{ timeZone: 'Mars/Olympus' }, { assistantName: ' ' }])(
+  'finishes the event reminder of a profile with %j',
+  async (fields) => {
+    await repository.commitMutations([
+      buildCreateMutation('users', buildProfile({ pushToken: 'token-1', ...fields })),
+      buildCreateMutation('events', buildEvent()),
+    ]);
+    await seedReminder({ sourceEventId: 'event-1' });
+
+    await sendDueReminders(dependencies);
+
+    expect(await getStatus()).toBe('sent');
+  },
+);
+
+it("does not log the push service's error", async () => {
+  await seedReminder();
+  send.mockRejectedValue(new Error('Cannot send "Call Mom" to token-1'));
+
+  await sendDueReminders(dependencies);
+
+  expect(logger.error).toHaveBeenLastCalledWith(
+    'Sending users/user-1/reminders/reminder-1 failed',
+    new Error('pushService rejected the message'),
+  );
 });
 
 it('leaves only the reminder whose push failed scheduled', async () => {

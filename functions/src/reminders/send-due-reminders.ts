@@ -3,11 +3,10 @@ import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 
 import { buildAlert, getAlertWindowStart } from '@core/alerts/alert';
-import { parseRecord } from '@core/records/collections';
 import type { Instant } from '@core/records/fields';
 import type { UserProfile } from '@core/records/user-profile';
 
-import { UserRepository } from '../common/repository';
+import { readRecord, UserRepository } from '../common/repository';
 import { isWriteConflict } from '../common/write-conflict';
 
 import { claimReminder, releaseExpiredClaims } from './reminder-claims';
@@ -16,7 +15,7 @@ import type { ReminderDependencies } from './reminder-dependencies';
 const PAGE_SIZE = 500;
 const SEND_CONCURRENCY = 50;
 
-interface Run extends ReminderDependencies {
+interface ReminderRun extends ReminderDependencies {
   windowStart: Instant;
   profiles: Map<string, Promise<UserProfile | null>>;
 }
@@ -24,7 +23,7 @@ interface Run extends ReminderDependencies {
 async function* listDueReminders({
   firestore,
   getNow,
-}: Run): AsyncGenerator<QueryDocumentSnapshot> {
+}: ReminderRun): AsyncGenerator<QueryDocumentSnapshot> {
   const query = firestore
     .collectionGroup('reminders')
     .where('status', '==', 'scheduled')
@@ -39,24 +38,29 @@ async function* listDueReminders({
   }
 }
 
-function loadProfile({ profiles }: Run, repository: UserRepository): Promise<UserProfile | null> {
+function loadProfile(
+  { profiles }: ReminderRun,
+  repository: UserRepository,
+): Promise<UserProfile | null> {
   const profile =
     profiles.get(repository.userId) ?? repository.getRecord('users', repository.userId);
   profiles.set(repository.userId, profile);
   return profile;
 }
 
+async function markSent({ ref, updateTime }: QueryDocumentSnapshot): Promise<void> {
+  await ref.update({ status: 'sent' }, { lastUpdateTime: updateTime });
+}
+
 /** Each write has a precondition, so a reminder that its owner changed meanwhile is left as it is. */
-async function sendReminder(run: Run, snapshot: QueryDocumentSnapshot): Promise<void> {
-  const reminder = parseRecord('reminders', snapshot.data());
+async function sendReminder(run: ReminderRun, snapshot: QueryDocumentSnapshot): Promise<void> {
+  const { pushService } = run;
+  const reminder = readRecord('reminders', snapshot);
+  // Left `scheduled`, a malformed reminder or one with a dead token would delay every later run.
+  if (!pushService || !reminder || reminder.fireAt < run.windowStart) return markSent(snapshot);
   const repository = new UserRepository(run.firestore, reminder.userId);
-  // Pushes outside the window stop, so that a dead token is not retried forever.
-  const pushService = reminder.fireAt >= run.windowStart ? run.pushService : null;
-  const profile = pushService && (await loadProfile(run, repository));
-  if (!pushService || !profile?.pushToken) {
-    await snapshot.ref.update({ status: 'sent' }, { lastUpdateTime: snapshot.updateTime });
-    return;
-  }
+  const profile = await loadProfile(run, repository);
+  if (!profile?.pushToken) return markSent(snapshot);
 
   const event = reminder.sourceEventId
     ? await repository.getRecord('events', reminder.sourceEventId)
@@ -64,7 +68,10 @@ async function sendReminder(run: Run, snapshot: QueryDocumentSnapshot): Promise<
   const { title, body, ...data } = buildAlert(reminder, event, profile);
   const claim = await claimReminder(run, snapshot);
   try {
-    await pushService.send(profile.pushToken, title, body, data);
+    await pushService.send(profile.pushToken, title, body, data).catch(() => {
+      // The vendor's error can quote the token or the text.
+      throw new Error('pushService rejected the message');
+    });
     await run.firestore
       .batch()
       .update(snapshot.ref, { status: 'sent' }, { lastUpdateTime: claim.reminderUpdateTime })
@@ -79,7 +86,7 @@ async function sendReminder(run: Run, snapshot: QueryDocumentSnapshot): Promise<
 /** Sends every due reminder once and marks it `sent`. One whose send fails stays `scheduled`. */
 export async function sendDueReminders(dependencies: ReminderDependencies): Promise<void> {
   await releaseExpiredClaims(dependencies);
-  const run: Run = {
+  const run: ReminderRun = {
     ...dependencies,
     windowStart: getAlertWindowStart(dependencies.getNow()),
     profiles: new Map(),
