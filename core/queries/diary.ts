@@ -32,3 +32,12 @@ export function buildEarliestMoodQuery(): RecordQuery<'diaryEntries'> {
     limit: 1,
   };
 }
+
+export function buildEntryWithPhotoQuery(photoKey: string): RecordQuery<'diaryEntries'> {
+  return {
+    collection: 'diaryEntries',
+    filters: [{ field: 'photoKeys', operator: 'array-contains', value: photoKey }],
+    orderBy: [],
+    limit: 1,
+  };
+}

@@ -20,6 +20,15 @@ export function buildMeetingsQuery(limit: number): RecordQuery<'meetings'> {
   };
 }
 
+export function buildMeetingWithAudioQuery(audioKey: string): RecordQuery<'meetings'> {
+  return {
+    collection: 'meetings',
+    filters: [{ field: 'audioKeys', operator: 'array-contains', value: audioKey }],
+    orderBy: [],
+    limit: 1,
+  };
+}
+
 export function buildTranscriptQuery(meetingId: string): RecordQuery<'transcriptSegments'> {
   return {
     collection: 'transcriptSegments',

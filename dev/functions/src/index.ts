@@ -2,6 +2,7 @@ import { onRequest } from 'firebase-functions/https';
 
 import { purgeDeletedAccounts } from '../../../functions/src/account/delete-account';
 import { createFunctions } from '../../../functions/src/create-functions';
+import { deleteOrphanedUploads } from '../../../functions/src/media/upload-checks';
 import { failExpiredMeetingRuns } from '../../../functions/src/meetings/meeting-cleanup';
 import { sendDueReminders } from '../../../functions/src/reminders/send-due-reminders';
 
@@ -15,6 +16,7 @@ const runSchedules = onRequest(async (_request, response) => {
     sendDueReminders(dependencies),
     failExpiredMeetingRuns(dependencies),
     purgeDeletedAccounts(dependencies),
+    deleteOrphanedUploads(dependencies),
   ]);
   response.end();
 });

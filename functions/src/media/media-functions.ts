@@ -1,4 +1,5 @@
 import { onDocumentDeleted, onDocumentUpdated } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
 
 import {
   createUploadUrlRequestSchema,
@@ -13,8 +14,7 @@ import { deleteUnusedMedia } from './delete-unused-media';
 import { generateImage } from './generate-image';
 import type { MediaDependencies } from './media-dependencies';
 import { createUploadUrl, getMediaUrls } from './media-urls';
-
-export type { MediaDependencies };
+import { deleteOrphanedUploads } from './upload-checks';
 
 const ENTRY_TRIGGER_OPTIONS = { document: 'users/{userId}/diaryEntries/{id}', retry: true };
 const IMAGE_TRIGGER_OPTIONS = { document: 'users/{userId}/generatedImages/{id}', retry: true };
@@ -39,6 +39,9 @@ export function createMediaFunctions(getDependencies: () => MediaDependencies): 
     ),
     deleteImageFile: onDocumentDeleted(IMAGE_TRIGGER_OPTIONS, ({ data }) =>
       deleteUnusedMedia(getDependencies().mediaStore, data),
+    ),
+    deleteOrphanedUploads: onSchedule('every 15 minutes', () =>
+      deleteOrphanedUploads(getDependencies()),
     ),
   };
 }

@@ -8,6 +8,7 @@ import { reserveQuota } from '../common/quota';
 import { UserRepository } from '../common/repository';
 
 import type { MediaDependencies } from './media-dependencies';
+import { scheduleUploadCheck } from './upload-checks';
 
 // Three hours of audio take about 45 MB.
 const MAX_AUDIO_SIZE_BYTES = 128 * 1024 * 1024;
@@ -31,7 +32,7 @@ function requireOwnKey(userId: string, key: string): ParsedMediaKey {
 }
 
 export async function createUploadUrl(
-  { firestore, mediaStore, getNow }: MediaDependencies,
+  dependencies: MediaDependencies,
   userId: string,
   { key, sizeBytes }: RequestOf<'createUploadUrl'>,
 ): Promise<ResponseOf<'createUploadUrl'>> {
@@ -45,8 +46,10 @@ export async function createUploadUrl(
   if (sizeBytes >= maxSizeBytes)
     throw new HttpsError('invalid-argument', `sizeBytes ${sizeBytes} is not below ${maxSizeBytes}`);
 
+  const { firestore, mediaStore, getNow } = dependencies;
   const repository = new UserRepository(firestore, userId);
   await reserveQuota(repository, await repository.getProfile(), 'uploadCount', getNow());
+  await scheduleUploadCheck(dependencies, userId, key);
   return { url: await mediaStore.createUploadUrl(key, { contentType, sizeBytes }), contentType };
 }
 
