@@ -15,7 +15,7 @@ const MAX_SEGMENT_COUNT = 160;
 /** The search tokens of one keyword. */
 export type SearchTerm = string[];
 
-export interface ExcerptSegment {
+interface ExcerptSegment {
   text: string;
   isMatch: boolean;
 }

@@ -1,4 +1,5 @@
 import { detectLanguage } from '../assistant/parser/detect-language';
+import { clipText } from '../assistant/planner/clip-text';
 import { extractTimes } from '../assistant/time/extract-times';
 import { resolveDateRange } from '../assistant/time/resolve-dates';
 import { MAX_TITLE_LENGTH } from '../limits';
@@ -49,7 +50,7 @@ export function buildTodoTask(
     id: getTodoTaskId(meeting.id, todoIndex),
     userId: meeting.userId,
     createdAt: now,
-    title: todo.slice(0, MAX_TITLE_LENGTH).trim(),
+    title: clipText(todo, MAX_TITLE_LENGTH),
     priority: 'medium',
     dueDate: findTodoDueDate(todo, meeting.startedAt, profile),
     notes: todo.length > MAX_TITLE_LENGTH ? todo : null,

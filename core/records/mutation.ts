@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import type { CollectionName, RecordOf } from './collections';
 import { buildSearchTokens } from './search-tokens';
 
@@ -36,9 +38,7 @@ export function buildUpdateMutation<C extends CollectionName>(
   const updatedRecord: RecordOf<C> = refreshSearchTokens({ ...record, ...changes });
   const patch: Partial<RecordOf<C>> = {};
   for (const field in updatedRecord) {
-    if (JSON.stringify(updatedRecord[field]) !== JSON.stringify(record[field])) {
-      patch[field] = updatedRecord[field];
-    }
+    if (!isEqual(updatedRecord[field], record[field])) patch[field] = updatedRecord[field];
   }
   return { kind: 'update', collection, id: record.id, patch };
 }

@@ -11,7 +11,7 @@ export interface QueryFilter<C extends CollectionName> {
   value: FilterValue | FilterValue[];
 }
 
-export interface QueryOrder<C extends CollectionName> {
+interface QueryOrder<C extends CollectionName> {
   field: FieldOf<C>;
   direction: 'asc' | 'desc';
 }

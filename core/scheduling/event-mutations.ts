@@ -43,7 +43,7 @@ function getEventReminderId(eventId: string): string {
   return `${eventId}-reminder`;
 }
 
-function buildReminderCreation(event: CalendarEvent, fireAt: Instant, now: Instant): Mutation {
+function buildEventReminderCreation(event: CalendarEvent, fireAt: Instant, now: Instant): Mutation {
   return buildCreateMutation('reminders', {
     id: getEventReminderId(event.id),
     userId: event.userId,
@@ -77,7 +77,7 @@ export function buildEventCreation(
   };
   const eventMutation = buildCreateMutation('events', event);
   return fireAt
-    ? [eventMutation, buildReminderCreation(event, fireAt, context.now)]
+    ? [eventMutation, buildEventReminderCreation(event, fireAt, context.now)]
     : [eventMutation];
 }
 
@@ -108,7 +108,7 @@ export function buildEventUpdate(
   }
   return [
     buildUpdateMutation('events', event, { ...changes, reminderId: getEventReminderId(event.id) }),
-    buildReminderCreation(updatedEvent, fireAt, context.now),
+    buildEventReminderCreation(updatedEvent, fireAt, context.now),
   ];
 }
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { LOOPBACK_HOST } from '../emulator-config';
 
-export interface LoopbackRequest {
+interface LoopbackRequest {
   method: string;
   /** The path and query string. */
   url: string;

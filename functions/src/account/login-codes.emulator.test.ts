@@ -27,6 +27,10 @@ function redeemCode(
   return redeemLoginCode(dependencies, { code, codeVerifier: CODE_VERIFIER });
 }
 
+function redeemWithWrongVerifier(code: string): Promise<unknown> {
+  return redeemLoginCode(emulatorDependencies, { code, codeVerifier: 'x'.repeat(43) });
+}
+
 async function fetchIdToken(customToken: string): Promise<string> {
   const url = `http://${LOOPBACK_HOST}:${AUTH_PORT}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=emulator`;
   const response = await fetch(url, {
@@ -99,12 +103,15 @@ describe('redeemLoginCode', () => {
     await expect(redeemCode(code, advanceClock(61))).rejects.toThrow('code is older than 60 s');
   });
 
-  it('refuses a wrong verifier and consumes the code', async () => {
+  it('refuses a wrong verifier', async () => {
     const code = await issueCode(await createTestUser());
 
-    await expect(
-      redeemLoginCode(emulatorDependencies, { code, codeVerifier: 'x'.repeat(43) }),
-    ).rejects.toThrow('codeVerifier does not match');
+    await expect(redeemWithWrongVerifier(code)).rejects.toThrow('codeVerifier does not match');
+  });
+
+  it('consumes the code in a failed attempt', async () => {
+    const code = await issueCode(await createTestUser());
+    await Promise.allSettled([redeemWithWrongVerifier(code)]);
 
     await expect(redeemCode(code)).rejects.toThrow('code is unknown or already used');
   });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 
 import type { ResponseOf } from '@core/api/callables';
-import { type UsageDay, usageDaySchema } from '@core/records/usage-day';
+import type { UsageDay } from '@core/records/usage-day';
 import { TEST_NOW } from '@core/testing/builders';
 
 import { diskMediaStore, getMediaPath } from '../../../dev/fakes/disk-media-store';
@@ -11,7 +11,7 @@ import {
   callFunction,
   createTestUser,
   listRecords,
-  seedRecords,
+  seedUsage,
   type TestUser,
 } from '../../../dev/testing/test-user';
 import { getDeletedUserRef } from '../common/deleted-users';
@@ -29,11 +29,6 @@ function requestImage(
 ): Promise<ResponseOf<'generateImage'>> {
   const dependencies = { ...fakeMediaDependencies, getNow: () => TEST_NOW, ...overrides };
   return generateImage(dependencies, user.userId, { imageId, prompt: 'A cat' });
-}
-
-function seedUsage(counts: Partial<UsageDay>): Promise<void> {
-  const usageDay = usageDaySchema.parse({ id: TODAY, date: TODAY, userId: user.userId, ...counts });
-  return seedRecords(user, 'usageDays', [usageDay]);
 }
 
 function getUsage(): Promise<UsageDay | null> {
@@ -70,13 +65,13 @@ it('yields exactly five images from ten concurrent requests', async () => {
 
 it('limits a premium user too', async () => {
   user = await createTestUser({ plan: 'premium' });
-  await seedUsage({ imageCount: 5 });
+  await seedUsage(user, TODAY, { imageCount: 5 });
 
   await expect(requestImage()).rejects.toMatchObject({ code: 'resource-exhausted' });
 });
 
 it("resets the limit at midnight in the user's time zone", async () => {
-  await seedUsage({ imageCount: 5 });
+  await seedUsage(user, TODAY, { imageCount: 5 });
 
   const response = await requestImage({ getNow: () => '2027-03-10T15:00:00.000Z' });
 
@@ -84,7 +79,7 @@ it("resets the limit at midnight in the user's time zone", async () => {
 });
 
 it('returns the stored image for a repeated imageId, even at the limit', async () => {
-  await seedUsage({ imageCount: 4 });
+  await seedUsage(user, TODAY, { imageCount: 4 });
   const firstResponse = await requestImage({}, 'image-1');
 
   expect(await requestImage({}, 'image-1')).toEqual(firstResponse);
@@ -128,7 +123,7 @@ it.each<[string, Partial<MediaDependencies>]>([
 });
 
 it('stops serving a user after 50 refused prompts in a day', async () => {
-  await seedUsage({ refusedPromptCount: 50 });
+  await seedUsage(user, TODAY, { refusedPromptCount: 50 });
 
   await expect(requestImage()).rejects.toMatchObject({ code: 'resource-exhausted' });
 });

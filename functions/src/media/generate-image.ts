@@ -21,16 +21,6 @@ function assertRefusalsBelowLimit({ refusedPromptCount, date }: UsageDay): void 
   );
 }
 
-async function generateModeratedImage(
-  { promptModerator, imageGenerator }: MediaDependencies,
-  prompt: string,
-): Promise<GenerationResult> {
-  const verdict = await promptModerator.classifyPrompt(prompt);
-  return verdict === 'allowed'
-    ? imageGenerator.generateImage(prompt)
-    : { ok: false, reason: verdict };
-}
-
 /** Throws, and leaves no file, if a record with `imageId` exists or the account is deleted. */
 async function storeImage(
   { mediaStore, getNow }: MediaDependencies,
@@ -53,6 +43,22 @@ async function storeImage(
   }
 }
 
+/** Resolves to null if the moderator or the generator refuses the prompt. */
+async function createImage(
+  dependencies: MediaDependencies,
+  repository: UserRepository,
+  request: RequestOf<'generateImage'>,
+): Promise<GeneratedImage | null> {
+  const verdict = await dependencies.promptModerator.classifyPrompt(request.prompt);
+  const result: GenerationResult =
+    verdict === 'allowed'
+      ? await dependencies.imageGenerator.generateImage(request.prompt)
+      : { ok: false, reason: verdict };
+  if (result.ok) return storeImage(dependencies, repository, request, result.file);
+  if (result.reason === 'refused') return null;
+  throw new HttpsError('unavailable', `Generation of image ${request.imageId} failed`);
+}
+
 /** Counts only a stored image against the daily limit. A repeated `imageId` returns that image. */
 export async function generateImage(
   dependencies: MediaDependencies,
@@ -69,15 +75,11 @@ export async function generateImage(
   const reservation = await reserveQuota(repository, profile, 'imageCount', now);
   try {
     assertRefusalsBelowLimit(reservation.usageDay);
-    const result = await generateModeratedImage(dependencies, request.prompt);
-    if (result.ok) {
-      const image = await storeImage(dependencies, repository, request, result.file);
-      return { status: 'generated', image };
-    }
-    if (result.reason === 'unavailable')
-      throw new HttpsError('unavailable', `Generation of image ${request.imageId} failed`);
+    const image = await createImage(dependencies, repository, request);
+    if (image) return { status: 'generated', image };
   } catch (error) {
     await releaseQuota(repository, reservation);
+    // A concurrent call with the same `imageId` may have stored the image first.
     const concurrentImage = await repository.getRecord('generatedImages', request.imageId);
     if (!concurrentImage) throw error;
     return { status: 'generated', image: concurrentImage };

@@ -1,6 +1,7 @@
 import pMap from 'p-map';
 import { z } from 'zod';
 
+import { clipText } from '@core/assistant/planner/clip-text';
 import { MAX_MEETING_LIST_ITEM_COUNT, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@core/limits';
 import type { Language } from '@core/records/fields';
 
@@ -50,7 +51,7 @@ function groupBySize<Item>(items: Item[], minItemCount: number): Item[][] {
 function normalizeList(items: string[]): string[] {
   const texts = items
     .filter((item) => item !== '')
-    .map((item) => item.slice(0, MAX_LIST_ITEM_LENGTH));
+    .map((item) => clipText(item, MAX_LIST_ITEM_LENGTH));
   return [...new Set(texts)].slice(0, MAX_MEETING_LIST_ITEM_COUNT);
 }
 
@@ -109,8 +110,8 @@ export function createModelMeetingSummarizer(model: LanguageModel): MeetingSumma
       }));
       const overview = await mergeOverviews(model, overviews, language);
       return {
-        title: overview.title.slice(0, MAX_TITLE_LENGTH),
-        summary: overview.summary.slice(0, MAX_NOTES_LENGTH),
+        title: clipText(overview.title, MAX_TITLE_LENGTH),
+        summary: clipText(overview.summary, MAX_NOTES_LENGTH),
         keyPoints: normalizeList(overview.keyPoints),
         decisions: normalizeList(parts.flatMap((part) => part.decisions)),
         todos: normalizeList(parts.flatMap((part) => part.todos)),
