@@ -8,7 +8,7 @@ import { selectRecord } from '@/store/record-selectors';
 import { getAlertWindowStart } from '@core/alerts/alert';
 import { buildActiveRemindersQuery } from '@core/queries/alerts';
 
-import { useAppStateChange } from './use-app-state-change';
+import { useForegroundEffect } from './use-foreground-effect';
 import { useNow } from './use-now';
 import { useProfile } from './use-profile';
 import { useRecordQuery } from './use-record-query';
@@ -31,13 +31,7 @@ export function useAlerts(): void {
     shallowEqual,
   );
 
-  useEffect(() => {
-    void dispatch(refreshAlerts());
-  }, [dispatch]);
-
-  useAppStateChange((appState) => {
-    if (appState === 'active') void dispatch(refreshAlerts());
-  });
+  useForegroundEffect(() => void dispatch(refreshAlerts()));
 
   useEffect(() => {
     void dispatch(reconcileAlerts());

@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { PermissionSource, PermissionStatus } from '@/services/permission';
 
-import { useAppStateChange } from './use-app-state-change';
+import { useForegroundEffect } from './use-foreground-effect';
 
 interface Permission {
   /** Null until the first read. */
@@ -14,12 +14,7 @@ interface Permission {
 export function usePermission(source: PermissionSource): Permission {
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
-  useEffect(() => {
-    void source.getPermission().then(setStatus);
-  }, [source]);
-  useAppStateChange((appState) => {
-    if (appState === 'active') void source.getPermission().then(setStatus);
-  });
+  useForegroundEffect(() => void source.getPermission().then(setStatus));
 
   async function requestPermission(): Promise<PermissionStatus> {
     const requestedStatus = await source.requestPermission();

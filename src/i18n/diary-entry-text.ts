@@ -2,14 +2,16 @@ import type { TFunction } from 'i18next';
 
 import type { DiaryEntry } from '@core/records/diary-entry';
 
+import { joinDetails } from './join-parts';
+
 const WHITESPACE_PATTERN = /\s+/g;
 
 /** "Mood: Good · 2 photos"; empty when the entry has neither. */
 export function formatEntryDetails({ mood, photoKeys }: DiaryEntry, t: TFunction): string {
-  const details: string[] = [];
-  if (mood !== null) details.push(t('diary.moodDetail', { mood: t(`common.moods.${mood}`) }));
-  if (photoKeys.length > 0) details.push(t('diary.photoCount', { count: photoKeys.length }));
-  return details.join(' · ');
+  return joinDetails(
+    mood !== null && t('diary.moodDetail', { mood: t(`common.moods.${mood}`) }),
+    photoKeys.length > 0 && t('diary.photoCount', { count: photoKeys.length }),
+  );
 }
 
 /** The entry's text as one paragraph, or its details when it has no text. */

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { SigningIn } from '@/components/account/signing-in';
-import { useHomeRoute } from '@/hooks/use-home-route';
+import { useHomeRoute } from '@/components/account/use-home-route';
 import { useServices } from '@/hooks/use-services';
 import type { SignInResult } from '@/services/auth/auth-service';
 

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { DayHeader } from '@/components/calendar/day-header';
 import { DaySections } from '@/components/calendar/day-sections';
 import { TodayButton } from '@/components/calendar/today-button';
+import { useAgenda } from '@/components/calendar/use-agenda';
 import { WeekStrip } from '@/components/calendar/week-strip';
 import { QueryBoundary } from '@/components/sync/query-boundary';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { useAgenda } from '@/hooks/use-agenda';
 import { useOpenMic } from '@/hooks/use-open-mic';
 import { useProfile } from '@/hooks/use-profile';
 import { useRecordParams } from '@/hooks/use-record-params';
@@ -31,14 +31,14 @@ export function DayScreen(): ReactElement {
   const dayWithRecords = days.find((day) => day.date === date && listAgendaKinds(day).length > 0);
 
   // Without a date parameter, the screen follows today past midnight.
-  function selectDate(selectedDate: LocalDate): void {
+  function showDate(selectedDate: LocalDate): void {
     router.setParams({ date: selectedDate === today ? undefined : selectedDate });
   }
 
   const header = (
     <>
       <DayHeader date={date} />
-      <WeekStrip selectedDate={date} onSelectDate={selectDate} />
+      <WeekStrip selectedDate={date} onSelectDate={showDate} />
     </>
   );
   return (
@@ -61,7 +61,7 @@ export function DayScreen(): ReactElement {
           )}
         </QueryBoundary>
       </Screen>
-      {date !== today && <TodayButton onPress={() => selectDate(today)} />}
+      {date !== today && <TodayButton onPress={() => showDate(today)} />}
     </>
   );
 }

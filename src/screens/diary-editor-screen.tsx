@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DiaryDateButton } from '@/components/diary/diary-date-button';
 import { DiaryFields } from '@/components/diary/diary-fields';
+import { useDiaryEditor } from '@/components/diary/use-diary-editor';
 import { EditorBoundary } from '@/components/sync/editor-boundary';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -11,7 +12,6 @@ import { FieldError } from '@/components/ui/field-error';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
-import { useDiaryEditor } from '@/hooks/use-diary-editor';
 import { useRecordParams } from '@/hooks/use-record-params';
 import { useToday } from '@/hooks/use-today';
 import type { DiaryEditorTarget } from '@core/diary/diary-draft';

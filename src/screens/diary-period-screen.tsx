@@ -40,12 +40,12 @@ export function DiaryPeriodScreen(): ReactElement {
       header={<StackHeader title={formatPeriod(formatter, scale, period)} />}
     >
       <DiaryList
-        entries={records}
+        items={records}
         status={status}
         onRetry={retry}
         header={
-          meanMood === null ? undefined : (
-            <Card className="mb-3 p-4">
+          meanMood !== null && (
+            <Card className="p-4">
               <MoodSummary
                 title={t('diary.entryCount', { count: entryCount })}
                 meanMood={meanMood}

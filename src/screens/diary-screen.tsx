@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { DiaryList } from '@/components/diary/diary-list';
 import { UnsavedDraftBanner } from '@/components/diary/unsaved-draft-banner';
@@ -9,9 +8,9 @@ import { RecentMoodsCard } from '@/components/mood/recent-moods-card';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
-import { FLOATING_MIC_CLEARANCE, Screen } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
-import { useOpenDiaryEditor } from '@/hooks/use-open-diary-editor';
+import { useOpenEditor } from '@/hooks/use-open-editor';
 import { useOpenMic } from '@/hooks/use-open-mic';
 import { usePagedRecordQuery } from '@/hooks/use-paged-record-query';
 import { useProfile } from '@/hooks/use-profile';
@@ -21,7 +20,7 @@ import { buildDiaryTimelineQuery, DIARY_PAGE_SIZE } from '@core/queries/diary';
 export function DiaryScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const openEditor = useOpenDiaryEditor();
+  const openEditor = useOpenEditor();
   const openMic = useOpenMic();
   const today = useToday();
   const { assistantName } = useProfile();
@@ -41,23 +40,23 @@ export function DiaryScreen(): ReactElement {
           <IconButton
             icon="add"
             label={t('diary.newEntry')}
-            onPress={() => openEditor({ date: today })}
+            onPress={() => openEditor('diary', { date: today })}
           />
         </TabHeader>
       }
     >
       <DiaryList
-        entries={timeline.records}
+        isTab
+        items={timeline.records}
         status={timeline.pageStatus}
         onRetry={timeline.retry}
         onEndReached={timeline.loadMore}
-        bottomPadding={FLOATING_MIC_CLEARANCE}
         header={
-          <View className="gap-3 pb-3">
+          <>
             <SyncBanner />
             <UnsavedDraftBanner />
             <RecentMoodsCard today={today} />
-          </View>
+          </>
         }
         emptyState={
           <EmptyState

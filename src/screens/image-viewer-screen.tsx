@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,12 +7,11 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { useRecord } from '@/hooks/use-record';
-import { idSchema } from '@core/records/fields';
+import { useRecordParams } from '@/hooks/use-record-params';
 
 export function ImageViewerScreen(): ReactElement {
   const { t } = useTranslation();
-  const imageId = idSchema.safeParse(useLocalSearchParams().id).data;
-  const { record: image, status, retry } = useRecord('generatedImages', imageId);
+  const { record: image, status, retry } = useRecord('generatedImages', useRecordParams().id);
 
   if (image) return <ImageViewer image={image} />;
   return (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { MoodDistributionCard } from '@/components/mood/mood-distribution-card';
 import { MoodTrendCard } from '@/components/mood/mood-trend-card';
+import { useMoodPeriods } from '@/components/mood/use-mood-periods';
 import { QueryBoundary } from '@/components/sync/query-boundary';
 import { AppText } from '@/components/ui/app-text';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -12,8 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { useMoodPeriods } from '@/hooks/use-mood-periods';
-import { useOpenDiaryEditor } from '@/hooks/use-open-diary-editor';
+import { useOpenEditor } from '@/hooks/use-open-editor';
 import { useRecordQuery } from '@/hooks/use-record-query';
 import { useToday } from '@/hooks/use-today';
 import { getChartRange, listMoods, MOOD_SCALES, type MoodScale } from '@core/diary/mood-trend';
@@ -72,7 +72,7 @@ function PagedTrend({ scale, today, earliestMoodDate }: PagedTrendProps): ReactE
 export function MoodTrendsScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const openEditor = useOpenDiaryEditor();
+  const openEditor = useOpenEditor();
   const [scale, setScale] = useState<MoodScale>('day');
   const { records, status } = useRecordQuery(buildEarliestMoodQuery());
   const earliestMoodDate = status === 'ready' ? records[0]?.date : undefined;
@@ -88,7 +88,7 @@ export function MoodTrendsScreen(): ReactElement {
           action={{
             label: t('diary.trends.emptyAction'),
             icon: 'add',
-            onPress: () => openEditor({ date: today }),
+            onPress: () => openEditor('diary', { date: today }),
           }}
         />
       ) : (

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 
 import { ExampleConversation } from '@/components/account/example-conversation';
 import { LanguageSwitch } from '@/components/account/language-switch';
+import { useDeletionNotice } from '@/components/account/use-deletion-notice';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Glow } from '@/components/ui/glow';
 import { Logo } from '@/components/ui/logo';
 import { Screen } from '@/components/ui/screen';
-import { useDeletionNotice } from '@/hooks/use-deletion-notice';
 import { useLanguage } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
 import { SIGN_IN_FAILURES, type SignInResult } from '@/services/auth/auth-service';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSupportRequest } from '@/components/settings/use-support-request';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -14,7 +15,6 @@ import { useIsPremium } from '@/hooks/use-is-premium';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSession } from '@/hooks/use-session';
 import { useAppSelector } from '@/hooks/use-store';
-import { useSupportRequest } from '@/hooks/use-support-request';
 import { selectIsOnline } from '@/store/session-slice';
 import { contactSupportRequestSchema } from '@core/api/account';
 import type { ApiErrorCode } from '@core/api/errors';

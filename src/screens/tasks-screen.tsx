@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,22 +8,22 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { EDITOR_ROUTES } from '@/constants/editor-routes';
+import { useOpenEditor } from '@/hooks/use-open-editor';
 
 const SEGMENTS = ['task', 'reminder'] as const;
 
 export function TasksScreen(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openEditor = useOpenEditor();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('task');
 
-  function openEditor(): void {
-    router.navigate(EDITOR_ROUTES[segment]);
+  function addRecord(): void {
+    openEditor(segment);
   }
 
   const header = (
     <TabHeader title={t(`${segment}s.title`)}>
-      <IconButton icon="add" label={t(`${segment}s.editor.newTitle`)} onPress={openEditor} />
+      <IconButton icon="add" label={t(`${segment}s.editor.newTitle`)} onPress={addRecord} />
     </TabHeader>
   );
   return (
@@ -36,7 +35,7 @@ export function TasksScreen(): ReactElement {
           onChange={setSegment}
         />
       </View>
-      {segment === 'task' ? <TaskList onAdd={openEditor} /> : <ReminderList onAdd={openEditor} />}
+      {segment === 'task' ? <TaskList onAdd={addRecord} /> : <ReminderList onAdd={addRecord} />}
     </Screen>
   );
 }

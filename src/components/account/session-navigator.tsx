@@ -1,12 +1,12 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { type ReactElement, use, useEffect } from 'react';
 
-import { type HomeRoute, HomeRouteContext } from '@/hooks/use-home-route';
 import { useRecord } from '@/hooks/use-record';
 import { SessionContext } from '@/hooks/use-session';
 
 import { ProfileUnavailable } from './profile-unavailable';
 import { SigningIn } from './signing-in';
+import { type HomeRoute, HomeRouteContext } from './use-home-route';
 
 function RootStack({ homeRoute }: { homeRoute: HomeRoute }): ReactElement {
   return (

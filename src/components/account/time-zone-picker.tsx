@@ -37,7 +37,7 @@ export function TimeZonePicker({ timeZone, onChange }: TimeZonePickerProps): Rea
     if (selectedOption) onChange(selectedOption.value);
   }
 
-  function selectDeviceTimeZone(): void {
+  function applyDeviceTimeZone(): void {
     setQuery('');
     onChange(deviceTimeZone);
   }
@@ -69,7 +69,7 @@ export function TimeZonePicker({ timeZone, onChange }: TimeZonePickerProps): Rea
         variant="text"
         icon="phone-portrait-outline"
         label={t('account.timeZone.useDevice', { city: getTimeZoneCity(deviceTimeZone, language) })}
-        onPress={selectDeviceTimeZone}
+        onPress={applyDeviceTimeZone}
       />
     </>
   );

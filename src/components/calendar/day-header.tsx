@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/icon-button';
 import { TabHeader } from '@/components/ui/screen-header';
 import { useMenu } from '@/components/ui/use-menu';
-import { EDITOR_ROUTES } from '@/constants/editor-routes';
 import { RECORD_APPEARANCE } from '@/constants/record-appearance';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useOpenEditor } from '@/hooks/use-open-editor';
 import { useToday } from '@/hooks/use-today';
 import type { LocalDate } from '@core/records/fields';
 import { AGENDA_KINDS } from '@core/scheduling/agenda';
@@ -19,6 +19,7 @@ export function DayHeader({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const formatter = useDateFormatter();
+  const openEditor = useOpenEditor();
   const openMenu = useMenu();
   const monthYearStyle = useMonthYearStyle();
   const isThisYear = isSameYear(parseISO(date), parseISO(useToday()));
@@ -27,7 +28,7 @@ export function DayHeader({ date }: { date: LocalDate }): ReactElement {
     const items = AGENDA_KINDS.map((kind) => ({
       ...RECORD_APPEARANCE[kind],
       label: t(`calendar.addMenu.${kind}`),
-      onSelect: () => router.navigate({ pathname: EDITOR_ROUTES[kind], params: { date } }),
+      onSelect: () => openEditor(kind, { date }),
     }));
     void openMenu(
       t('calendar.addMenu.title', { date: formatter.formatDate(date, 'monthDay') }),

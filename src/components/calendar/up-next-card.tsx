@@ -1,30 +1,26 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useEventCountdown } from '@/components/events/use-event-countdown';
 import { PressableCard } from '@/components/ui/card';
 import { CardSummary } from '@/components/ui/card-summary';
 import { Icon } from '@/components/ui/icon';
-import { EDITOR_ROUTES } from '@/constants/editor-routes';
 import { RECORD_APPEARANCE } from '@/constants/record-appearance';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { useEventCountdown } from '@/hooks/use-event-countdown';
 import { useNow } from '@/hooks/use-now';
+import { useOpenEditor } from '@/hooks/use-open-editor';
 import { useProfile } from '@/hooks/use-profile';
 import { useRecordQuery } from '@/hooks/use-record-query';
+import { joinDetails } from '@/i18n/join-parts';
 import { buildUpcomingEventsQuery } from '@core/queries/calendar';
 import { getHourStart } from '@core/scheduling/local-time';
 
 const CANDIDATE_COUNT = 10;
 
-function joinParts(...parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** The next event to start, or nothing when none is planned. */
 export function UpNextCard(): ReactElement | null {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openEditor = useOpenEditor();
   const formatter = useDateFormatter();
   const now = useNow();
   const { timeZone } = useProfile();
@@ -36,7 +32,7 @@ export function UpNextCard(): ReactElement | null {
   const countdown = useEventCountdown(event);
   if (!event) return null;
 
-  const overline = joinParts(t('calendar.upNext'), countdown);
+  const overline = joinDetails(t('calendar.upNext'), countdown);
   const timing = event.allDay
     ? formatter.formatEventTiming(event)
     : formatter.formatDateTime(event.start);
@@ -45,13 +41,13 @@ export function UpNextCard(): ReactElement | null {
       tint="event"
       className="p-4"
       label={`${overline}, ${event.title}, ${timing}`}
-      onPress={() => router.navigate({ pathname: EDITOR_ROUTES.event, params: { id: event.id } })}
+      onPress={() => openEditor('event', { id: event.id })}
     >
       <CardSummary
         {...RECORD_APPEARANCE.event}
         overline={overline}
         title={event.title}
-        subtitle={joinParts(timing, event.location)}
+        subtitle={joinDetails(timing, event.location)}
         accessory={<Icon name="chevron-forward" size={16} color="textMuted" />}
       />
     </PressableCard>

@@ -2,7 +2,6 @@ import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAgenda } from '@/hooks/use-agenda';
 import { useToday } from '@/hooks/use-today';
 import type { LocalDate } from '@core/records/fields';
 import {
@@ -14,6 +13,7 @@ import {
 
 import { CalendarGrid, type CalendarGridProps } from './calendar-grid';
 import { SwipePager } from './swipe-pager';
+import { useAgenda } from './use-agenda';
 
 function WeekPage(props: Omit<CalendarGridProps, 'days'>): ReactElement {
   const { days } = useAgenda(props.range);

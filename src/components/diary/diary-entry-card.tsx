@@ -6,8 +6,9 @@ import { PhotoStrip } from '@/components/photos/photo-strip';
 import { AppText } from '@/components/ui/app-text';
 import { PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { useOpenDiaryEditor } from '@/hooks/use-open-diary-editor';
+import { useOpenEditor } from '@/hooks/use-open-editor';
 import { formatEntryDetails } from '@/i18n/diary-entry-text';
+import { joinLabels } from '@/i18n/join-parts';
 import type { SearchTerm } from '@core/diary/diary-search';
 import type { DiaryEntry } from '@core/records/diary-entry';
 
@@ -29,16 +30,13 @@ export const DiaryEntryCard = memo(function DiaryEntryCard({
   searchTerms,
 }: DiaryEntryCardProps): ReactElement {
   const { t } = useTranslation();
-  const openEditor = useOpenDiaryEditor();
+  const openEditor = useOpenEditor();
   const text = entry.polishedText;
-  const label = [title, formatEntryDetails(entry, t), text]
-    .filter((part) => part !== '')
-    .join(', ');
 
   return (
     <PressableCard
-      label={label}
-      onPress={() => openEditor({ id: entry.id })}
+      label={joinLabels(title, formatEntryDetails(entry, t), text)}
+      onPress={() => openEditor('diary', { id: entry.id })}
       className="gap-2.5 p-4"
     >
       <View className="flex-row items-center gap-2.5">

@@ -31,7 +31,7 @@ export function DiarySearchResults({ search }: { search: DiarySearch }): ReactEl
 
   return (
     <DiaryList
-      entries={matches}
+      items={matches}
       searchTerms={search.terms}
       status={needsNextPage ? 'loading' : pageStatus}
       onRetry={retry}

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
-import { useOpenDiaryEditor } from '@/hooks/use-open-diary-editor';
+import { useOpenEditor } from '@/hooks/use-open-editor';
 import { useRecord } from '@/hooks/use-record';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectLatestDraft } from '@/store/diary/diary-drafts-slice';
@@ -13,7 +13,7 @@ import { discardDraft } from '@/store/diary/diary-thunks';
 export function UnsavedDraftBanner(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const openEditor = useOpenDiaryEditor();
+  const openEditor = useOpenEditor();
   // While an editor covers this screen, its draft is in use rather than abandoned.
   const isFocused = useIsFocused();
   const target = useAppSelector((state) =>
@@ -33,7 +33,7 @@ export function UnsavedDraftBanner(): ReactElement | null {
       icon="create-outline"
       color="diary"
       title={t('diary.draft.unfinished')}
-      actions={[{ label: t('diary.draft.continue'), onPress: () => openEditor(target) }]}
+      actions={[{ label: t('diary.draft.continue'), onPress: () => openEditor('diary', target) }]}
     />
   );
 }

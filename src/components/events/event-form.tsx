@@ -46,7 +46,7 @@ export function EventForm({ event, date }: EventFormProps): ReactElement {
   });
 
   function handleDelete(): void {
-    void deleteEvent();
+    deleteEvent();
     closeEditor();
   }
 

@@ -1,15 +1,15 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
-import { EDITOR_ROUTES } from '@/constants/editor-routes';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { useEventCountdown } from '@/hooks/use-event-countdown';
+import { useOpenEditor } from '@/hooks/use-open-editor';
+import { joinLabels } from '@/i18n/join-parts';
 import type { CalendarEvent } from '@core/records/event';
 import type { LocalDate } from '@core/records/fields';
 
 import { EventSummary } from './event-summary';
+import { useEventCountdown } from './use-event-countdown';
 
 interface EventRowProps {
   event: CalendarEvent;
@@ -17,16 +17,14 @@ interface EventRowProps {
 }
 
 export function EventRow({ event, date }: EventRowProps): ReactElement {
-  const router = useRouter();
+  const openEditor = useOpenEditor();
   const formatter = useDateFormatter();
   const countdown = useEventCountdown(event);
   return (
     <Pressable
       role="button"
-      aria-label={[event.title, formatter.formatEventTiming(event), event.location]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => router.navigate({ pathname: EDITOR_ROUTES.event, params: { id: event.id } })}
+      aria-label={joinLabels(event.title, formatter.formatEventTiming(event), event.location)}
+      onPress={() => openEditor('event', { id: event.id })}
       className="active:bg-surfaceElevated"
     >
       <EventSummary

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui/toast-host';
 import { useProfile } from '@/hooks/use-profile';
 import { useServices } from '@/hooks/use-services';
-import { useAppDispatch } from '@/hooks/use-store';
-import { enqueueMutations } from '@/store/queue/queue-thunks';
+import { useUndoableChange } from '@/hooks/use-undoable-change';
 import type { CalendarEvent } from '@core/records/event';
 import type { Reminder } from '@core/records/reminder';
 import {
@@ -25,7 +23,7 @@ import { useOverlapCheck } from './use-overlap-check';
 interface EventActions {
   /** Resolves to false when the user chooses to change an overlapping time. */
   saveEvent(initialValues: EventFormValues, values: EventFormValues): Promise<boolean>;
-  deleteEvent(): Promise<void>;
+  deleteEvent(): void;
 }
 
 /** `event` is null for a new event, and for one that was deleted elsewhere during the edit. */
@@ -34,8 +32,7 @@ export function useEventActions(
   reminder: Reminder | null,
 ): EventActions {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const applyChange = useUndoableChange();
   const checkOverlap = useOverlapCheck();
   const { createId, getNow } = useServices();
   const { userId, timeZone } = useProfile();
@@ -59,8 +56,8 @@ export function useEventActions(
           context,
         )
       : buildEventCreation(id, fields, context);
-    await dispatch(enqueueMutations(mutations));
-    showToast({
+    applyChange({
+      mutations,
       message: t(
         outcome === 'unchecked' ? 'calendar.editor.savedUnchecked' : 'calendar.editor.saved',
       ),
@@ -68,12 +65,12 @@ export function useEventActions(
     return true;
   }
 
-  async function deleteEvent(): Promise<void> {
+  function deleteEvent(): void {
     if (!event) return;
-    await dispatch(enqueueMutations(buildEventDeletion({ event, reminder })));
-    showToast({
+    applyChange({
+      mutations: buildEventDeletion({ event, reminder }),
+      undoMutations: buildEventRestoration({ event, reminder }),
       message: t('calendar.editor.deleted'),
-      onUndo: () => dispatch(enqueueMutations(buildEventRestoration({ event, reminder }))),
     });
   }
 

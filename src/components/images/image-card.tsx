@@ -6,8 +6,9 @@ import { Pressable, useWindowDimensions } from 'react-native';
 import { MediaImage } from '@/components/photos/media-image';
 import { Card } from '@/components/ui/card';
 import { CardActions } from '@/components/ui/card-actions';
-import { useSaveToPhotos } from '@/hooks/use-save-to-photos';
 import type { GeneratedImage } from '@core/records/generated-image';
+
+import { useSaveToPhotos } from './use-save-to-photos';
 
 // On a narrower screen, "Save to Photos" would wrap in the two-column grid.
 const MIN_FULL_LABEL_WIDTH = 360;

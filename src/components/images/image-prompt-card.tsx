@@ -8,17 +8,16 @@ import { AppTextInput } from '@/components/ui/app-text-input';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field-error';
-import { useRecord } from '@/hooks/use-record';
 import { useAppSelector } from '@/hooks/use-store';
-import { useToday } from '@/hooks/use-today';
+import { useUsageCount } from '@/hooks/use-usage-count';
 import { selectIsOnline } from '@/store/session-slice';
 import { DAILY_IMAGE_LIMIT } from '@core/limits';
 
 function RemainingImageCount(): ReactElement | null {
   const { t } = useTranslation();
-  const { record: usageDay, status } = useRecord('usageDays', useToday());
-  if (status !== 'ready') return null;
-  const remainingCount = Math.max(DAILY_IMAGE_LIMIT - (usageDay?.imageCount ?? 0), 0);
+  const usedCount = useUsageCount('imageCount');
+  if (usedCount === null) return null;
+  const remainingCount = Math.max(DAILY_IMAGE_LIMIT - usedCount, 0);
   return (
     <AppText variant="caption" color={remainingCount === 0 ? 'reminder' : 'textMuted'}>
       {t('images.remaining', { remainingCount, limit: DAILY_IMAGE_LIMIT })}

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { QueryBoundary } from '@/components/sync/query-boundary';
+import { ListFooter } from '@/components/lists/list-footer';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FLOATING_MIC_CLEARANCE } from '@/components/ui/screen';
 import { GUTTER } from '@/constants/theme';
-import { useImagePromptForm } from '@/hooks/use-image-prompt-form';
 import { usePagedRecordQuery } from '@/hooks/use-paged-record-query';
 import { useAppSelector } from '@/hooks/use-store';
 import {
@@ -23,6 +22,7 @@ import { ImageFailureBanner } from './image-failure-banner';
 import { ImagePromptCard } from './image-prompt-card';
 import { ImageSkeleton } from './image-skeleton';
 import { PendingImageCard } from './pending-image-card';
+import { useImagePromptForm } from './use-image-prompt-form';
 
 const PAGE_SIZE = 20;
 const COLUMN_COUNT = 2;
@@ -98,13 +98,13 @@ export function ImageStudio(): ReactElement {
       }
       ListFooterComponent={
         <View className="p-1.5">
-          <QueryBoundary
+          <ListFooter
             status={pageStatus}
             onRetry={retry}
+            isEmpty={items.length === 0}
+            emptyState={<StudioEmptyState onSelectPrompt={setPrompt} />}
             skeleton={<ImageSkeleton cardCount={COLUMN_COUNT} />}
-          >
-            {items.length === 0 && <StudioEmptyState onSelectPrompt={setPrompt} />}
-          </QueryBoundary>
+          />
         </View>
       }
     />

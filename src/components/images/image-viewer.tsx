@@ -12,10 +12,11 @@ import { useToast } from '@/components/ui/toast-host';
 import { useConfirmation } from '@/components/ui/use-confirmation';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useGoBack } from '@/hooks/use-go-back';
-import { useSaveToPhotos } from '@/hooks/use-save-to-photos';
 import { useAppDispatch } from '@/hooks/use-store';
 import { deleteImage } from '@/store/images/image-thunks';
 import type { GeneratedImage } from '@core/records/generated-image';
+
+import { useSaveToPhotos } from './use-save-to-photos';
 
 export function ImageViewer({ image }: { image: GeneratedImage }): ReactElement {
   const { t } = useTranslation();

@@ -8,12 +8,12 @@ import { PressableCard } from '@/components/ui/card';
 import { CardSummary } from '@/components/ui/card-summary';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { useMeetingStatus } from '@/hooks/use-meeting-status';
 import { useProfile } from '@/hooks/use-profile';
 import type { Meeting } from '@core/records/meeting';
 import { toLocalDate } from '@core/scheduling/local-time';
 
 import { formatMeetingDuration, getMeetingTitle } from './meeting-text';
+import { useMeetingStatus } from './use-meeting-status';
 
 const STAGE_COLORS = {
   recording: 'danger',

@@ -8,9 +8,10 @@ import { PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { MoodFace } from '@/components/ui/mood-face';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { useMoodPeriods } from '@/hooks/use-mood-periods';
 import { getChartRange, roundMood } from '@core/diary/mood-trend';
 import type { LocalDate } from '@core/records/fields';
+
+import { useMoodPeriods } from './use-mood-periods';
 
 export function RecentMoodsCard({ today }: { today: LocalDate }): ReactElement {
   const { t } = useTranslation();

@@ -25,7 +25,7 @@ export function RegionFields({ timeZone, onTimeZoneChange }: RegionFieldsProps):
   const services = useServices();
   const language = useLanguage();
   const now = useNow();
-  const selectTimeZone = useTimeZonePicker(timeZone, onTimeZoneChange);
+  const pickTimeZone = useTimeZonePicker(timeZone, onTimeZoneChange);
   const formatter = new DateFormatter(language, timeZone, toLocalDate(now, timeZone));
   return (
     <>
@@ -38,7 +38,7 @@ export function RegionFields({ timeZone, onTimeZoneChange }: RegionFieldsProps):
             icon="globe-outline"
             label={getTimeZoneCity(timeZone, language)}
             value={formatter.formatTime(now)}
-            onPress={selectTimeZone}
+            onPress={pickTimeZone}
           />
         </Card>
         <AppText variant="caption" color="textMuted">

@@ -6,7 +6,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { ANIMATION_DURATION_MS, COLORS } from '@/constants/theme';
-import { useMediaSource } from '@/hooks/use-media-source';
+
+import { useMediaSource } from './use-media-source';
 
 const PLACEHOLDER_ICONS = { missing: 'image-outline', uncached: 'cloud-offline-outline' } as const;
 

@@ -6,10 +6,10 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
 import { COLORS } from '@/constants/theme';
-import { type PhotoAttachmentOptions, usePhotoAttachment } from '@/hooks/use-photo-attachment';
 import { MAX_PHOTO_COUNT } from '@core/limits';
 
 import { PhotoTile } from './photo-tile';
+import { type PhotoAttachmentOptions, usePhotoAttachment } from './use-photo-attachment';
 
 function GridCell({ children }: { children: ReactNode }): ReactElement {
   return <View className="aspect-square w-1/3 p-1">{children}</View>;

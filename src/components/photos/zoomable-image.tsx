@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { useZoomGesture } from '@/hooks/use-zoom-gesture';
-
 import { MediaImage } from './media-image';
+import { useZoomGesture } from './use-zoom-gesture';
 
 interface ZoomableImageProps {
   mediaKey: string;

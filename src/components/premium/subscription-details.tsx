@@ -5,11 +5,12 @@ import { SupportRow } from '@/components/settings/support-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { useBillingStatus } from '@/hooks/use-billing-status';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useProfile } from '@/hooks/use-profile';
 import { useServices } from '@/hooks/use-services';
 import { toLocalDate } from '@core/scheduling/local-time';
+
+import { useBillingStatus } from './use-billing-status';
 
 export function SubscriptionDetails(): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'settings.premium' });

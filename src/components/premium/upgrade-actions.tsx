@@ -7,7 +7,8 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import type { ColorName } from '@/constants/theme';
-import { type UpgradeNotice, useUpgrade } from '@/hooks/use-upgrade';
+
+import { type UpgradeNotice, useUpgrade } from './use-upgrade';
 
 const NOTICE_APPEARANCES: Record<UpgradeNotice, { icon: IconName; color: ColorName }> = {
   offline: { icon: 'cloud-offline-outline', color: 'reminder' },

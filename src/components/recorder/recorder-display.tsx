@@ -7,13 +7,13 @@ import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { Glow } from '@/components/ui/glow';
 import { Waveform } from '@/components/ui/waveform';
-import { useInputLevels } from '@/hooks/use-recorder-status';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectIsForegroundOnly, selectRecordingPhase } from '@/store/recording/recording-slice';
 import { MAX_MEETING_DURATION_SEC } from '@core/limits';
 
 import { RECORDING_APPEARANCE } from './recording-appearance';
 import { RecordingTimer } from './recording-timer';
+import { useInputLevels } from './use-recorder-status';
 
 /** As many as fit the narrowest phone. */
 const LEVEL_BAR_COUNT = 35;

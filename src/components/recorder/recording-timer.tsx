@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import type { TextVariant } from '@/constants/theme';
-import { useRecordedSeconds } from '@/hooks/use-recorder-status';
 import { formatElapsedTime } from '@core/formatting/elapsed-time';
+
+import { useRecordedSeconds } from './use-recorder-status';
 
 export function RecordingTimer({ variant }: { variant: TextVariant }): ReactElement {
   const recordedSec = useRecordedSeconds();

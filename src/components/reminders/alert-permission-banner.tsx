@@ -1,24 +1,12 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
-import { useAppStateChange } from '@/hooks/use-app-state-change';
+import { useForegroundEffect } from '@/hooks/use-foreground-effect';
 import { usePermission } from '@/hooks/use-permission';
 import { useServices } from '@/hooks/use-services';
 import { useAppDispatch } from '@/hooks/use-store';
 import { refreshAlerts } from '@/store/alerts/reconcile-alerts';
-
-function useCanScheduleExactly(): boolean {
-  const { notifications } = useServices();
-  const [canScheduleExactly, setCanScheduleExactly] = useState(true);
-  useEffect(() => {
-    void notifications.canScheduleExactly().then(setCanScheduleExactly);
-  }, [notifications]);
-  useAppStateChange((appState) => {
-    if (appState === 'active') void notifications.canScheduleExactly().then(setCanScheduleExactly);
-  });
-  return canScheduleExactly;
-}
 
 /** Warns when alerts cannot arrive, or cannot arrive on time. Otherwise it renders nothing. */
 export function AlertPermissionBanner(): ReactElement | null {
@@ -26,7 +14,9 @@ export function AlertPermissionBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
   const { notifications, openSystemSettings } = useServices();
   const { status, requestPermission } = usePermission(notifications);
-  const canScheduleExactly = useCanScheduleExactly();
+  const [canScheduleExactly, setCanScheduleExactly] = useState(true);
+
+  useForegroundEffect(() => void notifications.canScheduleExactly().then(setCanScheduleExactly));
 
   async function enableNotifications(): Promise<void> {
     if ((await requestPermission()) === 'granted') await dispatch(refreshAlerts());

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUndoableChange } from '@/components/tasks/use-undoable-change';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EditorScreen } from '@/components/ui/editor-screen';
@@ -10,6 +9,7 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useProfile } from '@/hooks/use-profile';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServices } from '@/hooks/use-services';
+import { useUndoableChange } from '@/hooks/use-undoable-change';
 import type { LocalDate } from '@core/records/fields';
 import type { Reminder } from '@core/records/reminder';
 import {

@@ -2,9 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FilterChip } from '@/components/lists/filter-chip';
+import { GroupedList, type GroupHeading } from '@/components/lists/grouped-list';
+import { GroupedRow } from '@/components/lists/grouped-row';
 import { SyncBanner } from '@/components/sync/sync-banner';
-import { FilterChip } from '@/components/tasks/filter-chip';
-import { GroupedList, type GroupHeading } from '@/components/tasks/grouped-list';
 import { AppText } from '@/components/ui/app-text';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
@@ -42,10 +43,14 @@ export function ReminderList({ onAdd }: { onAdd: () => void }): ReactElement {
 
   return (
     <GroupedList
+      isTab
       items={isUpcoming ? upcoming.records : done.records}
       getHeading={getHeading}
-      // The key stops a recycled row from inheriting another reminder's swipe position.
-      renderRow={(reminder) => <SwipeableReminderRow key={reminder.id} reminder={reminder} />}
+      renderItem={(reminder, position) => (
+        <GroupedRow {...position}>
+          <SwipeableReminderRow reminder={reminder} />
+        </GroupedRow>
+      )}
       status={isUpcoming ? upcoming.status : done.pageStatus}
       onRetry={upcoming.retry}
       onEndReached={isUpcoming ? undefined : done.loadMore}

@@ -1,13 +1,13 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, type PressableProps } from 'react-native';
 
-import { RowText } from '@/components/tasks/row-text';
+import { RowText } from '@/components/lists/row-text';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
-import { EDITOR_ROUTES } from '@/constants/editor-routes';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useOpenEditor } from '@/hooks/use-open-editor';
+import { joinDetails, joinLabels } from '@/i18n/join-parts';
 import type { Reminder } from '@core/records/reminder';
 
 interface ReminderRowProps extends Pick<
@@ -20,28 +20,26 @@ interface ReminderRowProps extends Pick<
 /** Shows the time without the date, so it belongs under a day's heading. */
 export function ReminderRow({ reminder, ...pressableProps }: ReminderRowProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openEditor = useOpenEditor();
   const formatter = useDateFormatter();
   const isDone = reminder.status === 'done';
   const isSent = reminder.status === 'sent';
   const details = [
     formatter.formatTime(reminder.fireAt),
     reminder.sourceEventId && t('reminders.forEvent'),
-  ].filter(Boolean);
-  const labelParts = [
+  ];
+  const label = joinLabels(
     reminder.text,
     ...details,
     isDone && t('reminders.statuses.done'),
     isSent && t('reminders.statuses.alerted'),
-  ];
+  );
 
   return (
     <Pressable
       role="button"
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() =>
-        router.navigate({ pathname: EDITOR_ROUTES.reminder, params: { id: reminder.id } })
-      }
+      aria-label={label}
+      onPress={() => openEditor('reminder', { id: reminder.id })}
       className="flex-row items-center gap-3 bg-surface px-4 py-3 active:bg-surfaceElevated"
       {...pressableProps}
     >
@@ -50,7 +48,7 @@ export function ReminderRow({ reminder, ...pressableProps }: ReminderRowProps): 
         size={24}
         color={isDone ? 'accent' : 'reminder'}
       />
-      <RowText title={reminder.text} details={details.join(' · ')} isDone={isDone} />
+      <RowText title={reminder.text} details={joinDetails(...details)} isDone={isDone} />
       {isSent && <Badge label={t('reminders.statuses.alerted')} color="reminder" />}
     </Pressable>
   );

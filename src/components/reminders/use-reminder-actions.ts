@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useUndoableChange } from '@/components/tasks/use-undoable-change';
 import { useRecord } from '@/hooks/use-record';
+import { useUndoableChange } from '@/hooks/use-undoable-change';
 import type { CalendarEvent } from '@core/records/event';
 import type { Reminder } from '@core/records/reminder';
 import {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useBillingStatus } from '@/components/premium/use-billing-status';
 import { ExportRow } from '@/components/privacy/export-row';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
@@ -9,7 +10,6 @@ import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { useBillingStatus } from '@/hooks/use-billing-status';
 import { useIsPremium } from '@/hooks/use-is-premium';
 import { useServices } from '@/hooks/use-services';
 

@@ -23,11 +23,11 @@ export function GeneralSettings(): ReactElement {
   const dispatch = useAppDispatch();
   const profile = useProfile();
   const { status, requestPermission } = usePermission(notifications);
-  const selectTimeZone = useTimeZonePicker(profile.timeZone, (timeZone) =>
+  const pickTimeZone = useTimeZonePicker(profile.timeZone, (timeZone) =>
     dispatch(updateProfile({ timeZone })),
   );
 
-  async function selectLanguage(): Promise<void> {
+  async function pickLanguage(): Promise<void> {
     const language = await openSheet<Language>(t('settings.language'), (closeSheet) => (
       <>
         <SheetTitle title={t('settings.language')} />
@@ -43,13 +43,13 @@ export function GeneralSettings(): ReactElement {
         icon="language-outline"
         label={t('settings.language')}
         value={LANGUAGE_NAMES[profile.language]}
-        onPress={selectLanguage}
+        onPress={pickLanguage}
       />
       <ListRow
         icon="globe-outline"
         label={t('settings.timeZone')}
         value={getTimeZoneCity(profile.timeZone, profile.language)}
-        onPress={selectTimeZone}
+        onPress={pickTimeZone}
       />
       <ListRow
         icon={status === 'denied' ? 'notifications-off-outline' : 'notifications-outline'}

@@ -7,20 +7,19 @@ import { PressableCard } from '@/components/ui/card';
 import { CardSummary } from '@/components/ui/card-summary';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { useIsPremium } from '@/hooks/use-is-premium';
-import { useRecord } from '@/hooks/use-record';
-import { useToday } from '@/hooks/use-today';
+import { useUsageCount } from '@/hooks/use-usage-count';
 import { FREE_DAILY_MESSAGE_LIMIT } from '@core/limits';
 
 export function PlanCard(): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'settings' });
   const router = useRouter();
   const isPremium = useIsPremium();
-  const usage = useRecord('usageDays', useToday());
+  const chatCount = useUsageCount('chatCount');
 
   const limit = FREE_DAILY_MESSAGE_LIMIT;
   // The count exceeds the limit on the day that Premium expires.
-  const usedCount = Math.min(usage.record?.chatCount ?? 0, limit);
-  const usageText = t(usage.status === 'ready' ? 'plan.usage' : 'plan.limit', { usedCount, limit });
+  const usedCount = Math.min(chatCount ?? 0, limit);
+  const usageText = t(chatCount === null ? 'plan.limit' : 'plan.usage', { usedCount, limit });
   const { title, subtitle, action } = isPremium
     ? {
         title: t('premium.title'),

@@ -5,12 +5,12 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { COLORS } from '@/constants/theme';
 import { useServices } from '@/hooks/use-services';
+import { useUndoableChange } from '@/hooks/use-undoable-change';
 import { buildUpdateMutation } from '@core/records/mutation';
 import type { Task } from '@core/records/task';
 import { buildTaskStatus } from '@core/scheduling/task-form';
 
 import { PRIORITY_COLORS } from './priority-colors';
-import { useUndoableChange } from './use-undoable-change';
 
 export function TaskCheckbox({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();

@@ -10,6 +10,7 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useProfile } from '@/hooks/use-profile';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServices } from '@/hooks/use-services';
+import { useUndoableChange } from '@/hooks/use-undoable-change';
 import type { LocalDate } from '@core/records/fields';
 import { buildCreateMutation, buildDeleteMutation } from '@core/records/mutation';
 import type { Task } from '@core/records/task';
@@ -23,7 +24,6 @@ import {
 
 import { DueDateField } from './due-date-field';
 import { PriorityField } from './priority-field';
-import { useUndoableChange } from './use-undoable-change';
 
 interface TaskFormProps {
   /** Null for a new task, and for one that was deleted elsewhere during the edit. */

@@ -2,6 +2,9 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FilterChip } from '@/components/lists/filter-chip';
+import { GroupedList, type GroupHeading } from '@/components/lists/grouped-list';
+import { GroupedRow } from '@/components/lists/grouped-row';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
@@ -13,8 +16,6 @@ import type { Task } from '@core/records/task';
 import { toLocalDate } from '@core/scheduling/local-time';
 import { sortTasks } from '@core/scheduling/task-order';
 
-import { FilterChip } from './filter-chip';
-import { GroupedList, type GroupHeading } from './grouped-list';
 import { PRIORITY_COLORS } from './priority-colors';
 import { TaskRow } from './task-row';
 
@@ -41,9 +42,14 @@ export function TaskList({ onAdd }: { onAdd: () => void }): ReactElement {
 
   return (
     <GroupedList
+      isTab
       items={tasks}
       getHeading={getHeading}
-      renderRow={(task) => <TaskRow task={task} showsDueDate={isOpen} />}
+      renderItem={(task, position) => (
+        <GroupedRow {...position}>
+          <TaskRow task={task} showsDueDate={isOpen} />
+        </GroupedRow>
+      )}
       status={isOpen ? open.status : done.pageStatus}
       onRetry={open.retry}
       onEndReached={isOpen ? undefined : done.loadMore}

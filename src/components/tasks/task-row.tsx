@@ -1,17 +1,17 @@
-import { useRouter } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { RowText } from '@/components/lists/row-text';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
-import { EDITOR_ROUTES } from '@/constants/editor-routes';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useOpenEditor } from '@/hooks/use-open-editor';
 import { useRecord } from '@/hooks/use-record';
 import { useToday } from '@/hooks/use-today';
+import { joinDetails, joinLabels } from '@/i18n/join-parts';
 import type { Task } from '@core/records/task';
 
-import { RowText } from './row-text';
 import { TaskCheckbox } from './task-checkbox';
 
 interface TaskRowProps {
@@ -25,7 +25,7 @@ export const TaskRow = memo(function TaskRow({
   showsDueDate = false,
 }: TaskRowProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openEditor = useOpenEditor();
   const formatter = useDateFormatter();
   const today = useToday();
   const { record: meeting } = useRecord('meetings', task.sourceMeetingId);
@@ -35,7 +35,7 @@ export const TaskRow = memo(function TaskRow({
     isOverdue && t('tasks.overdue'),
     showsDueDate && task.dueDate && formatter.formatDay(task.dueDate),
     meeting && t('tasks.fromMeeting', { title: meeting.title }),
-  ].filter(Boolean);
+  ];
   const badge =
     !showsDueDate && !isDone && task.priority === 'high' ? t('tasks.priorities.high') : null;
 
@@ -44,13 +44,13 @@ export const TaskRow = memo(function TaskRow({
       <TaskCheckbox task={task} />
       <Pressable
         role="button"
-        aria-label={[task.title, ...details, badge].filter(Boolean).join(', ')}
-        onPress={() => router.navigate({ pathname: EDITOR_ROUTES.task, params: { id: task.id } })}
+        aria-label={joinLabels(task.title, ...details, badge)}
+        onPress={() => openEditor('task', { id: task.id })}
         className="min-h-control flex-1 flex-row items-center gap-3 py-3 pr-4 active:opacity-60"
       >
         <RowText
           title={task.title}
-          details={details.join(' · ')}
+          details={joinDetails(...details)}
           isDone={isDone}
           isOverdue={isOverdue}
         />

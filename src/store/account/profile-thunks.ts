@@ -7,7 +7,7 @@ import type { AppThunk } from '../types';
 
 type OnboardingSettings = ProfileNames & Pick<UserProfile, 'language' | 'timeZone'>;
 type ProfileSettings = OnboardingSettings &
-  Pick<UserProfile, 'readRepliesAloud' | 'reviewBeforeSending'>;
+  Pick<UserProfile, 'readRepliesAloud' | 'reviewBeforeSending' | 'pushToken'>;
 
 export function createProfile(settings: OnboardingSettings): AppThunk<Promise<void>> {
   return (dispatch, _getState, { services, userId }) => {

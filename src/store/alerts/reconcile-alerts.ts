@@ -52,7 +52,7 @@ async function scheduleAlerts(
   return failedAlerts;
 }
 
-async function applyState(
+async function syncNotifications(
   services: Services,
   getState: () => RootState,
   scope: RescheduleScope,
@@ -90,7 +90,7 @@ async function applyState(
 /** Makes the phone's alarms and notifications match the store's reminders. Never rejects. */
 export function reconcileAlerts(scope: RescheduleScope = 'changed'): AppThunk<Promise<void>> {
   return (_dispatch, getState, { services }) =>
-    enqueueAlertTask(() => applyState(services, getState, scope));
+    enqueueAlertTask(() => syncNotifications(services, getState, scope));
 }
 
 /** For a launch, a return to the foreground and a newly granted permission. */

@@ -26,11 +26,11 @@ export const diaryDraftsSlice = createSlice({
     },
   },
   selectors: {
-    selectDraft: (state, target: DiaryEditorTarget) =>
+    selectDiaryDraft: (state, target: DiaryEditorTarget) =>
       state.draftsByKey[getDraftKey(target)] ?? null,
     selectLatestDraft: (state) => Object.values(state.draftsByKey).at(-1) ?? null,
   },
 });
 
 export const { draftChanged, draftRemoved } = diaryDraftsSlice.actions;
-export const { selectDraft, selectLatestDraft } = diaryDraftsSlice.selectors;
+export const { selectDiaryDraft, selectLatestDraft } = diaryDraftsSlice.selectors;

@@ -8,7 +8,7 @@ import { InMemoryFileStore } from '../testing/in-memory-file-store';
 import { createTestStore, type TestStore } from '../testing/test-store';
 import type { AppStore } from '../types';
 
-import { draftChanged, selectDraft } from './diary-drafts-slice';
+import { draftChanged, selectDiaryDraft } from './diary-drafts-slice';
 import { createDiaryEntry, deleteDiaryEntry, updateDiaryEntry } from './diary-thunks';
 
 const PHOTO_KEY = 'users/user-1/photos/a.jpg';
@@ -74,7 +74,7 @@ describe('deleteDiaryEntry', () => {
 
     await store.dispatch(deleteDiaryEntry(ENTRY.id));
 
-    expect(selectDraft(store.getState(), DRAFT.target)).toBeNull();
+    expect(selectDiaryDraft(store.getState(), DRAFT.target)).toBeNull();
   });
 });
 
@@ -93,7 +93,7 @@ describe('a draft', () => {
 
     const relaunchedStore = await testStore.restart();
 
-    expect(selectDraft(relaunchedStore.getState(), DRAFT.target)).toEqual(DRAFT);
+    expect(selectDiaryDraft(relaunchedStore.getState(), DRAFT.target)).toEqual(DRAFT);
   });
 
   it('is removed when its edits are reverted', () => {
@@ -101,6 +101,6 @@ describe('a draft', () => {
 
     store.dispatch(draftChanged({ ...DRAFT, changes: {} }));
 
-    expect(selectDraft(store.getState(), DRAFT.target)).toBeNull();
+    expect(selectDiaryDraft(store.getState(), DRAFT.target)).toBeNull();
   });
 });

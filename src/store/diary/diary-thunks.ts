@@ -12,7 +12,7 @@ import { enqueueMutations } from '../queue/queue-thunks';
 import { selectCache, selectRecord } from '../record-selectors';
 import type { AppThunk } from '../types';
 
-import { draftRemoved, selectDraft } from './diary-drafts-slice';
+import { draftRemoved, selectDiaryDraft } from './diary-drafts-slice';
 
 export function createDiaryEntry(
   values: DiaryValues & Partial<Pick<DiaryEntry, 'id' | 'rawText'>>,
@@ -50,7 +50,7 @@ export function updateDiaryEntry(
 
 export function discardDraft(target: DiaryEditorTarget): AppThunk {
   return (dispatch, getState) => {
-    const photoKeys = selectDraft(getState(), target)?.changes.photoKeys;
+    const photoKeys = selectDiaryDraft(getState(), target)?.changes.photoKeys;
     if (photoKeys) dispatch(draftPhotosDiscarded(photoKeys));
     dispatch(draftRemoved(target));
   };

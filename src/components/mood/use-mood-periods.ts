@@ -1,7 +1,6 @@
+import { type RecordQueryResult, useRecordQuery } from '@/hooks/use-record-query';
 import { type ChartRange, type MoodPeriod, summarizePeriod } from '@core/diary/mood-trend';
 import { buildDiaryEntriesInRangeQuery } from '@core/queries/calendar';
-
-import { type RecordQueryResult, useRecordQuery } from './use-record-query';
 
 export function useMoodPeriods(
   range: ChartRange,

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { CardAction } from '@/components/ui/card-actions';
 import { useToast } from '@/components/ui/toast-host';
 import { useConfirmation } from '@/components/ui/use-confirmation';
+import { useServices } from '@/hooks/use-services';
+import { useAppDispatch } from '@/hooks/use-store';
 import { saveImageToLibrary } from '@/store/images/image-thunks';
-
-import { useServices } from './use-services';
-import { useAppDispatch } from './use-store';
 
 /** Returns the Save to Photos action for a card or a button. */
 export function useSaveToPhotos(imageKey: string): CardAction {

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui/toast-host';
+import { useServices } from '@/hooks/use-services';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import type { BillingStatus } from '@/services/billing/billing';
 import {
   type UpgradeFailure,
@@ -12,8 +14,6 @@ import {
 import { selectIsOnline } from '@/store/session-slice';
 
 import { useBillingStatus } from './use-billing-status';
-import { useServices } from './use-services';
-import { useAppDispatch, useAppSelector } from './use-store';
 
 export type UpgradeNotice = UpgradeFailure | 'offline';
 

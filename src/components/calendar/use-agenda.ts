@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 
+import { useProfile } from '@/hooks/use-profile';
+import { useRecordQuery } from '@/hooks/use-record-query';
 import type { QueryStatus } from '@/store/record-selectors';
 import { buildAgendaQueries } from '@core/queries/calendar';
 import { type DayAgenda, splitAgendaByDay } from '@core/scheduling/agenda';
 import type { DateRange } from '@core/scheduling/local-time';
-
-import { useProfile } from './use-profile';
-import { useRecordQuery } from './use-record-query';
 
 interface AgendaResult {
   days: DayAgenda[];

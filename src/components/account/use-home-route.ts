@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from './use-required-context';
+import { useRequiredContext } from '@/hooks/use-required-context';
 
 export type HomeRoute = '/sign-in' | '/onboarding' | '/';
 

@@ -1,9 +1,8 @@
 import { differenceInMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
+import { useNow } from '@/hooks/use-now';
 import type { EventTiming } from '@core/records/event';
-
-import { useNow } from './use-now';
 
 const MAX_COUNTDOWN_MIN = 60;
 

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui/toast-host';
 import { useConfirmation } from '@/components/ui/use-confirmation';
-import { draftChanged, draftRemoved, selectDraft } from '@/store/diary/diary-drafts-slice';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useToday } from '@/hooks/use-today';
+import { draftChanged, draftRemoved, selectDiaryDraft } from '@/store/diary/diary-drafts-slice';
 import {
   createDiaryEntry,
   deleteDiaryEntry,
@@ -20,11 +24,6 @@ import {
 } from '@core/diary/diary-draft';
 import type { DiaryEntry } from '@core/records/diary-entry';
 
-import { useDiscardGuard } from './use-discard-guard';
-import { useSchemaForm } from './use-schema-form';
-import { useAppDispatch, useAppSelector } from './use-store';
-import { useToday } from './use-today';
-
 interface DiaryEditor {
   form: UseFormReturn<DiaryValues>;
   isDraftRestored: boolean;
@@ -39,7 +38,7 @@ export function useDiaryEditor(target: DiaryEditorTarget, entry: DiaryEntry | nu
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const today = useToday();
-  const draft = useAppSelector((state) => selectDraft(state, target));
+  const draft = useAppSelector((state) => selectDiaryDraft(state, target));
   const [savedValues] = useState(getDiaryValues(entry, 'date' in target ? target.date : today));
   const [isDraftRestored] = useState(draft !== null);
   const form = useSchemaForm(diaryValuesSchema, { ...savedValues, ...draft?.changes });

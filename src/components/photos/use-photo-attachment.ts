@@ -2,12 +2,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui/toast-host';
+import { useServices } from '@/hooks/use-services';
+import { useAppDispatch } from '@/hooks/use-store';
 import { attachPhoto } from '@/store/photos/photo-thunks';
 import { draftPhotosDiscarded } from '@/store/photos/photos-slice';
 import { MAX_PHOTO_COUNT } from '@core/limits';
-
-import { useServices } from './use-services';
-import { useAppDispatch } from './use-store';
 
 export interface PhotoAttachmentOptions {
   photoKeys: string[];

@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useServices } from '@/hooks/use-services';
+import { useAppSelector } from '@/hooks/use-store';
 import type { CaptureStatus } from '@/services/recorder/audio-recorder';
 import { selectActiveRecording, selectCapture } from '@/store/recording/recording-slice';
-
-import { useServices } from './use-services';
-import { useAppSelector } from './use-store';
 
 const TIMER_POLL_INTERVAL_MS = 250;
 const LEVEL_POLL_INTERVAL_MS = 120;

@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
 
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { loadMediaUri } from '@/store/media/load-media-uri';
 import { selectIsPhotoQueued } from '@/store/photos/photos-slice';
 import { getRetryDelayMs } from '@/store/retry-delay';
 import { selectIsOnline } from '@/store/session-slice';
-
-import { useAppDispatch, useAppSelector } from './use-store';
 
 // A missing file is retried too, because another device may still be uploading it.
 const MAX_ATTEMPT_COUNT = 8;

@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 
+import { useServices } from '@/hooks/use-services';
+import { useAppSelector } from '@/hooks/use-store';
 import type { BillingStatus } from '@/services/billing/billing';
 import { selectIsOnline } from '@/store/session-slice';
-
-import { useServices } from './use-services';
-import { useAppSelector } from './use-store';
 
 /** Null until the app store answers. It is asked again when connectivity changes. */
 export function useBillingStatus(): BillingStatus | null {

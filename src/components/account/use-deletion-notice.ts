@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { useServices } from '@/hooks/use-services';
 import { getDeletionState } from '@/store/account/deletion-state';
-
-import { useServices } from './use-services';
 
 /** Returns true on the first Sign-in screen after an account deletion. */
 export function useDeletionNotice(): boolean {

@@ -1,13 +1,12 @@
 import type { Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useServices } from '@/hooks/use-services';
+import { useAppDispatch } from '@/hooks/use-store';
 import { requestImage } from '@/store/images/image-thunks';
 import type { ImageRequest } from '@/store/images/images-slice';
 import { generateImageRequestSchema } from '@core/api/media';
-
-import { useSchemaForm } from './use-schema-form';
-import { useServices } from './use-services';
-import { useAppDispatch } from './use-store';
 
 const formSchema = generateImageRequestSchema.pick({ prompt: true });
 

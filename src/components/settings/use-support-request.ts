@@ -1,10 +1,9 @@
 import { useRef, useState } from 'react';
 
+import { useServices } from '@/hooks/use-services';
 import type { ContactSupportRequest } from '@core/api/account';
 import type { ApiResult } from '@core/api/errors';
 import type { SupportRequest } from '@core/records/support-request';
-
-import { useServices } from './use-services';
 
 interface SupportRequestState {
   /** Null until a request has been answered. */

@@ -1,7 +1,8 @@
 import { useToast } from '@/components/ui/toast-host';
-import { useAppDispatch } from '@/hooks/use-store';
 import { enqueueMutations } from '@/store/queue/queue-thunks';
 import type { Mutation } from '@core/records/mutation';
+
+import { useAppDispatch } from './use-store';
 
 interface Change {
   mutations: Mutation[];
