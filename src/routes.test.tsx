@@ -1,4 +1,5 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 
@@ -84,18 +85,22 @@ function buildRecordMutations(userId) {
   }).map(([collection, record]) => buildCreateMutation(collection, record));
 }
 
-function renderRoute(initialUrl, { isSignedIn = true, hasProfile = true } = {}) {
+function renderRoute(initialUrl, { isSignedIn = true, hasProfile = true, overrides = {} } = {}) {
   const userId = randomUUID();
   const gateway = new InMemoryRecordGateway();
   if (hasProfile) gateway.applyMutations(buildRecordMutations(userId));
-  const services = createTestServices(
-    isSignedIn ? { userId, email: 'mina@example.com' } : null,
-    gateway,
-  );
+  const session = isSignedIn ? { userId, email: 'mina@example.com' } : null;
+  const services = { ...createTestServices(session, gateway), ...overrides };
   renderRouter(ROUTE_DIRECTORY, {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
+  return gateway;
+}
+
+async function pressControl(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
 }
 
 it.each(SIGNED_IN_ROUTES)('renders %s', async (url, expectedText) => {
@@ -132,4 +137,82 @@ it('opens Chat and listens when the floating mic is pressed', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Start talking' }));
 
   expect(await screen.findByText(/Bomi is listening/)).toBeOnTheScreen();
+});
+
+it('opens one screen when a row is pressed twice', async () => {
+  renderRoute('/settings');
+  const row = await screen.findByRole('button', { name: 'Contact support' });
+  await act(async () => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+
+  await act(async () => router.back());
+
+  expect(screen).toHavePathname('/settings');
+});
+
+it('ignores Close while a saved event is checked for overlaps', async () => {
+  const gateway = renderRoute('/event-editor?date=2028-01-01');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Sunrise hike');
+  gateway.setReachable(false);
+  await pressControl('Save');
+
+  await pressControl('Close');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
+});
+
+it('keeps an image prompt while Records shows the meetings', async () => {
+  renderRoute('/records');
+  await pressControl('Images', 'tab');
+  fireEvent.changeText(screen.getByLabelText('Describe an image'), 'A red kite');
+
+  await pressControl('Meetings', 'tab');
+  await pressControl('Images', 'tab');
+
+  expect(screen.getByLabelText('Describe an image')).toHaveDisplayValue('A red kite');
+});
+
+it('asks before it discards the title of a meeting that has not started', async () => {
+  renderRoute('/recorder');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Weekly sync');
+
+  await pressControl('Minimize');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('opens the meeting when a titled recording stops', async () => {
+  renderRoute('/recorder');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Weekly sync');
+  await pressControl('Start recording');
+
+  await pressControl('Stop');
+
+  expect(screen).toHavePathname('/meeting');
+});
+
+it('asks before it discards a photo that is still being encoded', async () => {
+  const photoPicker = {
+    pickPhotos: async () => ['file:///original.heic'],
+    encodePhoto: () => new Promise(() => {}),
+  };
+  renderRoute('/diary-editor', { overrides: { photoPicker } });
+  await pressControl('Add photos');
+
+  await pressControl('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('warns at sign-out about meeting audio that is not uploaded', async () => {
+  renderRoute('/recorder');
+  await pressControl('Start recording');
+  await pressControl('Stop');
+  await act(async () => router.navigate('/settings'));
+
+  await pressControl('Sign out');
+
+  expect(screen.getByText(/haven’t synced/)).toBeOnTheScreen();
 });

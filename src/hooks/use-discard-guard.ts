@@ -7,11 +7,20 @@ import { useConfirmation } from '@/components/ui/use-confirmation';
 
 import { useGoBack } from './use-go-back';
 
+interface DiscardGuardOptions {
+  /** Keeps the route open without asking, since the save can no longer be discarded. */
+  isSaving?: boolean;
+  onDiscard?: () => void;
+}
+
 /**
  * Asks before the route closes while `hasUnsavedChanges`. Returns a function that closes it
  * without asking, for use after a save or a delete.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): () => void {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  { isSaving = false, onDiscard }: DiscardGuardOptions = {},
+): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -28,9 +37,9 @@ export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => vo
     });
   }
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+  usePreventRemove(hasUnsavedChanges || isSaving, async ({ data }) => {
     if (!isClosingRef.current) {
-      if (!(await confirmDiscard())) return;
+      if (isSaving || !(await confirmDiscard())) return;
       onDiscard?.();
     }
     navigation.dispatch(data.action);

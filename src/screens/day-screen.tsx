@@ -7,7 +7,7 @@ import { DaySections } from '@/components/calendar/day-sections';
 import { TodayButton } from '@/components/calendar/today-button';
 import { useAgenda } from '@/components/calendar/use-agenda';
 import { WeekStrip } from '@/components/calendar/week-strip';
-import { QueryBoundary } from '@/components/sync/query-boundary';
+import { ListFooter } from '@/components/lists/list-footer';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
@@ -46,8 +46,11 @@ export function DayScreen(): ReactElement {
       <Screen isTab header={header}>
         <SyncBanner />
         {dayWithRecords && <DaySections day={dayWithRecords} />}
-        <QueryBoundary status={status} onRetry={retry}>
-          {!dayWithRecords && (
+        <ListFooter
+          status={status}
+          onRetry={retry}
+          isEmpty={!dayWithRecords}
+          emptyState={
             <EmptyState
               icon="sunny-outline"
               title={t('calendar.empty.title')}
@@ -58,8 +61,8 @@ export function DayScreen(): ReactElement {
                 onPress: () => openMic(date),
               }}
             />
-          )}
-        </QueryBoundary>
+          }
+        />
       </Screen>
       {date !== today && <TodayButton onPress={() => showDate(today)} />}
     </>

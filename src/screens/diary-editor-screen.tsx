@@ -24,9 +24,9 @@ interface DiaryEditorProps {
 
 function DiaryEditor({ target, entry }: DiaryEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { form, isDraftRestored, saveEntry, deleteEntry } = useDiaryEditor(target, entry);
+  const { form, isDraftRestored, isAttaching, setIsAttaching, saveEntry, deleteEntry } =
+    useDiaryEditor(target, entry);
   const { errors, isSubmitting, isSubmitSuccessful } = form.formState;
-  const [isAttaching, setIsAttaching] = useState(false);
 
   const dateField = (
     <Controller

@@ -8,9 +8,8 @@ import { MeetingStatusView } from '@/components/meetings/meeting-status-view';
 import { formatMeetingDuration, getMeetingTitle } from '@/components/meetings/meeting-text';
 import { ShareMeetingButton } from '@/components/meetings/share-meeting-button';
 import { useMeetingStatus } from '@/components/meetings/use-meeting-status';
-import { QueryBoundary } from '@/components/sync/query-boundary';
+import { RecordPlaceholder } from '@/components/sync/record-placeholder';
 import { AppText } from '@/components/ui/app-text';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
@@ -52,19 +51,7 @@ function MeetingDetail({ meeting }: { meeting: Meeting }): ReactElement {
 }
 
 export function MeetingScreen(): ReactElement {
-  const { t } = useTranslation();
   const { record: meeting, status, retry } = useRecord('meetings', useRecordParams().id);
   if (meeting) return <MeetingDetail meeting={meeting} />;
-
-  return (
-    <Screen header={<StackHeader />}>
-      <QueryBoundary status={status} onRetry={retry}>
-        <EmptyState
-          icon="trash-outline"
-          title={t('sync.deleted.title')}
-          message={t('sync.deleted.message')}
-        />
-      </QueryBoundary>
-    </Screen>
-  );
+  return <RecordPlaceholder leading="back" status={status} onRetry={retry} />;
 }

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { TextField } from '@/components/ui/text-field';
 import { useConfirmation } from '@/components/ui/use-confirmation';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectRecord } from '@/store/record-selectors';
@@ -21,14 +22,12 @@ import {
 import { discardRecording } from '@/store/recording/recording-thunks';
 import { MAX_TITLE_LENGTH } from '@core/limits';
 
-/** The id of this screen's meeting once it is saved: by Stop, by the limit or from the notification. */
-function useSavedMeetingId(): string | undefined {
+/** The id of the meeting that started on this screen, also after its recording has ended. */
+function useStartedMeetingId(): string | undefined {
   const activeId = useAppSelector(selectActiveRecording)?.meeting.id;
-  const [lastId, setLastId] = useState(activeId);
-  if (activeId && activeId !== lastId) setLastId(activeId);
-  return useAppSelector((state) =>
-    lastId && !activeId ? selectRecord(state, 'meetings', lastId)?.id : undefined,
-  );
+  const [startedId, setStartedId] = useState(activeId);
+  if (activeId && activeId !== startedId) setStartedId(activeId);
+  return startedId;
 }
 
 function DiscardButton(): ReactElement {
@@ -63,9 +62,13 @@ export function RecorderScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const recording = useAppSelector(selectActiveRecording);
-  const savedMeetingId = useSavedMeetingId();
+  const meetingId = useStartedMeetingId();
+  const savedMeeting = useAppSelector((state) =>
+    meetingId && !recording ? selectRecord(state, 'meetings', meetingId) : null,
+  );
   const [title, setTitle] = useState(recording?.meeting.title ?? '');
 
+  useDiscardGuard(meetingId === undefined && title !== '');
   useEffect(() => () => void dispatch(startErrorCleared()), [dispatch]);
 
   function handleTitleChange(text: string): void {
@@ -73,8 +76,8 @@ export function RecorderScreen(): ReactElement {
     dispatch(recordingRenamed(text));
   }
 
-  if (savedMeetingId)
-    return <Redirect href={{ pathname: '/meeting', params: { id: savedMeetingId } }} />;
+  if (savedMeeting)
+    return <Redirect href={{ pathname: '/meeting', params: { id: savedMeeting.id } }} />;
   return (
     <Screen
       header={

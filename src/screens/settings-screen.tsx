@@ -51,7 +51,7 @@ export function SettingsScreen(): ReactElement {
             iconColor="danger"
             labelColor="danger"
             label={t('deleteAccount.title')}
-            onPress={() => router.push('/settings/delete-account')}
+            onPress={() => router.navigate('/settings/delete-account')}
           />
         </ListGroup>
       </Section>

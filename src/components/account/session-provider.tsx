@@ -8,7 +8,7 @@ import { SessionContext } from '@/hooks/use-session';
 import { useAppSelector } from '@/hooks/use-store';
 import { changeLanguage, restoreLanguage } from '@/i18n/language-preference';
 import type { Session } from '@/services/auth/auth-service';
-import { clearRevokedSession } from '@/store/account/session-thunks';
+import { clearFailedDeletion, clearRevokedSession } from '@/store/account/session-thunks';
 import { selectProfile } from '@/store/record-selectors';
 
 // `SessionNavigator` hides it.
@@ -32,7 +32,10 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
   useEffect(() => {
     void restoreLanguage(services).then(() => setIsLanguageRestored(true));
     return services.auth.subscribe({
-      onChange: setSession,
+      onChange(nextSession) {
+        setSession(nextSession);
+        if (nextSession) void clearFailedDeletion(services, nextSession.userId);
+      },
       onRevoke: ({ userId }) => void clearRevokedSession(services, userId),
     });
   }, [services]);

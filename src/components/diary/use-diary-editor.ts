@@ -27,6 +27,9 @@ import type { DiaryEntry } from '@core/records/diary-entry';
 interface DiaryEditor {
   form: UseFormReturn<DiaryValues>;
   isDraftRestored: boolean;
+  /** Picked photos are being encoded, and are not in the form yet. */
+  isAttaching: boolean;
+  setIsAttaching: (isAttaching: boolean) => void;
   saveEntry: () => Promise<void>;
   deleteEntry: () => Promise<void>;
 }
@@ -42,7 +45,10 @@ export function useDiaryEditor(target: DiaryEditorTarget, entry: DiaryEntry | nu
   const [savedValues] = useState(getDiaryValues(entry, 'date' in target ? target.date : today));
   const [isDraftRestored] = useState(draft !== null);
   const form = useSchemaForm(diaryValuesSchema, { ...savedValues, ...draft?.changes });
-  const closeEditor = useDiscardGuard(draft !== null, () => dispatch(discardDraft(target)));
+  const [isAttaching, setIsAttaching] = useState(false);
+  const closeEditor = useDiscardGuard(draft !== null || isAttaching, {
+    onDiscard: () => dispatch(discardDraft(target)),
+  });
 
   const { subscribe } = form;
   useEffect(
@@ -80,5 +86,12 @@ export function useDiaryEditor(target: DiaryEditorTarget, entry: DiaryEntry | nu
     showToast({ message: t('diary.editor.deleted') });
   }
 
-  return { form, isDraftRestored, saveEntry: form.handleSubmit(saveValues), deleteEntry };
+  return {
+    form,
+    isDraftRestored,
+    isAttaching,
+    setIsAttaching,
+    saveEntry: form.handleSubmit(saveValues),
+    deleteEntry,
+  };
 }

@@ -35,11 +35,12 @@ export function EventForm({ event, date }: EventFormProps): ReactElement {
     event ? toEventFormValues(event, timeZone) : buildNewEventFormValues(date, getNow(), timeZone),
   );
   const form = useSchemaForm(eventFormSchema, initialValues);
-  const closeEditor = useDiscardGuard(form.formState.isDirty);
+  const { isDirty, isSubmitting } = form.formState;
+  const closeEditor = useDiscardGuard(isDirty, { isSaving: isSubmitting });
   const reminder = useRecord('reminders', event?.reminderId);
   const { saveEvent, deleteEvent } = useEventActions(event, reminder.record);
   // Saving and deleting both change the reminder, so they wait until it has loaded.
-  const isBusy = form.formState.isSubmitting || reminder.status === 'loading';
+  const isBusy = isSubmitting || reminder.status === 'loading';
 
   const handleSave = form.handleSubmit(async (values) => {
     if (await saveEvent(initialValues, values)) closeEditor();

@@ -8,11 +8,7 @@ import { FLOATING_MIC_CLEARANCE } from '@/components/ui/screen';
 import { GUTTER } from '@/constants/theme';
 import { usePagedRecordQuery } from '@/hooks/use-paged-record-query';
 import { useAppSelector } from '@/hooks/use-store';
-import {
-  type ImageRequest,
-  selectImageRequests,
-  selectLatestImageId,
-} from '@/store/images/images-slice';
+import { type ImageRequest, selectImageRequests } from '@/store/images/images-slice';
 import { DAILY_IMAGE_LIMIT } from '@core/limits';
 import { buildRecentImagesQuery } from '@core/queries/images';
 import type { GeneratedImage } from '@core/records/generated-image';
@@ -22,7 +18,7 @@ import { ImageFailureBanner } from './image-failure-banner';
 import { ImagePromptCard } from './image-prompt-card';
 import { ImageSkeleton } from './image-skeleton';
 import { PendingImageCard } from './pending-image-card';
-import { useImagePromptForm } from './use-image-prompt-form';
+import type { ImagePromptForm } from './use-image-prompt-form';
 
 const PAGE_SIZE = 20;
 const COLUMN_COUNT = 2;
@@ -58,7 +54,8 @@ function StudioEmptyState({
   );
 }
 
-export function ImageStudio(): ReactElement {
+export function ImageStudio({ promptForm }: { promptForm: ImagePromptForm }): ReactElement {
+  const { latestRequest, control, setPrompt, generateImage, submitPrompt } = promptForm;
   const {
     records: images,
     pageStatus,
@@ -66,13 +63,9 @@ export function ImageStudio(): ReactElement {
     loadMore,
   } = usePagedRecordQuery(buildRecentImagesQuery, PAGE_SIZE);
   // An image can arrive through the listener before, or without, the response to its request.
-  const requests = useAppSelector(selectImageRequests).filter(
-    ({ imageId }) => !images.some(({ id }) => id === imageId),
+  const pendingRequests = useAppSelector(selectImageRequests).filter(
+    ({ imageId, status }) => status === 'generating' && !images.some(({ id }) => id === imageId),
   );
-  const latestImageId = useAppSelector(selectLatestImageId);
-  const latestRequest = requests.find(({ imageId }) => imageId === latestImageId);
-  const { control, setPrompt, generateImage, submitPrompt } = useImagePromptForm(latestRequest);
-  const pendingRequests = requests.filter(({ status }) => status === 'generating');
   const items: GridItem[] = [...pendingRequests, ...images];
 
   return (

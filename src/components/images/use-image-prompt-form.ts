@@ -3,14 +3,17 @@ import { Keyboard } from 'react-native';
 
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServices } from '@/hooks/use-services';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { requestImage } from '@/store/images/image-thunks';
-import type { ImageRequest } from '@/store/images/images-slice';
+import { type ImageRequest, selectLatestImageRequest } from '@/store/images/images-slice';
+import { selectRecord } from '@/store/record-selectors';
 import { generateImageRequestSchema } from '@core/api/media';
 
 const formSchema = generateImageRequestSchema.pick({ prompt: true });
 
-interface ImagePromptForm {
+export interface ImagePromptForm {
+  /** Null once its image exists. */
+  latestRequest: ImageRequest | null;
   control: Control<{ prompt: string }>;
   setPrompt: (prompt: string) => void;
   generateImage: (prompt: string) => Promise<void>;
@@ -18,10 +21,14 @@ interface ImagePromptForm {
 }
 
 /** The prompt stays in the field until its image exists, so that a failure loses no text. */
-export function useImagePromptForm(latestRequest: ImageRequest | undefined): ImagePromptForm {
+export function useImagePromptForm(): ImagePromptForm {
   const { createId, haptics } = useServices();
   const dispatch = useAppDispatch();
   const { control, handleSubmit, getValues, reset } = useSchemaForm(formSchema, { prompt: '' });
+  const latestRequest = useAppSelector((state) => {
+    const request = selectLatestImageRequest(state);
+    return request && !selectRecord(state, 'generatedImages', request.imageId) ? request : null;
+  });
 
   function setPrompt(prompt: string): void {
     reset({ prompt });
@@ -38,6 +45,7 @@ export function useImagePromptForm(latestRequest: ImageRequest | undefined): Ima
   }
 
   return {
+    latestRequest,
     control,
     setPrompt,
     generateImage,

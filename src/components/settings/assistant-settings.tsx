@@ -14,7 +14,7 @@ export function AssistantSettings(): ReactElement {
   const router = useRouter();
   const dispatch = useAppDispatch();
   const profile = useProfile();
-  const openNames = (): void => router.push('/settings/names');
+  const openNames = (): void => router.navigate('/settings/names');
 
   return (
     <ListGroup>

@@ -33,7 +33,7 @@ export function PlanCard(): ReactElement {
       tint="accent"
       className="gap-3 px-4 py-3.5"
       label={`${title}, ${subtitle}, ${action}`}
-      onPress={() => router.push('/premium')}
+      onPress={() => router.navigate('/premium')}
     >
       <CardSummary
         icon={isPremium ? 'sparkles' : 'sparkles-outline'}

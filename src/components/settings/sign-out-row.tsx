@@ -8,21 +8,29 @@ import { useConfirmation } from '@/components/ui/use-confirmation';
 import { COLORS } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { signOut } from '@/store/account/session-thunks';
+import { selectFirstPhotoKey } from '@/store/photos/photos-slice';
 import { selectPendingBatchCount } from '@/store/queue/queue-slice';
-import { selectRecordingPhase } from '@/store/recording/recording-slice';
+import { selectPendingUploads, selectRecordingPhase } from '@/store/recording/recording-slice';
+import type { RootState } from '@/store/root-reducer';
+
+function selectHasUnsentData(state: RootState): boolean {
+  return (
+    selectPendingBatchCount(state) > 0 ||
+    selectFirstPhotoKey(state, 'queued') !== null ||
+    Object.keys(selectPendingUploads(state)).length > 0
+  );
+}
 
 function SignOutWarnings(): ReactElement {
   const { t } = useTranslation();
   const recordingPhase = useAppSelector(selectRecordingPhase);
-  const pendingBatchCount = useAppSelector(selectPendingBatchCount);
+  const hasUnsentData = useAppSelector(selectHasUnsentData);
   return (
     <>
       {recordingPhase !== 'idle' && (
         <Banner icon="mic-outline" title={t('settings.signOut.recording')} />
       )}
-      {pendingBatchCount > 0 && (
-        <Banner icon="cloud-upload-outline" title={t('settings.signOut.unsent')} />
-      )}
+      {hasUnsentData && <Banner icon="cloud-upload-outline" title={t('settings.signOut.unsent')} />}
     </>
   );
 }

@@ -13,7 +13,7 @@ export function SupportRow(): ReactElement {
     <ListRow
       icon="help-buoy-outline"
       label={t(`settings.support.${tier}.title`)}
-      onPress={() => router.push('/settings/support')}
+      onPress={() => router.navigate('/settings/support')}
     />
   );
 }

@@ -1,14 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
-import { StackHeader } from '@/components/ui/screen-header';
-import { useGoBack } from '@/hooks/use-go-back';
 import { useRecord } from '@/hooks/use-record';
 import type { CollectionName, RecordOf } from '@core/records/collections';
 
-import { QueryBoundary } from './query-boundary';
+import { RecordPlaceholder } from './record-placeholder';
 
 interface EditorBoundaryProps<C extends CollectionName> {
   collection: C;
@@ -24,23 +19,10 @@ export function EditorBoundary<C extends CollectionName>({
   id,
   renderEditor,
 }: EditorBoundaryProps<C>): ReactElement {
-  const { t } = useTranslation();
-  const goBack = useGoBack();
   const { record, status, retry } = useRecord(collection, id);
   const [isOpen, setIsOpen] = useState(id === undefined);
   if (record && !isOpen) setIsOpen(true);
 
   if (isOpen) return renderEditor(record);
-  return (
-    <Screen header={<StackHeader leading="close" />}>
-      <QueryBoundary status={status} onRetry={retry}>
-        <EmptyState
-          icon="trash-outline"
-          title={t('sync.deleted.title')}
-          message={t('sync.deleted.message')}
-          action={{ label: t('common.back'), onPress: goBack }}
-        />
-      </QueryBoundary>
-    </Screen>
-  );
+  return <RecordPlaceholder leading="close" status={status} onRetry={retry} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { RowText } from '@/components/lists/row-text';
+import { getMeetingTitle } from '@/components/meetings/meeting-text';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
@@ -34,7 +35,7 @@ export const TaskRow = memo(function TaskRow({
   const details = [
     isOverdue && t('tasks.overdue'),
     showsDueDate && task.dueDate && formatter.formatDay(task.dueDate),
-    meeting && t('tasks.fromMeeting', { title: meeting.title }),
+    meeting && t('tasks.fromMeeting', { title: getMeetingTitle(t, meeting) }),
   ];
   const badge =
     !showsDueDate && !isDone && task.priority === 'high' ? t('tasks.priorities.high') : null;

@@ -9,7 +9,7 @@ import { FakeAudioRecorder } from '../testing/fake-audio-recorder';
 import { InMemoryFileStore } from '../testing/in-memory-file-store';
 import { createMemoryStorage, createTestStore } from '../testing/test-store';
 
-import { clearRevokedSession, deleteAccount, signOut } from './session-thunks';
+import { clearFailedDeletion, clearRevokedSession, deleteAccount, signOut } from './session-thunks';
 
 const PHOTO_KEY = 'users/user-1/photos/photo-1.jpg';
 const OTHER_USER_PHOTO_KEY = 'users/user-2/photos/photo-2.jpg';
@@ -153,12 +153,17 @@ describe('deleteAccount', () => {
 });
 
 describe('clearRevokedSession', () => {
-  it('removes the cache and keeps unsent changes', async () => {
+  it('removes the cache', async () => {
+    await clearRevokedSession(fixture.services, TEST_USER_ID);
+
+    expect(fixture.readStorage()).not.toContain('Mina');
+  });
+
+  it('keeps unsent changes', async () => {
     await fixture.addUnsentTask();
 
     await clearRevokedSession(fixture.services, TEST_USER_ID);
 
-    expect(fixture.readStorage()).not.toContain('Mina');
     expect(fixture.readStorage()).toContain('Unsent task');
   });
 
@@ -170,14 +175,29 @@ describe('clearRevokedSession', () => {
 
     expect(fixture.recorder.session).toBeNull();
   });
+});
 
-  it('removes unsent changes after a deletion whose response was lost', async () => {
+describe('a revocation after an unconfirmed deletion', () => {
+  beforeEach(async () => {
     await fixture.addUnsentTask();
     fixture.api.call.mockResolvedValue({ ok: false, code: 'unavailable' });
     await fixture.store.dispatch(deleteAccount());
+  });
+
+  it('removes unsent changes if the account has not been readable since', async () => {
+    await clearFailedDeletion(fixture.services, TEST_USER_ID);
 
     await clearRevokedSession(fixture.services, TEST_USER_ID);
 
     expect(fixture.readStorage()).not.toContain('Unsent task');
+  });
+
+  it('keeps unsent changes if the account was readable since', async () => {
+    fixture.gateway.setReachable(true);
+    await clearFailedDeletion(fixture.services, TEST_USER_ID);
+
+    await clearRevokedSession(fixture.services, TEST_USER_ID);
+
+    expect(fixture.readStorage()).toContain('Unsent task');
   });
 });

@@ -1,4 +1,5 @@
 import type { Services } from '@/services/services';
+import { buildOpenTasksQuery } from '@core/queries/tasks';
 import { getUserMediaPrefix } from '@core/records/media-key';
 
 import { clearPushToken } from '../alerts/push-token-thunks';
@@ -66,6 +67,18 @@ export function deleteAccount(): AppThunk<Promise<boolean>> {
     await services.auth.signOut();
     return true;
   };
+}
+
+/** Drops the state of a deletion that did not happen, which would make a revocation purge unsent data. */
+export async function clearFailedDeletion(services: Services, userId: string): Promise<void> {
+  const deletionState = getDeletionState(services);
+  if ((await deletionState.read())?.userId !== userId) return;
+  // The security rules refuse every read for a deleted account.
+  const isAccountReadable = await services.records.fetchQuery(userId, buildOpenTasksQuery(1)).then(
+    () => true,
+    () => false,
+  );
+  if (isAccountReadable) await deletionState.write(null);
 }
 
 /** Cleans up after the server ends a session. That includes a deletion whose response the app missed. */

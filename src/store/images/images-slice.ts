@@ -33,12 +33,13 @@ export const imagesSlice = createSlice({
   },
   selectors: {
     selectImageRequests: (state) => state.requests,
-    selectLatestImageId: (state) => state.latestImageId,
+    selectLatestImageRequest: (state) =>
+      state.requests.find(({ imageId }) => imageId === state.latestImageId) ?? null,
     selectImageRequestStatus: (state, imageId: string) =>
       state.requests.find((request) => request.imageId === imageId)?.status ?? null,
   },
 });
 
 export const { imageRequestChanged, imageRequestRemoved } = imagesSlice.actions;
-export const { selectImageRequests, selectLatestImageId, selectImageRequestStatus } =
+export const { selectImageRequests, selectLatestImageRequest, selectImageRequestStatus } =
   imagesSlice.selectors;

@@ -3,8 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Capture, CapturedAudio, CaptureError } from '@/services/recorder/audio-recorder';
 import { type Meeting, toMeetingDuration } from '@core/records/meeting';
 
-export type RecordingError = CaptureError | 'microphone-denied' | 'save-failed';
-export type RecordingPhase = 'idle' | 'recording' | 'paused';
+type RecordingError = CaptureError | 'microphone-denied' | 'save-failed';
+type RecordingPhase = 'idle' | 'recording' | 'paused';
 
 export interface ActiveRecording {
   meeting: Meeting;

@@ -160,6 +160,18 @@ describe('a running recording', () => {
     expect(listMeetings()).toMatchObject([{ durationSec: 60 }]);
   });
 
+  it('leaves no file when discarded after saving fails partway', async () => {
+    jest
+      .spyOn(files, 'moveFile')
+      .mockImplementationOnce(async (_sourceUri, path) => void files.paths.add(path))
+      .mockRejectedValueOnce(new Error('I/O error'));
+    await runThunks(pauseRecording(), startRecording(''), finishRecording());
+
+    await runThunks(discardRecording());
+
+    expect([...files.paths]).toEqual([]);
+  });
+
   it('is paused, not resumed, after the app is killed', async () => {
     await killAndRelaunch();
 

@@ -30,6 +30,10 @@ function getAudioKey({ userId, id }: Meeting, fileIndex: number): string {
   return buildMediaKey(userId, 'audio', `${id}-${fileIndex}.aac`);
 }
 
+function listAudioKeys({ meeting, paths }: ActiveRecording): string[] {
+  return paths.map((_path, index) => getAudioKey(meeting, index));
+}
+
 function hasReachedLimit({ meeting, paths }: ActiveRecording): boolean {
   return (
     meeting.durationSec >= MAX_MEETING_DURATION_SEC ||
@@ -90,7 +94,7 @@ function saveRecording({ meeting, paths }: ActiveRecording): AppThunk<Promise<vo
       queueMeetingUpload({
         ...meeting,
         title: meeting.title.trim().slice(0, MAX_TITLE_LENGTH),
-        audioKeys: paths.map((_path, index) => getAudioKey(meeting, index)),
+        audioKeys: listAudioKeys({ meeting, paths }),
         status: 'uploading',
       }),
     );
@@ -117,7 +121,10 @@ export function finishRecording(): AppThunk<Promise<void>> {
 export function discardRecording(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, flushStorage }) => {
     await services.recorder.stopCapture();
-    const paths = selectActiveRecording(getState())?.paths ?? [];
+    const recording = selectActiveRecording(getState());
+    if (!recording) return;
+    // A failed save can have moved some files to their keys.
+    const paths = [...recording.paths, ...listAudioKeys(recording)];
     dispatch(recordingClosed());
     await flushStorage();
     await Promise.all(paths.map((path) => services.files.deleteFile(path)));
