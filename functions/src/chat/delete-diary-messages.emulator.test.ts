@@ -1,3 +1,4 @@
+import type { ActionRef } from '@core/records/message';
 import { buildUpdateMutation } from '@core/records/mutation';
 import { buildMessage } from '@core/testing/builders';
 
@@ -28,6 +29,29 @@ it('keeps the exchange of an entry that was undone', async () => {
   await deleteDiaryMessages(user.repository, 'message-0');
 
   expect(await listRecords(user, 'messages')).toHaveLength(2);
+});
+
+it('deletes an answer whose cited card is marked undone', async () => {
+  const card: ActionRef = {
+    type: 'diary',
+    id: 'entry-1',
+    action: 'cited',
+    title: '',
+    changes: [],
+    conflicts: [],
+  };
+  await seedRecords(user, 'messages', [
+    buildMessage({
+      role: 'assistant',
+      actionRefs: [card],
+      cardStates: { 0: 'undone' },
+      diaryEntryIds: ['entry-1'],
+    }),
+  ]);
+
+  await deleteDiaryMessages(user.repository, 'entry-1');
+
+  expect(await listRecords(user, 'messages')).toEqual([]);
 });
 
 it('keeps the other cards of the exchange and none of the entry’s words', async () => {

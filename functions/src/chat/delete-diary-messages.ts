@@ -5,8 +5,11 @@ import { buildDeleteMutation } from '@core/records/mutation';
 import { isUserDeleted } from '../common/deleted-users';
 import type { UserRepository } from '../common/repository';
 
-function hasUndoneCard({ actionRefs, cardStates }: Message, entryId: string): boolean {
-  return actionRefs.some(({ id }, index) => id === entryId && cardStates[index] === 'undone');
+function hasUndoneCreation({ actionRefs, cardStates }: Message, entryId: string): boolean {
+  return actionRefs.some(
+    ({ id, action }, index) =>
+      id === entryId && action === 'created' && cardStates[index] === 'undone',
+  );
 }
 
 /** Undo means "that was not a diary entry", so its exchange stays and the transcript is not lost. */
@@ -19,7 +22,7 @@ async function isUndoneExchange(
     message.role === 'assistant'
       ? message
       : await repository.getRecord('messages', getReplyId(message.id));
-  return reply !== null && hasUndoneCard(reply, entryId);
+  return reply !== null && hasUndoneCreation(reply, entryId);
 }
 
 /** Deletes the chat messages that hold the words of a deleted diary entry. */
