@@ -9,6 +9,9 @@ import { timeExpressionSchema } from './time/time-expression';
 const recordTypeSchema = z.enum(['event', 'reminder', 'task', 'diary']);
 export type RecordType = z.infer<typeof recordTypeSchema>;
 
+const taskFilterSchema = z.enum(['urgent', 'overdue']);
+export type TaskFilter = z.infer<typeof taskFilterSchema>;
+
 /** The bound keeps a model's output inside the range of `Date`. */
 const minutesSchema = z.number().min(-minutesInYear).max(minutesInYear).nullish();
 
@@ -93,14 +96,17 @@ export const intentSchema = z.discriminatedUnion('kind', [
     recordTypes: z.array(recordTypeSchema),
     keywords: z.array(z.string()),
     time: timeSchema,
+    /** Narrows a question about open tasks. */
+    taskFilter: taskFilterSchema.nullish(),
     /** "Where is it?" asks about the record last discussed. */
     isAboutDiscussedRecord: z.boolean().nullish(),
     tense: z.enum(['past', 'future']),
   }),
   z.object({ kind: z.literal('image'), prompt: z.string() }),
+  z.object({ kind: z.literal('undo') }),
   z.object({
     kind: z.literal('smallTalk'),
-    topic: z.enum(['greeting', 'thanks', 'name', 'help', 'farewell']),
+    topic: z.enum(['greeting', 'thanks', 'name', 'help', 'acknowledgement', 'farewell']),
   }),
 ]);
 export type Intent = z.infer<typeof intentSchema>;

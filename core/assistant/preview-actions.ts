@@ -56,6 +56,7 @@ function summarizeIntent(intent: Intent): IntentSummary | null {
         action: 'query',
         title: intent.keywords.join(' '),
       };
+    case 'undo':
     case 'smallTalk':
       return null;
   }

@@ -39,6 +39,14 @@ function deleteLaterReminder(
   return [buildDeleteMutation('reminders', reminderId)];
 }
 
+/** Restores the records that one card's action changed. */
+export function revertAction(actionRef: ActionRef, getRecord: RecordLookup): Mutation[] {
+  return [
+    ...actionRef.changes.flatMap((change) => revertChange(change, getRecord)),
+    ...deleteLaterReminder(actionRef, getRecord),
+  ].filter(hasEffect);
+}
+
 /** One batch that restores what the card at `cardIndex` changed and marks that card as undone. */
 export function buildUndoMutations(
   message: Message,
@@ -49,8 +57,7 @@ export function buildUndoMutations(
   if (!actionRef) throw new RangeError(`Message ${message.id} has no card at index ${cardIndex}`);
 
   return [
-    ...actionRef.changes.flatMap((change) => revertChange(change, getRecord)),
-    ...deleteLaterReminder(actionRef, getRecord),
+    ...revertAction(actionRef, getRecord),
     buildUpdateMutation('messages', message, {
       cardStates: { ...message.cardStates, [cardIndex]: 'undone' },
     }),

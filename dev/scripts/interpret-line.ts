@@ -8,6 +8,7 @@ import { planActions } from '@core/assistant/planner/plan-actions';
 import { buildEmptyContext } from '@core/assistant/planner/plan-context';
 import type { TypedRecord } from '@core/assistant/planner/typed-record';
 import { getForwardReading } from '@core/assistant/time/forward-reading';
+import { isTimeZone } from '@core/assistant/time/named-time-zones';
 import { MAX_MESSAGE_LENGTH } from '@core/limits';
 import { languageSchema } from '@core/records/fields';
 import { toInstant, toLocalDate, toLocalTime } from '@core/scheduling/local-time';
@@ -16,14 +17,6 @@ import { buildProfile } from '@core/testing/builders';
 import { interpretUtterance } from '../../functions/src/chat/interpret-utterance';
 import type { RecordReader } from '../../functions/src/chat/load-records';
 import type { LanguageModel } from '../../functions/src/model/language-model';
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone }));
-  } catch {
-    return false;
-  }
-}
 
 const inputSchema = z.object({
   text: z.string().max(MAX_MESSAGE_LENGTH),

@@ -27,6 +27,7 @@ describe('classifyIntent', () => {
     '두 시간 반 뒤에 빨래 알려 줘',
     '내일 9시에 구독 취소하라고 알려줘',
     '7시 알람 맞춰줘',
+    '모레 저녁에 택배 알려줘',
   ])('reads "%s" as a reminder', (text) => {
     expect(parseIntentKinds(text)).toEqual(['createReminder']);
   });
@@ -55,6 +56,7 @@ describe('classifyIntent', () => {
     '오늘 엄마가 약 먹으라고 말해줬어',
     '아파서 일정 취소하고 하루 종일 쉬었어',
     '오늘 날씨가 좋아서 산책했어',
+    '오늘따라 외롭다',
   ])('reads "%s" as a diary entry', (text) => {
     expect(parseIntentKinds(text)).toEqual(['createDiaryEntry']);
   });
@@ -68,6 +70,7 @@ describe('classifyIntent', () => {
     '목요일 2시에 치과 예약 있어?',
     '오늘 두 시 회의 장소 알려줘',
     '내일 회의 있어',
+    '금요일 4시에 시간 있어',
   ])('reads "%s" as a question', (text) => {
     expect(parseIntentKinds(text)).toEqual(['query']);
   });
@@ -91,7 +94,9 @@ describe('classifyIntent', () => {
     "I don't have a meeting tomorrow at 3",
     "Don't schedule anything on Friday",
     'I love this band',
-    'Undo that',
+    "Don't book anything tomorrow at 4",
+    'No class tomorrow at 6pm',
+    'I lost my bank card',
     '내일 날씨 알려줘',
     '내일 여섯 시에 택시 잡아줘',
     '냉장고에 우유 넣어줘',

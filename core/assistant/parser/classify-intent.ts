@@ -2,6 +2,7 @@ import { chooseCreation } from './choose-creation';
 import { classifyStatement, classifyStory } from './classify-statement';
 import type { Clause, IntentKind } from './clause';
 import { hasExactTime, isOffTopic, isQuestion } from './clause-traits';
+import { getDateDirection } from './date-direction';
 
 /** Returns the kind of a clause that it recognises, or null to leave the clause to later rules. */
 type Rule = (clause: Clause) => IntentKind | null;
@@ -33,7 +34,11 @@ function classifyReminder(clause: Clause): IntentKind | null {
   if (isOffTopic(clause)) return null;
   if (clause.hasSignal('notifyCommand')) return 'createReminder';
   if (!clause.hasSignal('tellCommand')) return null;
-  return hasExactTime(clause) || clause.hasSignal('chore') ? 'createReminder' : null;
+  if (hasExactTime(clause) || clause.hasSignal('chore')) return 'createReminder';
+  // "내일 아침에 우산 알려줘" names a moment, and nothing that could be looked up.
+  const isLater = Boolean(clause.time?.dayPart) && getDateDirection(clause.time) === 'future';
+  const isLookup = clause.hasSignal('recordNoun', 'agendaPhrase', 'generalQuestion');
+  return isLater && !isLookup ? 'createReminder' : null;
 }
 
 function classifyAddition(clause: Clause): IntentKind | null {

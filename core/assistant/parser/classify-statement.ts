@@ -64,9 +64,12 @@ function isDescription(clause: Clause): boolean {
   if (!isAboutOwnLife(clause) || countWords(clause) === 1) return false;
   const isPast = clause.hasSignal('pastTense') || getDateDirection(clause.time) === 'past';
   if (isPast) return clause.hasSignal('personalStory') || hasFeeling(clause);
-  if (!clause.hasSignal('personalStory') || clause.hasSignal('foreignTopic')) return false;
-  if (hasFeeling(clause)) return true;
-  return countWords(clause) >= MIN_REFLECTION_WORD_COUNT && !clause.hasSignal('recordNoun');
+  if (clause.hasSignal('foreignTopic')) return false;
+  const isPersonal = clause.hasSignal('personalStory');
+  if (hasFeeling(clause)) return isPersonal || getDateDirection(clause.time) === 'today';
+  return (
+    isPersonal && countWords(clause) >= MIN_REFLECTION_WORD_COUNT && !clause.hasSignal('recordNoun')
+  );
 }
 
 function isPlainStory(clause: Clause): boolean {

@@ -27,11 +27,16 @@ function hasCompetingTimes(left: Clause, right: Clause): boolean {
   );
 }
 
-function isDefinitePlan({ kind, clause }: ClassifiedClause): boolean {
+/** Whether a plan in the clause would be definite: it has a day, and an hour or a plan's wording. */
+export function isDefinite(clause: Clause): boolean {
   const direction = getDateDirection(clause.time);
-  if (kind !== 'createEvent' || !direction || clause.time?.isRepeating) return false;
+  if (!direction || direction === 'past' || clause.time?.isRepeating) return false;
   if (!clause.hasSignal('planStatement')) return hasExactTime(clause) && direction !== 'today';
   return hasExactTime(clause) || clause.hasSignal('planNoun');
+}
+
+function isDefinitePlan({ kind, clause }: ClassifiedClause): boolean {
+  return kind === 'createEvent' && isDefinite(clause);
 }
 
 function canInterruptStory(right: ClassifiedClause): boolean {
@@ -69,7 +74,7 @@ function canFollowAddition(left: ClassifiedClause, right: ClassifiedClause): boo
   return hasCompetingTimes(left.clause, clause);
 }
 
-/** An untimed sentence before a command is left out of it: "when you can, add milk". */
+/** An untimed sentence before a command or a plan is left out of it: "when you can, add milk". */
 function isPreamble({ clause }: ClassifiedClause): boolean {
   return !clause.time && clause.hasSignal('fullSentence', 'foreignCommand', 'personalStory');
 }
@@ -79,7 +84,7 @@ function startsRequest(left: ClassifiedClause, right: ClassifiedClause): boolean
   const { runOnEnd, runOnStart } = left.clause.vocabulary.speech;
   const isRunOn = runOnEnd.test(left.clause.sourceText) && runOnStart.test(right.clause.sourceText);
   if (isRunOn) return isRunOnPair(left, right);
-  if (!left.kind) return isPreamble(left) && isCommand(right.clause);
+  if (!left.kind) return isPreamble(left) && (isCommand(right.clause) || isDefinitePlan(right));
   if (isAddition(left)) return canFollowAddition(left, right) && isSelfContained(left);
   return left.kind !== 'image' || isCommand(right.clause);
 }

@@ -12,8 +12,12 @@ const JOINED_PLACEHOLDER_PATTERN = new RegExp(
   'g',
 );
 
-/** Small talk is recognised for a whole utterance, never for a clause. */
-export type IntentKind = Exclude<Intent['kind'], 'smallTalk'>;
+const SIGNAL_WINDOW_LENGTH = 400;
+/** Later values win, so more phrases than this add nothing to a merged time. */
+const MAX_MERGED_TIME_COUNT = 20;
+
+/** Small talk and undo are recognised for a whole utterance, never for a clause. */
+export type IntentKind = Exclude<Intent['kind'], 'smallTalk' | 'undo'>;
 
 /** What all clauses of one utterance share. */
 export interface ParseContext {
@@ -27,6 +31,7 @@ export interface Clause extends ParseContext {
   sourceText: string;
   /** Without padding or closing punctuation, and with self-corrections applied. */
   text: string;
+  /** In the order said. */
   times: MaskedTime[];
   /** All of `times` but reminder leads, merged. */
   time: TimeExpression | null;
@@ -41,10 +46,18 @@ export interface ClassifiedClause {
 }
 
 export function mergeTimes(times: MaskedTime[]): TimeExpression | null {
-  return times.reduce<TimeExpression | null>(
-    (merged, { expression }) => mergeTimeExpressions(merged, expression),
-    null,
-  );
+  return times
+    .slice(-MAX_MERGED_TIME_COUNT)
+    .reduce<TimeExpression | null>(
+      (merged, { expression }) => mergeTimeExpressions(merged, expression),
+      null,
+    );
+}
+
+/** The two ends of a long clause show its kind, so signals skip the text between them. */
+function omitMiddle(text: string): string {
+  if (text.length <= 2 * SIGNAL_WINDOW_LENGTH) return text;
+  return `${text.slice(0, SIGNAL_WINDOW_LENGTH)} ${text.slice(-SIGNAL_WINDOW_LENGTH)}`;
 }
 
 export function createClause(
@@ -55,7 +68,8 @@ export function createClause(
   const spacedText = sourceText.replace(JOINED_PLACEHOLDER_PATTERN, ' ');
   const correctedText = applyCorrections(removeAffixes(spacedText, padding), correction);
   const text = applyFirstRewrite(correctedText, reorderings);
-  const times = listMaskedTimes(text, timesByPlaceholder);
+  const times = listMaskedTimes(correctedText, timesByPlaceholder);
+  const signalText = omitMiddle(text);
   const signalCache: Partial<Record<keyof Signals, boolean>> = {};
   return {
     vocabulary,
@@ -65,7 +79,7 @@ export function createClause(
     times,
     time: mergeTimes(times.filter(({ role }) => role !== 'lead')),
     hasSignal: (...names) =>
-      names.some((name) => (signalCache[name] ??= vocabulary.signals[name].test(text))),
+      names.some((name) => (signalCache[name] ??= vocabulary.signals[name].test(signalText))),
   };
 }
 

@@ -4,6 +4,7 @@ describe('extractEvent', () => {
   it.each([
     ["Lunch with Ben at Luigi's tomorrow at noon", 'Lunch with Ben', "Luigi's"],
     ['Team meeting in room 4 on Friday at 10am', 'Team meeting', 'room 4'],
+    ['월요일 2시 워크숍, 장소는 성수야', '워크숍', '성수'],
     ['Meet Jo on Zoom at 4pm', 'Meet Jo', 'Zoom'],
     ['내일 12시에 강남역 스타벅스에서 민수랑 커피', '민수랑 커피', '강남역 스타벅스'],
   ])('separates the location of "%s"', (text, title, location) => {
@@ -51,6 +52,8 @@ describe('extractTask', () => {
     ["Add call the plumber, it's urgent", 'Call the plumber', 'high'],
     ['To-do: fix the sink, low priority', 'Fix the sink', 'low'],
     ['Add read the important papers', 'Read the important papers', null],
+    ['옷장 정리 할 일에 넣어줘 급한 건 아니야', '옷장 정리', 'low'],
+    ['견적서 보내야 돼 진짜 급해', '견적서 보내기', 'high'],
     ['급한 일로 은행 전화 추가해줘', '은행 전화', 'high'],
     ['냉장고 청소 우선순위 낮음으로 추가해줘', '냉장고 청소', 'low'],
   ])('separates the priority of "%s"', (text, title, priority) => {

@@ -13,6 +13,7 @@ import {
   removeMatches,
   trimPunctuation,
 } from './patterns';
+import { listQuotedTimes, listReminderTextTimes } from './quoted-times';
 
 function restoreTimes(maskedText: string, times: MaskedTime[]): string {
   return times.reduce((text, time) => text.replace(time.placeholder, time.sourceText), maskedText);
@@ -33,32 +34,23 @@ function applyDiscussedDate(
 export function extractEvent(clause: Clause): IntentOf<'createEvent'> {
   const { vocabulary } = clause;
   const { fields } = vocabulary;
+  const quotedTimes = listQuotedTimes(clause);
+  const ownTimes = clause.times.filter(
+    (phrase) => phrase.role !== 'lead' && !quotedTimes.includes(phrase),
+  );
   const text = [fields.eventReminder, fields.noReminder, fields.discussedDate].reduce(
     removeMatches,
-    clause.text,
+    restoreTimes(clause.text, quotedTimes),
   );
   const location = trimPunctuation(fields.location.exec(text)?.groups?.location ?? '');
   const title = extractTitle(text.replace(fields.location, ' '), vocabulary) || location;
   return {
     kind: 'createEvent',
     title: capitalizeText(removeAffixes(title, vocabulary.titles.eventAffix)),
-    ...applyDiscussedDate(clause.time, clause),
+    ...applyDiscussedDate(mergeTimes(ownTimes), clause),
     location: location || null,
     reminderOffsetMin: fields.noReminder.test(clause.text) ? 0 : getLeadMin(clause),
   };
-}
-
-/**
- * A reminder has one moment and no length, so other time phrases belong to its text:
- * "remind me at 4 about the 5pm call", "remind me at 6 to walk for 20 minutes".
- */
-function listQuotedTimes({ times, sourceText, vocabulary }: Clause): MaskedTime[] {
-  const amounts = times.filter(({ role }) => role === 'amount');
-  if (vocabulary.speech.correction.test(sourceText)) return amounts;
-  const moments = times.filter(
-    ({ role, expression }) => role === 'time' && (expression.clock ?? expression.offsetMin),
-  );
-  return [...amounts, ...moments.slice(1)];
 }
 
 export function extractReminder(clause: Clause): IntentOf<'createReminder'> {
@@ -67,7 +59,7 @@ export function extractReminder(clause: Clause): IntentOf<'createReminder'> {
   const isWakeUp = wakeUp.pattern.test(text);
   const isAlarm = isWakeUp || alarm.test(text);
   const isTimer = isAlarm && times.length === 1 && times[0]?.role === 'amount';
-  const quotedTimes = isTimer ? [] : listQuotedTimes(clause);
+  const quotedTimes = isTimer ? [] : listReminderTextTimes(clause);
   const ownTimes = times.filter(
     (phrase) => phrase.role === 'time' && !quotedTimes.includes(phrase),
   );
@@ -85,17 +77,18 @@ export function extractReminder(clause: Clause): IntentOf<'createReminder'> {
   };
 }
 
-export function extractTask({ text, times, vocabulary }: Clause): IntentOf<'createTask'> {
+export function extractTask(clause: Clause): IntentOf<'createTask'> {
+  const { text, times, vocabulary } = clause;
   const { priorities } = vocabulary.fields;
   const titleText = priorities.reduce(
     (result, [, pattern]) => removeMatches(result, pattern),
     text,
   );
-  const quotedTimes = times.filter(({ role }) => role !== 'time');
+  const quotedTimes = [...times.filter(({ role }) => role !== 'time'), ...listQuotedTimes(clause)];
   return {
     kind: 'createTask',
     title: extractTitle(restoreTimes(titleText, quotedTimes), vocabulary),
-    time: mergeTimes(times.filter(({ role }) => role === 'time')),
+    time: mergeTimes(times.filter((phrase) => !quotedTimes.includes(phrase))),
     priority: findTableValue(priorities, text) ?? null,
   };
 }

@@ -7,6 +7,8 @@ export interface Request {
 }
 
 const MIN_ENTRY_WORD_COUNT = 15;
+/** A full stop, which the next sentence's conjunction may follow. */
+const SENTENCE_END_PATTERN = /\.( \S+)?$/;
 
 /** A reason or a step beside the request: "my plans changed, …", "open my calendar and …". */
 function isAside({ kind, clause }: ClassifiedClause): boolean {
@@ -23,8 +25,11 @@ function shareCommands(requests: Request[]): Request[] {
   for (const { kind, clause } of isVerbFinal ? [...requests].reverse() : requests) {
     const isBare =
       !isCommand(clause) && !clause.hasSignal('makeCommand', 'planNoun', 'planStatement');
+    const neighbor = sharedRequests.at(-1);
+    const earlierClause = isVerbFinal ? clause : neighbor?.clause;
+    const isOneSentence = !SENTENCE_END_PATTERN.test(earlierClause?.sourceText ?? '');
     const isShared =
-      kind === 'createEvent' && isBare && sharedRequests.at(-1)?.kind === 'createReminder';
+      kind === 'createEvent' && isBare && isOneSentence && neighbor?.kind === 'createReminder';
     sharedRequests.push({ kind: isShared ? 'createReminder' : kind, clause });
   }
   return isVerbFinal ? sharedRequests.reverse() : sharedRequests;

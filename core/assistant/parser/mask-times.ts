@@ -53,14 +53,22 @@ export function maskTimes(text: string, phrases: TimePhrase[], { fields }: Vocab
   const timesByPlaceholder = new Map<string, MaskedTime>();
   let maskedText = '';
   let copiedLength = 0;
-  phrases.slice(0, MAX_PHRASE_COUNT).forEach((phrase, index) => {
-    const sourceText = text.slice(phrase.startIndex, phrase.endIndex);
-    const distanceMin = getDistanceMin(phrase.expression, fields.distancePhrase.test(sourceText));
-    const role = getTimeRole(phrase.expression, distanceMin);
+  phrases.slice(0, MAX_PHRASE_COUNT).forEach(({ startIndex, endIndex, expression }, index) => {
+    const sourceText = text.slice(startIndex, endIndex);
+    const distanceMin = getDistanceMin(expression, fields.distancePhrase.test(sourceText));
+    const role = getTimeRole(expression, distanceMin);
     const placeholder = String.fromCharCode(FIRST_CHAR_CODES[role] + index);
-    timesByPlaceholder.set(placeholder, { ...phrase, role, distanceMin, placeholder, sourceText });
-    maskedText += text.slice(copiedLength, phrase.startIndex) + placeholder;
-    copiedLength = phrase.endIndex;
+    timesByPlaceholder.set(placeholder, {
+      startIndex,
+      endIndex,
+      expression,
+      role,
+      distanceMin,
+      placeholder,
+      sourceText,
+    });
+    maskedText += text.slice(copiedLength, startIndex) + placeholder;
+    copiedLength = endIndex;
   });
   maskedText += text.slice(copiedLength);
   return {

@@ -43,6 +43,8 @@ describe('parseUtterance', () => {
     ['What’s your name?', 'name'],
     ['So what can you do?', 'help'],
     ['Good night', 'farewell'],
+    ['Got it', 'acknowledgement'],
+    ['알겠어', 'acknowledgement'],
     ['안녕하세요', 'greeting'],
     ['정말 감사합니다', 'thanks'],
     ['이름이 뭐야', 'name'],
@@ -51,6 +53,13 @@ describe('parseUtterance', () => {
   ])('reads "%s" as small talk: %s', (text, topic) => {
     expect(parseIntents(text)).toEqual([{ kind: 'smallTalk', topic }]);
   });
+
+  it.each(['Undo that', 'oh no, bring it back', '방금 거 되돌려줘', '원래대로 해줘'])(
+    'reads "%s" as an undo',
+    (text) => {
+      expect(parseIntents(text)).toEqual([{ kind: 'undo' }]);
+    },
+  );
 
   it.each(['', '   ', 'um', '...', '🙂', '\uE000', '3pm', 'yes', '네'])(
     'finds no action in %j',

@@ -13,18 +13,23 @@ import type { Vocabulary } from './vocabulary';
 
 export type { TimeSpan } from './build-actions';
 
-const MAX_SMALL_TALK_LENGTH = 40;
+const MAX_SET_PHRASE_LENGTH = 40;
 
 export interface ParsedUtterance {
   /** Empty when the utterance is out of scope. */
   actions: ParsedAction[];
 }
 
-function findSmallTalk(text: string, { speech, smallTalk }: Vocabulary): Intent | null {
-  if (text.length > MAX_SMALL_TALK_LENGTH) return null;
+/** The intent of an utterance that is one set phrase: "undo that", "thank you". */
+function parseSetPhrase(
+  text: string,
+  { speech, smallTalk, undoCommand }: Vocabulary,
+): Intent | null {
+  if (text.length > MAX_SET_PHRASE_LENGTH) return null;
+  const phrase = removeAffixes(text, speech.padding);
+  if (undoCommand.test(phrase)) return { kind: 'undo' };
   const topic =
-    findTableValue(smallTalk, removeAffixes(text, speech.padding)) ??
-    findTableValue(smallTalk, trimPunctuation(text));
+    findTableValue(smallTalk, phrase) ?? findTableValue(smallTalk, trimPunctuation(text));
   return topic ? { kind: 'smallTalk', topic } : null;
 }
 
@@ -39,8 +44,8 @@ export function parseUtterance(
 ): ParsedUtterance {
   const vocabulary = getVocabulary(text, language);
   const normalizedText = normalizeText(text, vocabulary, assistantName);
-  const smallTalk = findSmallTalk(normalizedText, vocabulary);
-  if (smallTalk) return { actions: [{ intent: smallTalk, timeSpans: [] }] };
+  const intent = parseSetPhrase(normalizedText, vocabulary);
+  if (intent) return { actions: [{ intent, timeSpans: [] }] };
 
   const phrases = extractTimes(normalizedText, vocabulary.language);
   const { maskedText, timesByPlaceholder } = maskTimes(normalizedText, phrases, vocabulary);

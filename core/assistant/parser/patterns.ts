@@ -14,7 +14,7 @@ export const GAP = '.{0,80}?';
 export const UNTIMED_GAP = '[^\\uE000-\\uF7FF]{0,60}?';
 
 const UNNAMED_GROUP_PATTERN = /\((?!\?)/g;
-const WHITESPACE_PATTERN = /\s+/g;
+const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
 const LOWERCASE_START_PATTERN = /^[a-z](?![a-z]*[A-Z가-힣])/;
 const EDGE_PUNCTUATION_PATTERN = /^[\s,.:;!?…~–—-]+|(?<![\s,.:;!?…~–—-])[\s,.:;!?…~–—-]+$/g;
 
@@ -34,7 +34,7 @@ export function compileKorean(...sources: string[]): RegExp {
 }
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(WHITESPACE_PATTERN, ' ').trim();
+  return text.replace(IRREGULAR_WHITESPACE_PATTERN, ' ').trim();
 }
 
 export function trimPunctuation(text: string): string {

@@ -46,6 +46,17 @@ describe('several requests in one utterance', () => {
     expect(parseIntentKinds(text)).toEqual(['createReminder', 'createReminder']);
   });
 
+  it('does not share a command between sentences', () => {
+    expect(parseIntentKinds('토요일 2시 도자기. 그리고 5시에 빨래 알려줘')).toEqual([
+      'createEvent',
+      'createReminder',
+    ]);
+  });
+
+  it('reads a list of days that has no commas', () => {
+    expect(parseIntents('swim Tuesday Thursday and Saturday at 7am')).toHaveLength(3);
+  });
+
   it('makes one event for each listed day', () => {
     expect(parseIntents('Gym on Monday and Wednesday at 6pm')).toMatchObject([
       { title: 'Gym', time: { date: { weekday: 1 }, clock: { hour: 6 } } },

@@ -1,30 +1,27 @@
 import { classifyIntent } from './classify-intent';
 import { type ClassifiedClause, createClause, type ParseContext } from './clause';
-import { startsClause } from './clause-boundary';
+import { isDefinite, startsClause } from './clause-boundary';
 import { listMaskedTimes } from './mask-times';
 
-/** A clause's opening decides its kind. The bound keeps splitting linear in the text's length. */
+/** A clause's opening decides its kind. The bounds keep splitting linear in the text's length. */
 const MAX_OPENING_LENGTH = 200;
+const MAX_OPENING_FRAGMENT_COUNT = 12;
+/** Well above the number of actions that a message may hold. The last clause takes the rest. */
+const MAX_CANDIDATE_COUNT = 60;
 
 function classifyText(maskedText: string, context: ParseContext): ClassifiedClause {
   const clause = createClause(maskedText, context);
   return { clause, kind: classifyIntent(clause) };
 }
 
-/** A cheap test that spares most fragments of a long story their classification. */
-function mayInterruptStory(fragment: string, context: ParseContext): boolean {
+/** A cheap test that spares most fragments of a story or a long clause their classification. */
+function mayInterrupt(fragment: string, context: ParseContext): boolean {
+  if (!fragment.includes(' ')) return false;
   if (context.vocabulary.speech.directRequest.test(fragment)) return true;
-  return listMaskedTimes(fragment, context.timesByPlaceholder).some(
-    ({ expression }) => expression.date,
+  const times = listMaskedTimes(fragment, context.timesByPlaceholder);
+  return (
+    times.some(({ expression }) => expression.date) && isDefinite(createClause(fragment, context))
   );
-}
-
-/** The classified fragment if it starts a new clause after `opening`, else null. */
-function findNextOpening(opening: ClassifiedClause, fragment: string): ClassifiedClause | null {
-  if (opening.kind === 'createDiaryEntry' && !mayInterruptStory(fragment, opening.clause))
-    return null;
-  const candidate = classifyText(fragment, opening.clause);
-  return startsClause(opening, candidate) ? candidate : null;
 }
 
 function completeClause(opening: ClassifiedClause, text: string): ClassifiedClause {
@@ -39,19 +36,26 @@ export function splitClauses(maskedText: string, context: ParseContext): Classif
     context.vocabulary.speech.clauseBoundary,
   );
   const clauses: ClassifiedClause[] = [];
-  let text = firstFragment;
-  let opening = classifyText(text, context);
+  let candidateCount = 0;
+  let parts = [firstFragment];
+  let opening = classifyText(firstFragment, context);
   for (const fragment of fragments) {
-    const nextOpening = findNextOpening(opening, fragment);
-    if (nextOpening) {
-      clauses.push(completeClause(opening, text));
-      text = fragment;
-      opening = nextOpening;
-      continue;
+    const isLong =
+      parts.length >= MAX_OPENING_FRAGMENT_COUNT ||
+      opening.clause.sourceText.length >= MAX_OPENING_LENGTH;
+    const isStory = isLong || opening.kind === 'createDiaryEntry';
+    const isCandidate =
+      candidateCount < MAX_CANDIDATE_COUNT && (!isStory || mayInterrupt(fragment, context));
+    const candidate = isCandidate ? classifyText(fragment, context) : null;
+    if (candidate) candidateCount += 1;
+    if (candidate && startsClause(opening, candidate)) {
+      clauses.push(completeClause(opening, parts.join(' ')));
+      parts = [fragment];
+      opening = candidate;
+    } else {
+      parts.push(fragment);
+      if (!isLong) opening = classifyText(parts.join(' '), context);
     }
-    const isOpeningShort = text.length < MAX_OPENING_LENGTH;
-    text += ` ${fragment}`;
-    if (isOpeningShort) opening = classifyText(text, context);
   }
-  return [...clauses, completeClause(opening, text)];
+  return [...clauses, completeClause(opening, parts.join(' '))];
 }

@@ -1,7 +1,7 @@
 import type { Mood } from '../../records/diary-entry';
 import type { Language } from '../../records/fields';
 import type { Priority } from '../../records/task';
-import type { IntentOf, RecordType } from '../intent';
+import type { IntentOf, RecordType, TaskFilter } from '../intent';
 
 import type { PatternTable, Rewrites } from './patterns';
 
@@ -121,6 +121,8 @@ export interface FieldVocabulary {
   deadline: RegExp;
   /** A relative date that counts from another time, and not from today: "two days before". */
   distancePhrase: RegExp;
+  /** A word and a time phrase that may say what a record is about, not when: "the 5pm" call. */
+  topicTime: RegExp;
   /** The day of the record last discussed: "that morning". */
   discussedDate: RegExp;
   alarm: RegExp;
@@ -172,6 +174,9 @@ export interface ReferenceVocabulary {
   collection: RegExp;
   next: RegExp;
   queryTopics: PatternTable<IntentOf<'query'>['topic']>;
+  taskFilters: PatternTable<TaskFilter>;
+  /** A clock time that bounds a question on one side: "after 5". */
+  openRanges: PatternTable<'after' | 'before'>;
   /** A question about the record last discussed: "where is it". */
   discussedQuestion: RegExp;
   pastQuestion: RegExp;
@@ -206,6 +211,8 @@ export interface Vocabulary {
   language: Language;
   speech: SpeechVocabulary;
   smallTalk: PatternTable<IntentOf<'smallTalk'>['topic']>;
+  /** A whole utterance that takes back the last action. */
+  undoCommand: RegExp;
   signals: Signals;
   fields: FieldVocabulary;
   titles: TitleVocabulary;

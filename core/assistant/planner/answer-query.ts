@@ -19,6 +19,12 @@ import { findRecords, RECORD_TYPES, type TypedRecord } from './typed-record';
 type Query = IntentOf<'query'>;
 
 const DEFAULT_MOOD_DAY_COUNT = 30;
+const MEETING_WORD_PATTERN = /^(meeting|회의|미팅)$/i;
+
+/** "My next meeting" also covers events with other titles, such as "Standup". */
+function isAboutAnyMeeting({ keywords, tense }: Query): boolean {
+  return tense === 'future' && MEETING_WORD_PATTERN.test(keywords.join(' '));
+}
 
 /** The named days. Without any, a question is about today, and one about mood is about the last month. */
 function resolveQueryRange(query: Query, context: PlanContext): DateRange {
@@ -60,8 +66,8 @@ export function buildQuerySearch(query: Query, context: PlanContext): RecordSear
   const includesToday = range !== null && range.startDate <= today && today <= range.endDate;
   const isAggregate = query.topic === 'mood' || query.topic === 'freeTime';
   return {
-    types: listQueryTypes(query),
-    keywords: isAggregate ? [] : query.keywords,
+    types: isAboutAnyMeeting(query) ? ['event'] : listQueryTypes(query),
+    keywords: isAggregate || isAboutAnyMeeting(query) ? [] : query.keywords,
     range,
     tenses: listQueryTenses(query),
     includesOpenTasks:
@@ -80,15 +86,28 @@ function answerMood(range: DateRange, candidates: TypedRecord[]): Answer {
   return { kind: 'answer', topic: 'mood', range, moods, records };
 }
 
+function matchesTaskFilter(
+  item: TypedRecord,
+  { taskFilter }: Query,
+  context: PlanContext,
+): boolean {
+  if (!taskFilter || item.type !== 'task') return true;
+  const { priority, dueDate } = item.record;
+  return taskFilter === 'urgent'
+    ? priority === 'high'
+    : dueDate !== null && dueDate < getToday(context);
+}
+
 function isRelevant(
   item: TypedRecord,
   query: Query,
   range: DateRange | null,
   context: PlanContext,
 ): boolean {
+  if (!matchesTaskFilter(item, query, context)) return false;
   if (query.keywords.length > 0) return true;
   if (query.topic === 'next') return isYetToStart(item, context);
-  if (query.topic === 'last') return !isUpcoming(item, context);
+  if (query.topic === 'last' && !range) return !isUpcoming(item, context);
   if (item.type === 'diary') return true;
   if (!range) return isUpcoming(item, context) === (query.tense === 'future');
   // An agenda leaves out what is done, but keeps the day's earlier events.
@@ -115,6 +134,7 @@ function rankRecords(
   range: DateRange | null,
   context: PlanContext,
 ): TypedRecord[] {
+  if (query.topic === 'last' && range) return records.slice(-1);
   if (query.topic === 'next' || query.topic === 'last')
     return selectNearest(records, query.topic, context);
 
@@ -159,7 +179,11 @@ export function answerQuery(query: Query, context: PlanContext): Answer {
   const relevantRecords = candidates.filter(
     (item) => isRelevant(item, query, range, context) && (!hours || isDuringSlot(item, hours)),
   );
-  const { records, isPartialMatch } = matchKeywords(relevantRecords, query.keywords);
+  const matches = matchKeywords(relevantRecords, query.keywords);
+  const { records, isPartialMatch } =
+    matches.records.length === 0 && isAboutAnyMeeting(query)
+      ? { records: relevantRecords, isPartialMatch: true }
+      : matches;
   return {
     kind: 'answer',
     topic: 'records',

@@ -22,7 +22,7 @@ export const NO_WORDS = buildWordSet('no nope', '아니 아니요 아니오 아�
 export const CANCEL_WORDS = buildWordSet('cancel', '취소 취소해 취소해줘 취소해주세요 취소할게');
 
 export const DISMISS_WORDS = buildWordSet(
-  "not don't never mind nevermind forget stop keep leave skip neither none",
+  "not don't never mind nevermind forget stop keep leave skip neither none undo scratch",
   '됐어 됐어요 그만 괜찮아 괜찮아요 놔둬 하지 지우지 삭제하지 취소하지 하지마 마 마세요',
 );
 
@@ -30,14 +30,14 @@ export const ALL_WORDS = buildWordSet('all both', '둘 둘다 다 전부 모두'
 
 /** Indexed by option. */
 export const ORDINAL_WORDS = [
-  buildWordSet('first former', '첫 첫째 첫번째 처음'),
+  buildWordSet('first former earlier sooner', '첫 첫째 첫번째 처음 앞 앞에 앞의'),
   buildWordSet('second latter', '두 둘째 두번째'),
   buildWordSet('third', '세 셋째 세번째'),
   buildWordSet('fourth', '넷째 네번째'),
   buildWordSet('fifth', '다섯 다섯째 다섯번째'),
 ];
 
-export const LAST_WORDS = buildWordSet('last', '마지막');
+export const LAST_WORDS = buildWordSet('last later', '마지막 뒤 뒤에 뒤의');
 
 /** Words that may surround an answer without changing it. */
 export const FILLER_WORDS = buildWordSet(

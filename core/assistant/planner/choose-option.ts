@@ -13,8 +13,11 @@ import {
 } from './answer-vocabulary';
 import type { ClarificationOption, PendingClarification } from './conversation';
 
+/** Its "all" ends the conversation and selects no records. */
+const SIGN_OFF_PATTERN = /\bthat(['’]?s| is|['’]ll be) all\b/i;
+
 export function listContentWords(text: string): string[] {
-  return splitWords(text).filter((word) => !FILLER_WORDS.has(word));
+  return splitWords(text.replace(SIGN_OFF_PATTERN, '')).filter((word) => !FILLER_WORDS.has(word));
 }
 
 export function consistsOf(words: string[], ...vocabularies: Set<string>[]): boolean {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { type Instant, instantSchema, localDateSchema } from '../../records/fields';
-import { CLARIFICATION_TIMEOUT_MIN, type Message } from '../../records/message';
+import { type ActionRef, CLARIFICATION_TIMEOUT_MIN, type Message } from '../../records/message';
 import { addInstantMinutes } from '../../scheduling/local-time';
 import { intentSchema } from '../intent';
 
@@ -27,6 +27,8 @@ export type PendingClarification = z.infer<typeof pendingClarificationSchema>;
 
 /** What the recent messages contribute to the next one. */
 export interface Conversation {
+  /** The newest reply that asked, or did something not yet undone. A spoken undo reverses it. */
+  lastActionReply: Message | null;
   discussedRefs: RecordRef[];
   pendingClarification: PendingClarification | null;
   isClarificationExpired: boolean;
@@ -39,6 +41,16 @@ export function listCardRefs({ actionRefs, cardStates }: Message): RecordRef[] {
   return actionRefs.flatMap(({ type, id }, index) =>
     type === 'image' || cardStates[index] === 'undone' ? [] : [{ type, id }],
   );
+}
+
+/** The cards of the message's actions that are not undone, each with its index in `actionRefs`. */
+export function listActionCards({
+  actionRefs,
+  cardStates,
+}: Message): (ActionRef & { index: number })[] {
+  return actionRefs
+    .map((card, index) => ({ ...card, index }))
+    .filter(({ action, index }) => action !== 'cited' && cardStates[index] !== 'undone');
 }
 
 /** A state that an older release stored in another shape counts as no question. */
@@ -60,6 +72,8 @@ export function readConversation(recentMessages: Message[], now: Instant): Conve
     ({ actionRefs, clarification }) => actionRefs.length > 0 || clarification,
   );
   return {
+    lastActionReply:
+      replies.find((reply) => reply.clarification ?? listActionCards(reply).length > 0) ?? null,
     discussedRefs: lastTopicReply ? listTopicRefs(lastTopicReply) : [],
     pendingClarification: readPendingClarification(lastReply),
     isClarificationExpired:

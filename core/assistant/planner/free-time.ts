@@ -42,9 +42,10 @@ function buildSlot(
 export function resolveNamedHours(
   time: TimeExpression | null | undefined,
   date: LocalDate,
-  timeZone: string,
+  userTimeZone: string,
 ): TimeSlot | null {
   if (!time) return null;
+  const timeZone = time.timeZone ?? userTimeZone;
   const readings = listClockReadings(time);
   const startTime = readings.find((reading) => reading >= WAKING_HOURS[0]) ?? readings[0];
   if (!startTime)

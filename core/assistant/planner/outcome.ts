@@ -68,6 +68,8 @@ export interface Rejection {
     | 'invalidTime'
     | 'noMatch'
     | 'noChange'
+    | 'nothingToUndo'
+    | 'editedSinceAction'
     | 'imageLimit'
     | 'tooManyActions'
     | 'cancelled'
@@ -83,9 +85,20 @@ interface ModelText {
   sourceRecords: TypedRecord[];
 }
 
-/** What came of one intent. Only a `Change` writes records. */
+/** A spoken undo of `cards`. `records` are the ones that it restored. */
+export interface Undo {
+  kind: 'undo';
+  cards: ActionRef[];
+  mutations: Mutation[];
+  /** Marks `cards` as undone on their message. */
+  messageMutation: Mutation;
+  records: TypedRecord[];
+}
+
+/** What came of one intent. Only a `Change` or an `Undo` writes records. */
 export type Outcome =
   | Change
+  | Undo
   | Question
   | Answer
   | Rejection

@@ -15,6 +15,7 @@ import {
   planTaskCreation,
 } from './plan-create';
 import { planTargetedIntent } from './plan-targeted';
+import { planUndo } from './plan-undo';
 import { listEvents, toRecordRef, type TypedRecord } from './typed-record';
 
 /** Bounds the reads and writes of one message. */
@@ -45,6 +46,8 @@ function planIntent(intent: Intent, newRecordId: string, context: PlanContext): 
       return planTargetedIntent(intent, newRecordId, context);
     case 'query':
       return answerQuery(intent, context);
+    case 'undo':
+      return planUndo(context);
     case 'smallTalk':
       return intent;
   }
@@ -54,11 +57,12 @@ function planIntent(intent: Intent, newRecordId: string, context: PlanContext): 
 function advanceContext(context: PlanContext, outcome: Outcome): PlanContext {
   if (outcome.kind === 'image')
     return { ...context, remainingImageCount: context.remainingImageCount - 1 };
-  if (outcome.kind !== 'change') return context;
+  if (!('mutations' in outcome)) return context;
+  const subjects = outcome.kind === 'change' ? [outcome.subject] : outcome.records;
   return {
     ...context,
     records: applyMutations(context.records, outcome.mutations),
-    discussedRefs: [toRecordRef(outcome.subject)],
+    discussedRefs: subjects.map(toRecordRef),
   };
 }
 

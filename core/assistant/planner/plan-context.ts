@@ -1,5 +1,6 @@
 import { DAILY_IMAGE_LIMIT } from '../../limits';
 import type { Instant, Language, LocalDate } from '../../records/fields';
+import type { Message } from '../../records/message';
 import type { UserProfile } from '../../records/user-profile';
 import { type DateRange, toLocalDate } from '../../scheduling/local-time';
 import { resolveDateRange } from '../time/resolve-dates';
@@ -30,6 +31,8 @@ export interface PlanContext {
   offeredRefs: RecordRef[];
   /** Records whose change the user has just confirmed. */
   confirmedRefs: RecordRef[];
+  /** The reply that "undo" refers to. */
+  lastActionReply: Message | null;
 }
 
 export interface Utterance {
@@ -55,6 +58,7 @@ export function buildEmptyContext({ text, profile, now, contextDate }: Utterance
     discussedRefs: [],
     offeredRefs: [],
     confirmedRefs: [],
+    lastActionReply: null,
   };
 }
 

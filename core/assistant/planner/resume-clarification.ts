@@ -55,8 +55,9 @@ function readTimeAnswer(context: PlanContext): TimeExpression | null {
   // A bare "evening" or "3" is a time here, unless it is part of something else: "good evening".
   const { transcript, language } = context;
   const isBare =
-    words.length <= MAX_BARE_TIME_WORD_COUNT &&
-    parseUtterance(transcript, language).actions.length === 0;
+    !transcript.trim().includes(' ') ||
+    (words.length <= MAX_BARE_TIME_WORD_COUNT &&
+      parseUtterance(transcript, language).actions.length === 0);
   return isBare ? extractTimeAnswer(transcript, detectLanguage(transcript, language)) : null;
 }
 

@@ -6,7 +6,7 @@ import { toRecordRef } from '../planner/typed-record';
 
 import { buildCards } from './build-cards';
 import { describeAnswer } from './describe-answer';
-import { describeChanges } from './describe-changes';
+import { describeChanges, describeUndo } from './describe-changes';
 import { describeQuestion, listOptions } from './describe-question';
 import type { Names, Phrases } from './phrases';
 import { ReplyFormatter } from './reply-formatter';
@@ -26,6 +26,7 @@ function describeOutcome(
   formatter: ReplyFormatter,
 ): string[] {
   if (outcome.kind === 'image') return [formatter.phrases.changes.drawing];
+  if (outcome.kind === 'undo') return [describeUndo(outcome, formatter)];
   if (outcome.kind === 'rejection') return formatter.phrases.rejections[outcome.reason];
   return outcome.kind === 'answer' ? describeAnswer(outcome, context, formatter) : [];
 }

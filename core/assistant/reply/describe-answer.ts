@@ -25,8 +25,10 @@ function describeNoMatch(
     query.tense === 'future' && query.topic !== 'last' && !query.recordTypes.includes('diary');
   if (namesRecord(query) || !isAboutPlans)
     return phrases.noMatch(quoteText(query.keywords.join(' ')), period);
-  if (period) return phrases.nothingPlanned(period);
-  return query.recordTypes.includes('task') ? phrases.noOpenTasks : phrases.nothingUpcoming;
+  if (period && !query.taskFilter) return phrases.nothingPlanned(period);
+  return query.recordTypes.includes('task')
+    ? phrases.noOpenTasks(query.taskFilter ?? 'open')
+    : phrases.nothingUpcoming;
 }
 
 function describeRecord(
@@ -94,7 +96,9 @@ function describeRecordList(
   const isTaskList =
     tense === 'future' && !namesRecord(query) && records.every(({ type }) => type === 'task');
   // Other open-ended searches read only the nearest records, so their count would mislead.
-  return isTaskList ? phrases.openTasks(records.length) : phrases.found[tense];
+  return isTaskList
+    ? phrases.openTasks(records.length, query.taskFilter ?? 'open')
+    : phrases.found[tense];
 }
 
 function describeRecords(

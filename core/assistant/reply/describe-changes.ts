@@ -1,5 +1,5 @@
 import { hasChangedField } from '../planner/build-change';
-import type { Change } from '../planner/outcome';
+import type { Change, Undo } from '../planner/outcome';
 
 import { quoteText, type ReplyFormatter } from './reply-formatter';
 
@@ -72,4 +72,12 @@ export function describeChanges(changes: Change[], formatter: ReplyFormatter): s
     ...changes.flatMap((change) => listEventWarnings(change, formatter)),
     ...(changes.some(({ isRepeating }) => isRepeating) ? [phrases.notRepeating] : []),
   ];
+}
+
+export function describeUndo({ cards }: Undo, formatter: ReplyFormatter): string {
+  const { undone, diaryEntry } = formatter.phrases.changes;
+  const [card] = cards;
+  if (!card || cards.length > 1) return undone.several(cards.length);
+  const title = card.type === 'diary' ? diaryEntry : quoteText(card.title);
+  return card.action === 'created' ? undone.created(title) : undone.changed(title);
 }

@@ -54,6 +54,8 @@ export const ENGLISH_PHRASES: Phrases = {
         `I’m ${assistant}, your assistant. It’s good to talk with you, ${user}.`,
       help: ({ user, assistant }) =>
         `I’m ${assistant}. ${ABILITIES} Try “Dentist Thursday at 2pm”, ${user}, or just tell me about your day.`,
+      acknowledgement: ({ user, assistant }) =>
+        `All right, ${user}. ${assistant} is here if you need anything else.`,
       farewell: ({ user, assistant }) => `Talk soon, ${user}. ${assistant} will be right here.`,
     },
   },
@@ -79,6 +81,11 @@ export const ENGLISH_PHRASES: Phrases = {
       completed: (count) => `${formatQuantity(count)} are done. Nice work.`,
       deleted: (count) => `${formatQuantity(count)} are deleted.`,
     },
+    undone: {
+      created: (title) => `Okay, I removed ${title}.`,
+      changed: (title) => `I put ${title} back as it was.`,
+      several: (count) => `${formatQuantity(count)} are undone.`,
+    },
     diaryEntry: 'that diary entry',
     drawing: 'I’ll draw that now.',
     overlap: (title, conflictTitles) => `${title} overlaps with ${conflictTitles}.`,
@@ -92,6 +99,11 @@ export const ENGLISH_PHRASES: Phrases = {
     invalidTime: ['I can’t find that date or time on the calendar.', 'Could you say it again?'],
     noMatch: ['I couldn’t find that one.', 'Try its name or its day.'],
     noChange: ['There was nothing to change.'],
+    nothingToUndo: ['There’s nothing I can undo.'],
+    editedSinceAction: [
+      'That was edited afterwards.',
+      'To discard the edit too, tap Undo on its card.',
+    ],
     imageLimit: ['That’s all of today’s images.', 'I can draw again tomorrow.'],
     tooManyActions: [
       'That’s too many requests for one message.',
@@ -130,11 +142,11 @@ export const ENGLISH_PHRASES: Phrases = {
     },
     nothingPlanned: (period) => `I found nothing planned ${toAdverbial(period)}.`,
     nothingUpcoming: 'You have nothing coming up.',
-    noOpenTasks: 'You have no open tasks.',
+    noOpenTasks: (filter) => `You have no ${filter} tasks.`,
     partialMatch: (keywords) => `I found no exact match for ${keywords}.`,
     agenda: (counts, period, tense) =>
       `You ${tense === 'past' ? 'had' : 'have'} ${counts} ${toAdverbial(period)}.`,
-    openTasks: (count) => `You have ${count} open ${count === 1 ? 'task' : 'tasks'}.`,
+    openTasks: (count, filter) => `You have ${count} ${filter} ${count === 1 ? 'task' : 'tasks'}.`,
     found: { future: 'Here’s what’s coming up.', past: 'Here are the most recent ones.' },
     summary: (items, hasMore) => (hasMore ? `They include ${items}.` : `That’s ${items}.`),
     next: (title, when) => `Next up is ${title} ${toAdverbial(when)}.`,

@@ -5,6 +5,7 @@ import type { Phrases } from './phrases';
 
 const NOUNS = { event: '일정', reminder: '알림', task: '할 일', diary: '일기' };
 const PRIORITY_WORDS = { high: '높음', medium: '보통', low: '낮음' };
+const TASK_FILTER_WORDS = { open: '', urgent: '급한', overdue: '기한이 지난' };
 const MOOD_WORDS = {
   1: '많이 가라앉아 있었어요',
   2: '조금 가라앉아 있었어요',
@@ -52,6 +53,8 @@ export const KOREAN_PHRASES: Phrases = {
         `저는 ${user}의 비서 ${appendParticle(assistant, '이에요/예요')}.`,
       help: ({ user, assistant }) =>
         `${user}, 저는 ${appendParticle(assistant, '이에요/예요')}. ${ABILITIES} “목요일 오후 2시에 치과”처럼 편하게 말해 보세요.`,
+      acknowledgement: ({ user, assistant }) =>
+        `네, ${user}. 더 필요한 게 있으면 ${assistant}에게 말씀해 주세요.`,
       farewell: ({ user, assistant }) =>
         `또 이야기해요, ${user}. ${appendParticle(assistant, '은/는')} 여기 있을게요.`,
     },
@@ -84,6 +87,11 @@ export const KOREAN_PHRASES: Phrases = {
       completed: (count) => `${count}개 모두 완료했어요. 수고하셨어요.`,
       deleted: (count) => `${count}개 모두 삭제했어요.`,
     },
+    undone: {
+      created: (title) => `${title} 저장을 취소했어요.`,
+      changed: (title) => `${appendParticle(title, '을/를')} 원래대로 되돌렸어요.`,
+      several: (count) => `${count}개 모두 되돌렸어요.`,
+    },
     diaryEntry: '이 일기',
     drawing: '바로 그려 드릴게요.',
     overlap: (title, conflictTitles) =>
@@ -99,6 +107,11 @@ export const KOREAN_PHRASES: Phrases = {
     invalidTime: ['달력에 없는 날짜나 시간이에요.', '다시 말씀해 주시겠어요?'],
     noMatch: ['말씀하신 기록을 찾지 못했어요.', '이름이나 날짜로 다시 말씀해 주세요.'],
     noChange: ['바꿀 내용이 없어서 그대로 두었어요.'],
+    nothingToUndo: ['되돌릴 수 있는 게 없어요.'],
+    editedSinceAction: [
+      '그 뒤에 수정된 기록이에요.',
+      '그래도 되돌리려면 카드의 되돌리기를 눌러 주세요.',
+    ],
     imageLimit: ['오늘 그릴 수 있는 그림을 모두 그렸어요.', '내일 다시 그려 드릴게요.'],
     tooManyActions: ['한 번에 처리하기에는 요청이 너무 많아요.', '몇 개씩 나눠서 말씀해 주세요.'],
     cancelled: ['알겠어요, 그대로 둘게요.'],
@@ -131,11 +144,12 @@ export const KOREAN_PHRASES: Phrases = {
       joinWords(period, keywords && `${keywords}에 관한`, '기록을 찾지 못했어요.'),
     nothingPlanned: (period) => `${appendParticle(period, '은/는')} 예정된 게 없어요.`,
     nothingUpcoming: '앞으로 예정된 게 없어요.',
-    noOpenTasks: '남은 할 일이 없어요.',
+    noOpenTasks: (filter) => `${TASK_FILTER_WORDS[filter] || '남은'} 할 일이 없어요.`,
     partialMatch: (keywords) => `${keywords}에 꼭 맞는 기록은 없어요.`,
     agenda: (counts, period, tense) =>
       `${period} ${counts}가 ${tense === 'past' ? '있었어요' : '있어요'}.`,
-    openTasks: (count) => `할 일이 ${count}개 남아 있어요.`,
+    openTasks: (count, filter) =>
+      joinWords(TASK_FILTER_WORDS[filter], `할 일이 ${count}개 남아 있어요.`),
     found: { future: '다가오는 순서대로 찾아봤어요.', past: '최근 기록부터 찾아봤어요.' },
     summary: (items, hasMore) =>
       hasMore ? `${items} 등이에요.` : `${appendParticle(items, '이에요/예요')}.`,

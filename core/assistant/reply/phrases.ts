@@ -1,6 +1,6 @@
 import type { Mood } from '../../records/diary-entry';
 import type { Priority } from '../../records/task';
-import type { IntentOf, RecordType } from '../intent';
+import type { IntentOf, RecordType, TaskFilter } from '../intent';
 import type { Change, Rejection, TargetedIntent, TitledIntent } from '../planner/outcome';
 import type { Tense } from '../time/time-resolution';
 
@@ -42,6 +42,12 @@ export interface Phrases {
     completed(title: string): string;
     deleted(title: string): string;
     several: Record<Change['action'], (count: number) => string>;
+    /** By the action that a spoken undo reversed. */
+    undone: {
+      created(title: string): string;
+      changed(title: string): string;
+      several(count: number): string;
+    };
     /** Stands in for a diary entry's title. */
     diaryEntry: string;
     drawing: string;
@@ -68,10 +74,10 @@ export interface Phrases {
     noMatch(keywords: string, period: string): string;
     nothingPlanned(period: string): string;
     nothingUpcoming: string;
-    noOpenTasks: string;
+    noOpenTasks(filter: TaskFilter | 'open'): string;
     partialMatch(keywords: string): string;
     agenda(counts: string, period: string, tense: Tense): string;
-    openTasks(count: number): string;
+    openTasks(count: number, filter: TaskFilter | 'open'): string;
     found: Record<Tense, string>;
     /** `hasMore` says that `items` are only the first few. */
     summary(items: string, hasMore: boolean): string;

@@ -1,6 +1,7 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
 import type { LocalTime } from '../../records/fields';
+
 import type { ClockTime, DayPart, TimeExpression } from './time-expression';
 
 // A "minute of day" counts from local midnight. Values from 1,440 fall on the following date.

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../records/fields';
+
 import type { DateExpression, DateExpressionOf, TimeExpression } from './time-expression';
 
 export const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];

@@ -1,4 +1,5 @@
 import type { Language } from '../../records/fields';
+
 import { extractTimeAnswer, extractTimes } from './extract-times';
 
 function listSpans(text: string, language: Language): string[] {
@@ -20,6 +21,8 @@ describe('extractTimes', () => {
     ['en', 'sync in room 5 10 am', ['10 am']],
     ['en', 'Quiz night Friday at 7', ['Friday at 7']],
     ['en', 'turn the boiler on tomorrow', ['tomorrow']],
+    ['en', 'tea with Dr. Sun at 4pm', ['at 4pm']],
+    ['ko', '8월 15일 광복절', ['8월 15일']],
     ['en', 'İİİ at noon', ['at noon']],
     ['ko', '목요일 오후 두 시 반에 한 시간 동안 회의', ['목요일 오후 두 시 반에 한 시간 동안']],
     ['ko', '금요일까지 견적서 보내기', ['금요일까지']],
@@ -46,6 +49,8 @@ describe('extractTimes', () => {
     ['en', 'cancel my evening class'],
     ['en', 'the Black Friday sale'],
     ['en', 'at 25:70'],
+    ['en', 'snacks at 7 Eleven'],
+    ['en', 'a map of the Pacific'],
     ['ko', '2호선 3번 출구'],
     ['ko', '국내일정 정리'],
     ['ko', '중요한 시험 준비'],
@@ -66,6 +71,7 @@ describe('extractTimes', () => {
     ['en', 'every morning'],
     ['ko', '매주 월수금'],
     ['ko', '화요일마다'],
+    ['ko', '화목토'],
     ['ko', '매달 25일'],
   ])('marks %s "%s" as repeating', (language, text) => {
     expect(extractTimes(text, language)).toMatchObject([{ expression: { isRepeating: true } }]);

@@ -1,6 +1,7 @@
 import type { Chrono } from 'chrono-node/en';
 
 import type { Language } from '../../records/fields';
+
 import { REFERENCE_DATE } from './chrono/built-in-results';
 import { createChrono } from './chrono/create-chrono';
 import { getSurroundings, isTimePart } from './chrono/time-part';

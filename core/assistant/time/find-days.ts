@@ -18,6 +18,7 @@ import {
   formatLocalDate,
   getWeekStart,
 } from '../../scheduling/local-time';
+
 import { LAST_ORDINAL } from './date-expressions';
 import type { DateExpression, DateExpressionOf, TimeExpression } from './time-expression';
 import type { Tense } from './time-resolution';

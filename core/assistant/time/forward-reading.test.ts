@@ -1,4 +1,5 @@
 import type { Language } from '../../records/fields';
+
 import { getForwardReading } from './forward-reading';
 
 // Wednesday, March 10, 10:00 in Seoul.
@@ -26,6 +27,9 @@ describe('getForwardReading in English', () => {
     ['at 9am', '2027-03-11 09:00'],
     ['tonight at 1', '2027-03-11 01:00'],
     ['Friday at midnight', '2027-03-13 00:00'],
+    ['Monday, not Tuesday, at 4pm', '2027-03-15 16:00'],
+    ['wake me in an hour and a half', '2027-03-10 11:30'],
+    ['in 5 no 20 minutes', '2027-03-10 10:20'],
   ])('reads the clock time "%s"', (text, expected) => {
     expect(formatReading(text, 'en')).toBe(expected);
   });
@@ -141,5 +145,17 @@ describe('getForwardReading in Korean', () => {
     ['4시부터 두 시간', '2027-03-10 16:00 18:00'],
   ])('reads the range "%s"', (text, expected) => {
     expect(formatReading(text, 'ko')).toBe(expected);
+  });
+});
+
+describe('getForwardReading with a named time zone', () => {
+  it.each<[Language, string, string]>([
+    ['en', 'Friday at 4 PM EST', '2027-03-13 06:00'],
+    ['en', 'March 19 at 4 PM EST', '2027-03-20 05:00'],
+    ['en', 'at 9pm Pacific time', '2027-03-10 14:00'],
+    ['en', 'tomorrow 9 to 10am London time', '2027-03-11 18:00 19:00'],
+    ['ko', '금요일 뉴욕 시간으로 오후 4시', '2027-03-13 06:00'],
+  ])('converts %s "%s" to local time', (language, text, expected) => {
+    expect(formatReading(text, language)).toBe(expected);
   });
 });

@@ -1,5 +1,6 @@
 import type { Language, LocalDate, LocalTime } from '../../records/fields';
 import { toLocalDate, toLocalTime } from '../../scheduling/local-time';
+
 import { extractTimes } from './extract-times';
 import { joinParts } from './join-time-expressions';
 import { resolveDateRange } from './resolve-dates';

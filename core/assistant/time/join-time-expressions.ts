@@ -7,6 +7,10 @@ const SINGLE_VALUE_FIELDS = ['clock', 'dayPart', 'durationMin', 'shiftDays', 'en
 /** In "Monday the 27th" or "tomorrow, Thursday", the less exact date only repeats the other. */
 function isRestatedBy(date: DateExpression, other: DateExpression): boolean {
   if (date.kind === 'relative') return date.unit === 'day' && other.kind === 'weekday';
+  // "12월 25일 크리스마스에".
+  if (date.kind === 'calendar' && other.kind === 'calendar') {
+    return date.month === other.month && date.day === other.day;
+  }
   const isWeek = other.kind === 'period' && other.unit === 'week';
   return (
     date.kind === 'calendar' && (isWeek || other.kind === 'weekday' || other.kind === 'relative')

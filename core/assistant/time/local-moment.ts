@@ -2,6 +2,7 @@ import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
 import type { Instant, LocalDate } from '../../records/fields';
 import { addLocalDays, toInstant, toLocalDate, toLocalTime } from '../../scheduling/local-time';
+
 import { formatMinuteOfDay, parseMinuteOfDay } from './clock-time';
 
 /** Until this time, many people still speak of the previous date as "today". */

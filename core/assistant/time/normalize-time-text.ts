@@ -36,6 +36,8 @@ const COMMON_REWRITES: TextRewrite[] = [
   { pattern: /\s{2,}|[^\S ]/, replace: () => ' ' },
   { pattern: /[–—~～]/, replace: () => '-' },
   { pattern: /’/, replace: () => "'" },
+  // No time is this long, and each digit of the run would be a candidate.
+  { pattern: /[\d:./-]{40,}/, replace: () => '#' },
 ];
 
 // `toLowerCase` changes the length of some letters outside ASCII, which would shift the spans.

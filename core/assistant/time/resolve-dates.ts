@@ -1,4 +1,5 @@
 import { addInstantMinutes, type DateRange, toLocalDate } from '../../scheduling/local-time';
+
 import { findDays } from './find-days';
 import { toLocalMoment } from './local-moment';
 import type { TimeExpression } from './time-expression';

@@ -4,6 +4,7 @@ import { DEFAULT_EVENT_DURATION_MIN } from '../../limits';
 import type { Instant, LocalDate } from '../../records/fields';
 import { buildAllDayTiming, buildTimedTiming } from '../../scheduling/event-timing';
 import { addInstantMinutes, addLocalDays, type DateRange } from '../../scheduling/local-time';
+
 import { chooseStartMinute } from './choose-start-minute';
 import {
   getBothReadings,
@@ -64,7 +65,8 @@ function resolveAtMinute(
   minuteOfDay: number,
   scope: Scope,
 ): TimeResolution {
-  const { localNow, timeZone } = scope;
+  const timeZone = expression.timeZone ?? scope.timeZone;
+  const localNow = toLocalMoment(scope.now, timeZone);
   const { date, endClock } = expression;
   // Said at 00:30, "tonight at 1" is half an hour away.
   const isToday = date?.kind === 'relative' && date.offset === 0;
@@ -121,7 +123,8 @@ function resolveOnDays(expression: TimeExpression, days: DateRange, scope: Scope
 
   const { localNow } = scope;
   const isToday = days.startDate === localNow.date && expression.date?.kind !== 'weekday';
-  const elapsedMinute = isToday && !expression.isRepeating ? localNow.minuteOfDay : null;
+  const isLocalOneOff = !expression.isRepeating && !expression.timeZone;
+  const elapsedMinute = isToday && isLocalOneOff ? localNow.minuteOfDay : null;
   const startMinute = chooseStartMinute(clock, expression, { ...scope, elapsedMinute });
   if (startMinute !== null) return resolveAtMinute(expression, startMinute, scope);
 

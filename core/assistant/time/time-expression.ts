@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { isTimeZone } from './named-time-zones';
+
 // The bounds keep a model's output inside the range of `Date`.
 const MAX_UNIT_COUNT = 1_000;
 const MAX_MINUTE_COUNT = MAX_UNIT_COUNT * 24 * 60;
@@ -80,6 +82,8 @@ export const timeExpressionSchema = z.object({
   clock: clockTimeSchema.nullish(),
   endClock: clockTimeSchema.nullish(),
   dayPart: dayPartSchema.nullish(),
+  /** The IANA zone of `clock` and `endClock`, when one was named: "4pm EST". */
+  timeZone: z.string().refine(isTimeZone).nullish(),
   durationMin: z.number().min(0).max(MAX_MINUTE_COUNT).nullish(),
   /** Signed minutes from the moment of speaking: "in half an hour" is 30. */
   offsetMin: z.number().min(-MAX_MINUTE_COUNT).max(MAX_MINUTE_COUNT).nullish(),

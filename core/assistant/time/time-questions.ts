@@ -2,6 +2,7 @@ import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
 import type { LocalDate } from '../../records/fields';
 import { addLocalDays } from '../../scheduling/local-time';
+
 import { formatMinuteOfDay, fromMinuteOfDay } from './clock-time';
 import { buildCalendarDate } from './date-expressions';
 import { getWeekdayDate } from './find-days';

@@ -1,5 +1,6 @@
 import type { EventTiming } from '../../records/event';
 import type { Instant, LocalDate, LocalTime } from '../../records/fields';
+
 import type { TimeExpression } from './time-expression';
 
 export interface TimeContext {

@@ -8,8 +8,6 @@ import { UserRepository } from '../common/repository';
 import { deleteDiaryMessages } from './delete-diary-messages';
 import { type ChatDependencies, handleChat } from './handle-chat';
 
-export type { ChatDependencies };
-
 export function createChatFunctions(getDependencies: () => ChatDependencies): object {
   return {
     chat: defineUserCallable(getDependencies, chatRequestSchema, handleChat),

@@ -7,10 +7,10 @@ import {
   type TypedRecord,
 } from '@core/assistant/planner/typed-record';
 import type { Exchange } from '@core/assistant/reply/build-exchange';
-import type { CollectionName } from '@core/records/collections';
 import type { LocalDate } from '@core/records/fields';
 import { COLLECTION_BY_ACTION_TYPE, getReplyId, type Message } from '@core/records/message';
-import { buildCreateMutation, buildDeleteMutation } from '@core/records/mutation';
+import { buildCreateMutation } from '@core/records/mutation';
+import { toDocument } from '@core/records/rebase-mutations';
 import type { UsageDay } from '@core/records/usage-day';
 
 import { getRecords, type RecordReader } from './load-records';
@@ -31,13 +31,13 @@ export function buildChatResponse(
   records: TypedRecord[],
   usageDay: UsageDay | null,
 ): ChatResponse {
-  const recordDocuments = listAffectedRefs(reply).map((ref) => {
-    const collection = COLLECTION_BY_ACTION_TYPE[ref.type];
-    const item = findRecord(records, ref);
-    return item
-      ? buildCreateMutation<CollectionName>(collection, item.record)
-      : buildDeleteMutation(collection, ref.id);
-  });
+  const recordDocuments = listAffectedRefs(reply).map((ref) =>
+    toDocument({
+      collection: COLLECTION_BY_ACTION_TYPE[ref.type],
+      id: ref.id,
+      record: findRecord(records, ref)?.record ?? null,
+    }),
+  );
   return {
     reply,
     documents: [

@@ -37,6 +37,16 @@ beforeEach(async () => {
   user = await createTestUser();
 });
 
+describe('a spoken undo', () => {
+  it('returns the deletion of the undone record', async () => {
+    await sendChatMessage(user, 'Buy milk', { messageId: 'first' });
+
+    const { documents } = await sendChatMessage(user, 'Undo that', { messageId: 'second' });
+
+    expect(documents).toContainEqual(buildDeleteMutation('tasks', 'first-0'));
+  });
+});
+
 describe('acceptance checks', () => {
   it('acceptance check 1: saves an overlapping event and names the conflict', async () => {
     await seedRecords(user, 'events', [buildEvent({ title: 'Dentist' })]);

@@ -72,7 +72,8 @@ export async function handleChat(
         now,
       });
       await commitMessage(repository, processed);
-      return buildChatResponse(processed, processed.records, usageDay);
+      const { reply, documents } = buildChatResponse(processed, processed.records, usageDay);
+      return { reply, documents: [...processed.undoMutations, ...documents] };
     } catch (error) {
       await releaseQuota(repository, reservation);
       if (!isWriteConflict(error)) throw error;

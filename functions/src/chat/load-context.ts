@@ -46,6 +46,7 @@ export async function loadContext(
     remainingImageCount: DAILY_IMAGE_LIMIT - usageDay.imageCount,
     records,
     discussedRefs: conversation.discussedRefs,
+    lastActionReply: conversation.lastActionReply,
     offeredRefs: records.map(toRecordRef),
   };
   return { profile, recentMessages, conversation, planContext };

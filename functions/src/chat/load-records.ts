@@ -1,6 +1,7 @@
 import type { Intent } from '@core/assistant/intent';
 import { planActions } from '@core/assistant/planner/plan-actions';
 import type { PlanContext } from '@core/assistant/planner/plan-context';
+import { listUndoRefs } from '@core/assistant/planner/plan-undo';
 import {
   listLinkedRefs,
   listOverlapQueries,
@@ -51,8 +52,12 @@ export async function loadRequiredRecords(
   intents: Intent[],
   context: PlanContext,
 ): Promise<PlanContext> {
-  const matches = await runQueries(reader, listSearchQueries(intents, context));
-  const draftContext = { ...context, records: mergeRecords(context.records, matches) };
+  const isUndo = intents.some(({ kind }) => kind === 'undo');
+  const matches = await Promise.all([
+    runQueries(reader, listSearchQueries(intents, context)),
+    getRecords(reader, isUndo ? listUndoRefs(context) : []),
+  ]);
+  const draftContext = { ...context, records: mergeRecords(context.records, ...matches) };
 
   // Only a draft plan can tell which records change and where events land.
   const { outcomes } = planActions(intents, draftContext);

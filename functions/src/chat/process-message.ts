@@ -13,6 +13,8 @@ import { answerWithModel } from './model-answerer';
 export interface ProcessedMessage extends Exchange {
   /** The record writes to commit together with the two messages. */
   mutations: Mutation[];
+  /** Those of `mutations` that a spoken undo made. The reply's cards do not show them. */
+  undoMutations: Mutation[];
   /** The loaded records as they are after `mutations`. */
   records: TypedRecord[];
 }
@@ -36,6 +38,7 @@ export async function processMessage(
     return {
       ...buildExchange([interpretation.outcome], persona, context.planContext),
       mutations: [],
+      undoMutations: [],
       records: [],
     };
   }
@@ -51,9 +54,16 @@ export async function processMessage(
         plan.outcomes.map((outcome) => answerWithModel(languageModel, outcome, context)),
       )
     : plan.outcomes;
+  const changeMutations = outcomes.flatMap((outcome) =>
+    outcome.kind === 'change' ? outcome.mutations : [],
+  );
+  const undoMutations = outcomes.flatMap((outcome) =>
+    outcome.kind === 'undo' ? [...outcome.mutations, outcome.messageMutation] : [],
+  );
   return {
     ...buildExchange(outcomes, persona, planContext),
-    mutations: outcomes.flatMap((outcome) => (outcome.kind === 'change' ? outcome.mutations : [])),
+    mutations: [...undoMutations, ...changeMutations],
+    undoMutations,
     records: plan.records,
   };
 }

@@ -15,6 +15,7 @@ import {
   RECORD,
   REMINDER,
   START,
+  TO_DO,
 } from './words';
 
 const PICTURE = '(image|picture|drawing|illustration|painting|sketch|portrait|wallpaper|logo)';
@@ -38,6 +39,7 @@ export const additionSignals: AdditionSignals = {
   taskCommand: compileEnglish(
     '^(add|create|make) (an? )?((new|urgent|\\w+ priority) )*(task|to-?do)(?! list)',
     '^new (task|to-?do)(?! list)|^(task|to-?do)(?=:)',
+    `^${PUT_VERB} ${GAP}(to|on) my (task|${TO_DO}) ${LIST}`,
   ),
   imageCommand: compileEnglish(
     '^(draw|sketch|illustrate|doodle)(?! (up|out|the (curtains|blinds))\\b)|^paint (me|an?)',
@@ -64,9 +66,10 @@ export const additionSignals: AdditionSignals = {
   ),
   tellCommand: compileEnglish(`${START}${TELL_ME} (${TIME} )?(to|about)`),
   addCommand: compileEnglish(
-    `${START}(add|schedule(?= )|pencil|jot down|note to self|block (off|out))`,
+    `${START}(add|schedule(?= )|pencil|jot down|note to self|make a note|block (off|out))`,
     // "New event", "Urgent task: …"
-    `^new ${RECORD}|^(an? )?(new |urgent |\\w+ priority )*(task|to[- ]?do|event)(?=[:,]| (?!list))`,
+    `^new ${RECORD}`,
+    '^(an? |another )?(new |urgent |\\w+ priority )*(task|to[- ]?do|event)(?=$|[:,]| (?!list))',
     // "… so put it on my list", "Dusting needs to go on my list", "On my list, add milk"
     `(?<!\\b(i|we|he|she|to) )${PUT_VERB} ${GAP}(to|on|onto|in|into) ${CONTAINER}`,
     `(need|needs|want|should) ${GAP}(added|posted|placed|put|go) (to|on|in) ${CONTAINER}`,

@@ -15,9 +15,10 @@ const INDIFFERENT = joinAlternatives(
   '(was|felt|an) (just )?(okay|ok|fine|alright|average|ordinary)|so-so|uneventful|meh',
 );
 const UNHAPPY = joinAlternatives(
-  'bad|sad|unhappy|upset|lonely|cried|ashamed|guilty|(feel|felt|feeling)( a bit)? (down|low)',
+  'bad(ly)?|sad|i miss|unhappy|upset|lonely|cried|ashamed|guilty',
+  '(feel|felt|feeling)( \\w+){0,2} (down|low)',
   'angry|argued|annoy(ed|ing)|frustrat(ed|ing)|disappoint(ed|ing)|bor(ed|ing)|rough|tough|rubbish',
-  'stress(ed|ful)?|pressure|overwhelm(ed|ing)|anxious|worried|nervous|scared|afraid',
+  'stress(ed|ful)?|pressure|overwhelm(ed|ing)|anxious|worr(y|ied|ying)|nervous|scared|afraid',
   'tir(ed|ing)|exhaust(ed|ing)|drain(ed|ing)|knackered|sick|unwell|headache',
 );
 const MISERABLE = joinAlternatives(

@@ -1,4 +1,12 @@
-import { AMOUNT, compileEnglish, GAP, joinAlternatives, LEAD, TIME } from '../patterns';
+import {
+  AMOUNT,
+  compileEnglish,
+  GAP,
+  joinAlternatives,
+  LEAD,
+  PLACEHOLDER,
+  TIME,
+} from '../patterns';
 import type { EditSignals } from '../vocabulary';
 
 import {
@@ -40,7 +48,8 @@ const LEAD_IN = `^(?!(${TIME},? )?remind)${GAP}`;
 export const editSignals: EditSignals = {
   deleteCommand: compileEnglish(
     `${START}(\\w+ly )?${DELETE_VERB}s?(?!${GAP}${CONTRACT})`,
-    `^${DISCARD_VERB} ${GAP}${ITEM}(?<! (at|to) (the )?\\w+)|^(scratch|drop) ${PRONOUN}$`,
+    `^${DISCARD_VERB} ${GAP}${ITEM}(?<! (at|to) (the )?\\w+)`,
+    `^(scratch|drop) (${PRONOUN}|(my )?${TIME})$`,
     // The verb comes after its object: "find the meeting and delete it"
     `${LEAD_IN}${ITEM}\\b${GAP}(?<! to) ${DELETE_VERB}( ${PRONOUN}( all)?)?$`,
     `^(open|go to|check) ${GAP} ${DELETE_VERB} ${GAP}${ITEM}`,
@@ -72,21 +81,27 @@ export const editSignals: EditSignals = {
   updateCommand: compileEnglish(
     '^(reschedule|postpone|rename|retitle|(re|de)?prioriti[sz]e|snooze)|^(call|name) (it|that)',
     // A verb of change counts with a record, a field or a new value
-    `^${MOVE_VERB} (${PRONOUN}|the ${FIELD}|(my |the )?${TIME}$|${GAP}(${PLAN}|${RECORD}))`,
+    `^${MOVE_VERB} (${PRONOUN}|everything|the ${FIELD}|(my |the )?${TIME}$)`,
+    `^${MOVE_VERB} ${GAP}(${PLAN}|${RECORD})`,
     `^(${MOVE_VERB}|bring|pull) ${GAP}((to|until|till) ${TIME}|${AMOUNT}|${LEAD}|priority|urgent)`,
     // "Make it 4pm", "make the report urgent", "make my lunch an hour longer"
     `^${MARK_VERB} (it|that)(?! (to|on|in) ${CONTAINER}| (an? )?${RECORD})`,
     `^(${MARK_VERB}|raise|lower) (?!an? )${GAP}(priority|urgent|important)`,
     `^make (the|my) ${GAP}(${TIME}|${AMOUNT}) (long|longer|shorter|later|earlier|instead)$`,
     // Follow-ups with no verb of change: "no, Friday", "it's at the Crown", "that was yesterday"
-    `^(no|nope|wait|actually|sorry|oops|i meant?),? ${TIME}$`,
+    `^(no|nope|wait|actually|sorry|oops|i meant?),? ${PLACEHOLDER}$`,
     `^(do |put it )?${TIME} instead`,
     `^make (the |my )?(?!appointment|meeting)${PLAN} ${TIME}$`,
     `^(${IT_IS}|it should be)( actually)? (due )?(${TIME}|at .*)$`,
     `^${IT_IS} (not |really |very )?${URGENCY}$|^(it|that) (was|happened)( actually)? ${TIME}$`,
     `^remind me ${LEAD}( it| that| instead)?$`,
     // "The dentist moved to 4"
-    `^(${PRONOUN}|(the|my) ${GAP}(${PLAN}|${RECORD})) (is now|${MOVED} to) ${TIME}`,
+    `^(${PRONOUN}|${LEAD_IN}(${PLAN}|${RECORD})) (is now|${MOVED} to) ${TIME}`,
   ),
   timeChoice: compileEnglish(`^${TIME}$`),
 };
+
+export const undoCommand = compileEnglish(
+  `^(undo|revert|restore)( ${PRONOUN}| (the|that|my) last \\w+| what you (just )?did)?$`,
+  `^(take|bring|put|change|move) ${PRONOUN} back$|^scratch that$`,
+);

@@ -5,6 +5,7 @@ import { ALARM, CALENDAR, DIARY, EVENT, LIST, REMINDER, TASK } from './words';
 
 const NOTIFICATION = `(${REMINDER}|${ALARM}|alert|notification)`;
 const VENUE = '(room|office|hall|lobby|building|park|library|cafe|studio|gym|cent(er|re)|town)';
+/** "At Luigi's", "on Zoom", "in the main hall". */
 const LOCATION_OPENER = joinAlternatives(
   '(?<!^|(look|looking|arrive|good|stay|be) )at|on(?= (zoom|teams|skype)\\b)',
   `(in|(?<=,))(?= (\\w+ ){0,3}${VENUE}\\b)`,
@@ -49,6 +50,7 @@ export const fields: FieldVocabulary = {
   ],
   deadline: compileEnglish('due|(?<!(stop|drop|swing|come) )by|no later than'),
   distancePhrase: compileEnglish('(before|beforehand|earlier|later|ahead|prior|in advance)$'),
+  topicTime: compileEnglish("^\\S* for|^(the|my|our)|\\w+'s$"),
   discussedDate: compileEnglish('(on )?(that|the same) (day|morning|afternoon|evening|night)'),
   alarm: compileEnglish(ALARM),
   wakeUp: { pattern: compileEnglish('wake (me|up)|get (me )?up|be up'), title: 'Wake up' },

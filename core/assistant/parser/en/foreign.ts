@@ -17,22 +17,24 @@ const TOPIC = joinAlternatives(
   // Weather, news and facts
   'weather|forecast|temperature|degrees|rain(ing|y)?|showers|storms?|snow(ing)?|fog|windy?',
   'sunny|sunset|humid(ity)?|umbrella|news|headlines?|scores|stocks?|shares|exchange rate',
-  `recipes?|jokes?|stains?|time zones?|time in|eastern|pacific|^(days|date)( until)? ${TIME}$`,
+  `recipes?|jokes?|stains?|time zones?|time in|^(days|date)( until)? ${TIME}$`,
   '\\d+ (plus|minus|times|and) \\d+|divided by',
   // Media, and tastes in it
   'music|songs?|play ?lists?|albums?|radio|podcasts?|audio ?books?|episodes?|favou?rites|queue',
   '(this|that) (band|artist|singer|track|tune)|movies|concerts|(tv|movie) schedules?',
   `^i (\\w+ly )?(love|like|enjoy|prefer|hate)(?! ${GAP}\\b(my|our|time|it)\\b)`,
   // Devices
-  'volume|sound|(quiet|silent) mode|(loud|quiet|bright|dark|warm|cool)er|thermostat|sockets?|plug',
+  'volume|sound|on speaker|(quiet|silent) mode|(loud|quiet|bright|dark|warm|cool)er',
+  'thermostat|sockets?|plug',
   'lights?(?! bulb)|lighting|lamps?|brightness|the mood|(the|robot) vacuum|vacuum cleaner|roomba',
-  `coffee (maker|machine)|(make|brew|start|prepare|set|have the) ${GAP}coffee(?! with)`,
+  '^(start|run|stop|preheat) the (dishwasher|washer|washing machine|dryer|oven|heat(er|ing)|fan)',
+  `coffee (maker|machine)|(make|brew|start|prepare|set|(have|get) the) ${GAP}coffee(?! with)`,
   // Messages and accounts
   '(?<!^|(need|have|got) to )e-?mails?|gmail|inbox|contacts?|phone number|voicemail|apps',
   'tweets?|twitter|facebook|instagram|my status|complaint',
   `^(${DELETE_VERB}|${MOVE_VERB}) ${GAP}\\b(order|account|password|history|cache|files?|photos?)$`,
   // Transport and food
-  'traffic|directions|taxi|cab|uber|pick me up|trains|buses|flights',
+  'traffic|directions|nearest|closest|taxi|cab|uber|pick me up|trains|buses|flights',
   `(train|bus) (tickets?|times?|schedules?)|(book|reserve|buy|get|find) ${GAP}\\b(train|ride)`,
   `take-?(away|out)|(order|ordered|deliver) ${GAP}(food|pizza|sushi|lunch|dinner)`,
 );

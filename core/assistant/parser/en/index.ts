@@ -2,7 +2,7 @@ import type { Vocabulary } from '../vocabulary';
 
 import { additionSignals } from './additions';
 import { diary } from './diary';
-import { editSignals } from './edits';
+import { editSignals, undoCommand } from './edits';
 import { fields } from './fields';
 import { foreignSignals } from './foreign';
 import { keywords } from './keywords';
@@ -17,6 +17,7 @@ export const englishVocabulary: Vocabulary = {
   language: 'en',
   speech,
   smallTalk,
+  undoCommand,
   signals: {
     ...additionSignals,
     ...editSignals,

@@ -5,6 +5,8 @@ import { COLLECTION, DELETE_VERB, DIARY, LIST, MOVE_VERB, QUESTION_WORD, RECORD 
 
 export const keywords: KeywordVocabulary = {
   stopWord: compileEnglish(
+    // A new time too vague to use: "move the call to after lunch"
+    'to (after|before|another) \\w+$',
     // Generic nouns and fields
     `(to do|to-do|shopping|grocery) ${LIST}|${RECORD}|${COLLECTION}|${DIARY}|entry|entries`,
     'items?|things?|stuff|plans?|meetings|details?|info(rmation)?|(?<!one on )ones?(?! on one)',

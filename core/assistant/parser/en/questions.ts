@@ -21,7 +21,8 @@ const AUXILIARY = '(is|are|was|were|am|do|does|did|will|would|can|could|should|h
 const WHAT_IS = "(what'?s|what is)";
 const RECORDS = '(events|appointments|meetings|plans|reminders|alarms|tasks|to[- ]?dos)';
 const SELECTOR = `(my|all|any|upcoming|pending|open|next|current|overdue|${TIME}( ?'s)?)`;
-const ARRANGED = '(planned|scheduled|set|booked|lined up|coming up|due|overdue|pending)';
+const ARRANGED = '(planned|scheduled|set|booked|lined up|coming up|due|overdue|pending|urgent)';
+const HAPPENING = '(on|up|first|next|left|happening|going( on)?)';
 const FOR_TIME = `( for)? ${TIME}`;
 
 /** Openings with a question word that ask nothing: "what a day", "when I got home". */
@@ -29,7 +30,7 @@ const FALSE_QUESTION = '(what an?|how about an?|when (i|we|he|she|they|my|it|the
 
 export const questionSignals: QuestionSignals = {
   question: compileEnglish(
-    `${START}(at |on |in |for )?(?!${FALSE_QUESTION})${QUESTION_WORD}|^any(thing)?`,
+    `${START}(at |on |in |for )?(?!${FALSE_QUESTION})${QUESTION_WORD}|^(got )?any(thing)?`,
     // An auxiliary needs its subject, because a diary drops "I": "did some yoga"
     `${START}${AUXILIARY}(n't)? (i|we|you|there|anyone|anything|someone)|^(is|are|does|will|has)`,
     '^(was|were|did|can|should) (it|he|she|they)|^(was|were) (the|my)',
@@ -44,7 +45,8 @@ export const questionSignals: QuestionSignals = {
     `^(${RECORDS}|agenda|calendar)(${FOR_TIME})?$|^(my )?next (${RECORD}|meeting)$`,
   ),
   lookupCommand: compileEnglish(
-    '^(show|display|view|see|open|look|list|check(out)?|find|search|give|provide|confirm|verify)',
+    '^(show|display|view|see|open|look|list|check(out)?|find|search|give|provide)',
+    '^(confirm|verify|details)',
     '^(tell|read|say|speak|hear|repeat|recite|state|name|inform|brief|describe|summari[sz]e|recap)',
     '^((pull|bring) up|(go|run|walk me) (over|through|down)|let me (know|see|hear))',
     `^(update me|catch me up|recall|(refresh|jog) my memory|${RECALL_REQUEST})`,
@@ -59,23 +61,26 @@ export const questionSignals: QuestionSignals = {
     // The agenda: "what do I have", "what's on Friday", "how's my day"
     `(i|we)('ve)? (have|got|have got)( on| going on| left| next)?(${FOR_TIME})?$`,
     '(i|we) (have|got) (anything|something|plans|time|a lot|much)|(my|any) plans?',
-    `(have|got|anything|something|else|what|${WHAT_IS})( \\w+)? ${ARRANGED}`,
-    `(${WHAT_IS}|anything|something)( (on|up|first|next|left|happening|going( on)?))?${FOR_TIME}$`,
+    `(have|got|(any|some|every)thing|else|what|${WHAT_IS})( \\w+)? ${ARRANGED}`,
+    `(${WHAT_IS}|(any|some|every)thing)( ${HAPPENING})?${FOR_TIME}$`,
     `^${WHAT_IS} (next|left|urgent|the plan)|^((what|how|tell me) about |show me )?${TIME}$`,
     `my (day|week|weekend|month|morning|afternoon|evening|${TIME})|${TIME} look(ing)?`,
+    `^${WHAT_IS} (${TIME} like|(after|before) ${PLAN})|on my plate`,
+    `^(walk me through|go over|summari[sz]e|recap) ${TIME}$|anything for me`,
     // Free time
     "(am i|i am|i'm|are we|will i be) (free|busy|available|booked|doing|meeting|seeing)",
-    `(free|spare) (time|slots?)|how busy|^is ${TIME} (free|open|clear)`,
+    `(free|spare) (time|slots?)|how busy|(^is ${TIME}|${TIME} is) (free|open|clear|busy)`,
+    '(can|could) i (fit|squeeze)|(a|any) (conflict|clash|overlap)s?',
     // Things to do or remember
     `(i|we) (still )?(have|need|got|(am )?supposed|meant) to (do|get done|buy|be)( ${TIME})?$`,
-    `^what (should|must) i (do|work on)( first| next| ${TIME})$|(is|are) ${GAP} due`,
+    `^what (should|must) i (do|be doing|work on)( first| next| now| ${TIME})$|(is|are)${GAP} due`,
     '(to|i|should) (remember|recall|forget)|(remind|reminded)( me)? (of|about|to)|asked you to',
     // The past, and mood
     '(did|have|had) (i|we)|was i|were we|last time (i|we)|what (i|we) (did|wrote|said)',
     `my moods?|(i|i've) (been )?(feel|felt|feeling)|^(what happened|how was) ${TIME}$`,
     // One plan: "when is the dentist"
     `(my|our|i|we|any|next|many) ${GAP}${PLAN}|${PLAN}\\b${GAP} (i|${TIME}|${ARRANGED})`,
-    `(when|where|who|what time|what day|how long)('?s)? ${GAP}${PLAN}`,
+    `(when|where|who|what time|(what|which) day|how long)('?s)? ${GAP}${PLAN}`,
     `(about|details|(after|before|did) the) ${GAP}${PLAN}`,
     "(when|what time|what day)('s| is| are| do| am) (my|i)",
     "^(when|what time)('s| is) (the )?(?!it)\\w+( \\w+)?( again)?$",

@@ -6,14 +6,16 @@ import { COLLECTION, DELETE_VERB, IT_IS, MOVE_VERB, RECORD, REMINDER } from './w
 const VALUE = '(?<value>.+)';
 const TARGET = `(?<target>${GAP})`;
 const LOCATION = '(location|place|venue)';
+const VAGUE_TIME = '(after|before|later|earlier|sometime|another (day|time))\\b';
+const PRIORITY = '(priority|urgent|\\b(high|medium|low)$)';
 /** A new value that is neither a time nor a priority. */
-const TEXT_VALUE = `(?!${GAP}(${PLACEHOLDER}|priority|urgent|\\b(high|medium|low)$))${VALUE}`;
+const TEXT_VALUE = `(?!${VAGUE_TIME})(?!${GAP}(${PLACEHOLDER}|${PRIORITY}))${VALUE}`;
 
 const MOOD_PATTERN = compileEnglish(
   'moods?|feel|felt|feeling|how have i been|(was i|i been) (happy|sad|stressed)',
 );
 const NEXT_PATTERN = compileEnglish(
-  "next(?! \\w+s\\b)|^(when|what time|what day)('s| is| do| does| am)",
+  "(next|first)(?! \\w+s\\b)|^(when|what time|what day)('s| is| do| does| am)",
   'how (long|many days) (until|till)',
 );
 
@@ -56,9 +58,20 @@ export const references: ReferenceVocabulary = {
   next: compileEnglish('next|upcoming'),
   queryTopics: [
     ['mood', MOOD_PATTERN],
-    ['freeTime', compileEnglish('free|availab(le|ility)|busy|(spare|have) time|gaps?|openings?')],
+    [
+      'freeTime',
+      compileEnglish('free|availab(le|ility)|busy|(spare|have) time|gaps?|openings?|fit|squeeze'),
+    ],
     ['last', compileEnglish('last|most recent(ly)?|^when (did|was|were)|how long (ago|since|has)')],
     ['next', NEXT_PATTERN],
+  ],
+  taskFilters: [
+    ['overdue', compileEnglish('overdue|past due')],
+    ['urgent', compileEnglish('urgent|(high|top)[- ]priority')],
+  ],
+  openRanges: [
+    ['after', compileEnglish('after(?! tomorrow)')],
+    ['before', compileEnglish('before(?! yesterday)')],
   ],
   discussedQuestion: compileEnglish(
     "^(where|when|how long|what day|who)('s| is| was) (it|that)( with| again)?$",

@@ -30,6 +30,7 @@ export const smallTalk: Vocabulary['smallTalk'] = [
   ['name', NAME_PATTERN],
   ['help', HELP_PATTERN],
   ['thanks', THANKS_PATTERN],
+  ['acknowledgement', compileEnglish('^(ok(ay)?|great|perfect|cool|got it|sounds good)$')],
   ['farewell', FAREWELL_PATTERN],
   ['greeting', GREETING_PATTERN],
 ];

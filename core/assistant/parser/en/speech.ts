@@ -1,4 +1,4 @@
-import { compileEnglish, GAP, joinAlternatives, TIME, UNTIMED_GAP } from '../patterns';
+import { compileEnglish, GAP, joinAlternatives, PLACEHOLDER, TIME, UNTIMED_GAP } from '../patterns';
 import type { SpeechVocabulary } from '../vocabulary';
 
 import {
@@ -21,7 +21,7 @@ const EDIT_VERB = `(${DELETE_VERB}|${MOVE_VERB}|add|put|set|create|make|take|mar
 const SUBJECT = "(i|we)('m|'re|'ve got|'ll| am| are| have| will| also| need to)";
 const SUBORDINATOR = '(do|that|me|what|if|when|as|and|but|so|forget|maybe|hope|hopefully|think)';
 const NEW_REQUEST = `(remind me|wake me|don't forget|(set|add) (an?|the|my) ${RECORD})`;
-const RETRACTION = '(no|oh|wait|sorry|actually)';
+const RETRACTION = '(no|oh|wait|sorry|actually|(cancel|scratch) that(?=,? make))';
 const REPLACEMENT = "(i meant?|(let's )?make (it|that)|(or )?rather)";
 
 /** A remark that names the plan which a later "it" refers to: "the vet called, …". */
@@ -37,7 +37,7 @@ const CLAUSE_BOUNDARY = joinAlternatives(
   // After punctuation, but not after "Dr." or an initial
   '(?<=[.!?;,\\n])(?<!\\b(dr|mr|mrs|ms|st|prof|[a-z])\\.) ',
   // Before a conjunction, but not inside "with Tom and Ann"
-  '(?<!\\bwith \\w+) (?=and )',
+  ' (?=and )(?<!\\bwith \\w+ )',
   ` (?=and (${PLAN}|${TIME}|then|also|i|add|set|cancel|move|remind) )`,
   '(?<!\\b(and|but|i|we|oh)) (?=(then|also|but|plus|so|oh and) )',
   // Without punctuation: before a new request, a new subject, or a plan that follows a time
@@ -55,16 +55,16 @@ export const speech: SpeechVocabulary = {
     '^(so|and|also|then|but|plus|now|by the way|btw|one more thing|after that|note that(?= i ))',
     `^(${POLITE_REQUEST}|you can|please|kindly|just|quickly)`,
     // Kept before a time alone, where it marks a follow-up: "actually 4pm"
-    `^(no(?! more| need| reminder)|nope|wait|actually|sorry|oops)(?!,? ${TIME}$)`,
+    `^(no(?! more| need| reminder| ${PLAN})|nope|wait|actually|sorry|oops)(?!,? ${PLACEHOLDER}$)`,
     // "I need to cancel the dentist" is a request, whereas "I need to move house" is a task
     `^${INTENTION}(?= ${EDIT_VERB} ${GAP}\\b(${ITEM}|it|that)\\b)`,
     `^${INTENTION}(?= (schedule|hear|see (my|what|if)|check my|go over)\\b)`,
     `^${INTENTION}(?= do ${TIME} instead| get ${GAP}${CALENDAR})`,
-    '(?<!say )(please|thanks|thank you|for me|if you (can|could)|will you|as well)$',
+    '(?<!say )(please|thanks|thank you|for me|if you (can|could)|will you|as well|actually|oh)$',
     `(?<=, )(ok|okay|${WAKE_WORD})$`,
   ),
   correction: compileEnglish(
-    `(?<!can )(${RETRACTION},? )+(wait|sorry|actually|let's do|${REPLACEMENT}),?`,
+    `(?<!can )(${RETRACTION},? ){1,4}(wait|sorry|actually|let's do|${REPLACEMENT}),?`,
     `(?<=\\S )(${RETRACTION}|${REPLACEMENT}),?(?= ${TIME})`,
     '(?<=, )(no|sorry),|i mean,?|scratch that,|or rather',
   ),
@@ -81,7 +81,9 @@ export const speech: SpeechVocabulary = {
     `${NEW_REQUEST}|(can|could) you|please|my (\\S+ ){0,2}(${COLLECTION}|${RECORD})`,
     `^((oh and|also),? )?(${EDIT_VERB}|schedule|draw)`,
   ),
-  timeList: compileEnglish(`${TIME}(, ${TIME})*,? and( again)? ${TIME}(?=$|,| to | for | about )`),
+  timeList: compileEnglish(
+    `${TIME}(,? ${TIME}){0,6},? and( again)? ${TIME}(?=$|,| to | for | about )`,
+  ),
   isVerbFinal: false,
   backReference: compileEnglish(
     `^(${EDIT_VERB}|name|call|label|title|save|schedule|book|note|block) ${PRONOUN}`,

@@ -22,6 +22,7 @@ const IRREGULAR_PAST = joinAlternatives(
   'been|gotten|gone|seen|eaten',
 );
 const PARTICIPLE_ADJECTIVE = '(hundred|called|named|titled|advanced|guided|united)';
+/** A word in -ed, except an adjective ("a guided tour") or a passive ("is booked"). */
 const REGULAR_PAST = `(?<!\\b(an?|the|be|get|is|are) )(?!${PARTICIPLE_ADJECTIVE})\\w{2,}[^e\\W]ed`;
 const PAST_VERB = joinAlternatives(IRREGULAR_PAST, REGULAR_PAST);
 
@@ -44,16 +45,19 @@ export const statementSignals: StatementSignals = {
   ),
   planNoun: compileEnglish(PLAN),
   planStatement: compileEnglish(
+    // "I've got a class", "we're having dinner", "I'm off", "I booked a massage for Friday"
     `${SPEAKER}( also)?( have| have got|'ve got| got) (an?|my|our|the|${PLAN})`,
     `${SPEAKER}('m|'re| am| are)( also)? (?!feeling|being|getting)\\w+ing|${SPEAKER}('ll| will)`,
+    `${SPEAKER}('m|'re| am| are) (off|away|on (vacation|holiday|leave))`,
     `${SPEAKER}('ve| have)? (just )?(booked|scheduled) ${GAP}${PLAN}${GAP}${TIME}$`,
+    // "There's a party", "the exam starts at 9", "Mom is coming"
     `${START}((there|it)('s| is)(?= an?| \\w+'s)|(meet|visit|see)(ing)?)`,
     `${PLAN}\\b${GAP} (is|starts|begins|will be|is scheduled for) ${TIME}`,
     `(is|are) (coming|visiting|arriving|landing)|(arrives|lands|leaves|comes|starts) ${TIME}`,
   ),
   tentative: compileEnglish(
     'maybe|might|perhaps|probably|hope|hoping|hopefully|wish|thinking (of|about)|someday|if',
-    `(${DO_NOT}|won't|no longer) (have|be)|(not|no) (going|meeting)`,
+    `(${DO_NOT}|won't|no longer) (have|be)|not (going|meeting)|${START}(${DO_NOT}|never|no)`,
   ),
   obligation: compileEnglish(
     `${START}${MUST}`,
@@ -62,6 +66,7 @@ export const statementSignals: StatementSignals = {
   ),
   chore: compileEnglish(`${START}(add |urgent:? )?${CHORE_VERB} (?!with |club )\\S+`),
   choreReport: compileEnglish(
+    // "I just paid the rent", "the report is done", "I've mended the fence"
     `^(i('ve|'m| have| am)? )?((just|already) )?${PAST_CHORE_VERB}( (?!and |but )${WORD}){1,5}$`,
     `^(${WORD} ){1,4}(is|are) (all )?${CHORE_STATE}( now)?$|^(${WORD} ){1,3}done$`,
     `^i've (just )?(?!cancel|mov|delet|remov)\\w+ed (the|my)( ${WORD}){1,3}$`,
@@ -69,20 +74,26 @@ export const statementSignals: StatementSignals = {
   pastTense: compileEnglish(
     PAST_VERB,
     '(?<=\\b(i|we|he|she|mom|dad) )(called|put|set|read|hit|cut|hurt)',
+    // "It was a" is implied: "long day, mostly errands"
+    `^${DAY_ADJECTIVE} day(?=[,.])`,
   ),
   personalStory: compileEnglish(
     "i|i'(m|ve|d|ll)|im|we|we'(re|ve)|my|our|me|myself|family|friends?|kids|wife|husband",
     // The speaker is implied: "went to church", "work was busy", "feeling low"
     `^(${TIME} |\\w+ly |just |nothing \\w+ )?${PAST_VERB}`,
     `^(${TIME}|it|work|school|sleep|the \\w+|${PLAN})( ${TIME})? (was|went|has been)`,
-    '^(feeling|good|great|bad|nice|lovely|what a)|^\\w+ing (time|with|to)',
+    '^(feeling|good|great|bad|nice|lovely|terrible|awful|rough|what a)|^\\w+ing (time|with|to)',
     `${DAY_ADJECTIVE} (day|night|morning|evening|week)`,
   ),
   narration: compileEnglish(`(^|(i|we) (\\w+ly |just )?)${PAST_VERB}|^(the )?weather was`),
   addressee: compileEnglish(
-    `you|your|^\\w+ me|can i|^${I_WANT}(?!${GAP}\\. )|^i (was wondering|wanna)|would love`,
+    // "Could you…", "I want to know…", "text Sam that…"
+    `you|yours?|^\\w+ me|can i|^${I_WANT}(?!${GAP}\\. )|^i (was wondering|wanna)|would love`,
     '(want|need) to (find|know|learn|hear)|(that|this) one$|hear that|put on|tweet',
+    "^i (didn't|did not) (say|mean|ask for|catch|understand) (that|it)",
     '^(post|email|text|send|reply|complain|tell|play)',
+    // A problem for another service: "I forgot my password"
+    '^(\\S+ ){0,5}my (password|pin|account|order|(credit |debit |bank )?card)',
   ),
   fullSentence: compileEnglish("i|i'm|you|it|it's|that's|is|are|am|will|was|were|not|don't"),
 };

@@ -36,7 +36,7 @@ export const COLLECTION = joinAlternatives(CALENDAR, LIST);
 /** A whole noun phrase for a collection: "my calendar", "the grocery list", "my list of chores". */
 export const CONTAINER = joinAlternatives(
   `((my|the|our|a) )?([\\w'-]+ ){0,2}?${LIST}( of (things to do|\\w+)( to do)?| to do)?`,
-  `((my|the|our) )?([\\w'-]+ )??(${CALENDAR}|tasks|reminders|${TO_DO})( app)?`,
+  `((my|the|our) )?([\\w'-]+ )??(${CALENDAR}|tasks|chores|reminders|${TO_DO})( app)?`,
 );
 
 export const PLAN = joinWords(
@@ -67,7 +67,9 @@ const NOUN_OR_VERB = '(phone|ring|iron|water|pack|sign|file|mail|ship|review|reg
 
 /** Verbs that open a chore, but as often a search or a request for another service. */
 export const AMBIGUOUS_CHORE_VERB = joinAlternatives(
-  'book|order|email|text|send|clean|write|organi[sz]e|prepare|draft|print|charge|fix|study',
+  // "Book a meeting on Friday" is a plan
+  `book(?! (me|us) | ${GAP}${PLAN}${GAP}${TIME})`,
+  'order|email|text|send|clean|write|organi[sz]e|prepare|draft|print|charge|fix|study',
   `go to|get|take(?! out)|bring|reply to|cancel(?=${GAP}${CONTRACT})`,
   `${NOUN_OR_VERB}(?! (the|my) )`,
 );
@@ -84,7 +86,7 @@ export const DELETE_VERB = joinWords(
 );
 
 export const MOVE_VERB = joinAlternatives(
-  'move|reschedule|postpone|push|delay|shift|bump|change|switch|update|edit|extend|shorten',
+  'move|reschedule|postpone|push|delay|shift|bump|change|switch|swap|update|edit|extend|shorten',
 );
 
 /** "Remind me" that asks for a fact, and not for a reminder. */

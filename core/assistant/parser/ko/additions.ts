@@ -42,14 +42,14 @@ export const additionSignals: AdditionSignals = {
     // "약 먹으라고 알려줘", "월세 내는 거 알려줘", "회의 전에 알려줘"
     `${QUOTATION} ${ADVERBS}(${TELL_VERB}${REQUEST}|알[림람](?!${GAP}${PAST}))|라고 해${REQUEST}`,
     `(는 (거|것|걸)[을를]?|[일날] 에) ${ADVERBS}알려${REQUEST}`,
-    `(전에|${LEAD})${GAP}${TELL_VERB}${REQUEST}`,
+    `(전에|이따|나중에|${LEAD})${GAP}${TELL_VERB}${REQUEST}`,
     `(리마인드|상기)${DO_REQUEST}|기억(하게 해|나게 해|시켜)${REQUEST}`,
     `(잊지|까먹지|잊어버리지) 않(게|도록)(?!${GAP}${PAST})`,
     // "알람 맞춰줘", "10분 타이머"
     `${TIMED_ALERT}${GAP}(${ADD_VERB}|${MAKE_VERB}|(울려|켜|울리게 해)${REQUEST}|필요해요?$)`,
     `${TIMED_ALERT}( 좀| 하나)? (해${REQUEST}|부탁)|${PLAN} 리마인더$|^${AMOUNT} 타이머$`,
     // Waking up
-    `깨워${REQUEST}|^${TIME} (기상|일어나야 ${MUST})$`,
+    `(깨워|일어나게 해)${REQUEST}|^${TIME} (기상|일어나야 ${MUST})$`,
   ),
   notifyCommand: compileKorean(
     `알림${GAP}(${ADD_VERB}|${MAKE_VERB}|(보내|울려|띄워|켜)${REQUEST})`,

@@ -26,12 +26,12 @@ export const editSignals: EditSignals = {
     `(삭제|취소|제거|캔슬)( 처리)?${DO_REQUEST}|(지워|없애|빼)${REQUEST}`,
     `(지우|없애)(고|자|기|세요|고 싶어요?)$|지울래$|없던 [걸일]로 (해${REQUEST}|하자$)`,
     // "달력 비워줘", "알람 꺼줘", "깨우지 마"
-    `(${CALENDAR}|${EVENT}|${LIST})${GAP}${EMPTY_VERB}`,
+    `(${CALENDAR}|${EVENT}|${LIST})${GAP}${EMPTY_VERB}|^${TIME} (다 )?비워 줘$`,
     `(${ALARM}|${REMINDER})${GAP}${TURN_OFF_VERB}|${ALARM} 그만`,
     `(깨우|알려 주|울리)지 (마|말아 줘|않게 해${REQUEST})$`,
     // "그거 필요 없어", "회의 취소됐어"
     `(${RECORD}${GAP}|^${PRONOUN} )필요 없[가-힣]{1,3}$`,
-    `^(${TIME} )?(\\S+\\s)?${PLAN}[이가은는]? 취소(됐어요?|됐대|야)$`,
+    `^(${TIME} )?(\\S+\\s)?${PLAN}[이가은는]? (취소(됐어요?|됐대|야)|안 [하가]기로 했어요?)$`,
   ),
   deleteWord: compileKorean(`(삭제|취소|제거|지[워우울]|없애)(?!${GAP}(지 [마말]|됐|된))`),
   completeCommand: compileKorean(
@@ -49,7 +49,8 @@ export const editSignals: EditSignals = {
     `(급한|중요한|긴급) (걸|거|일|것으|으)로 (해${REQUEST}|표시${DO_REQUEST}|${CHANGE_VERB})`,
     `^(안 )?((급해|중요해)요?|(급한|중요한) (거|일이)야) ${PRONOUN}$`,
     // Follow-ups with no verb of change: "아니 4시", "4시로 하자", "장소는 홍대야"
-    `^(미안|아니)\\S?,? ${TIME}( (으?로|이?야))?$|^${PRONOUN} ${TIME} (일이야|일이었어|였어|이?야)$`,
+    `^(미안|아니)\\S?,? ${PLACEHOLDER}( (으?로|이?야))?$`,
+    `^${PRONOUN} ${TIME} (일이야|일이었어|였어|이?야)$`,
     `(^|^${PRONOUN} |${FIELD}[은을]? )${PLACEHOLDER}( 으?로)? (해${REQUEST}|하자$|할게$)`,
     `^장소[는를]? ${GAP}(으?로( 해${REQUEST})?|이?야)$`,
     `^(${PRONOUN} |알림[은을]? )?${LEAD} (미리 )?(알려|알림|해)`,
@@ -60,3 +61,11 @@ export const editSignals: EditSignals = {
     `${TIME}( (해${REQUEST}|하자|할게|할 수 있\\S+|가능\\S+))?$(?<!${ALARM}${GAP})`,
   ),
 };
+
+const LAST_ACTION = '방금( 한| 말한)? [거걸건]?';
+const RESTORE_VERB = `((되돌려|살려|원래대로 (돌려|해|바꿔))${REQUEST}|(복구|실행 취소)${DO_REQUEST})`;
+
+export const undoCommand = compileKorean(
+  `^((${PRONOUN}|${LAST_ACTION}) )?(다시 )?(${RESTORE_VERB}|되돌리기$)`,
+  `^${LAST_ACTION} 취소${DO_REQUEST}`,
+);

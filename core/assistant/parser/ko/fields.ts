@@ -10,27 +10,29 @@ import {
   PLAN,
   REMINDER,
   TASK,
+  VERY,
   WORD_END,
   WORD_START,
 } from './words';
 
 const PRIORITY = '(우선 순위|중요도)[는를가]?';
 /** What may follow an adjective of urgency: "급한 일로". */
-const AS_ITEM = `( [일거걸것건](이?야|이?니까|으?로)?${WORD_END})?`;
+const AS_ITEM = `( [일거걸것건](이?야|이?니까|인?데|으?로)?${WORD_END})?`;
 /** A word that can be part of a place's name, unlike a companion, a plan or a time. */
 const PLACE_WORD = `(?!\\S{0,20}(랑|하고|[와과]|${PLAN}|${TIME}|,)\\s)\\S{1,20}\\s`;
 
 const LOW_PRIORITY_PATTERN = compileKorean(
   `${PRIORITY} (낮[음게은춰]|내려|하${WORD_END})(으로)?|낮은 ${PRIORITY}로?`,
   `(안 (급한|중요한)|(급하|중요하)지 않은)${AS_ITEM}|천천히 해도 (돼|되는)|안 급해`,
+  '(급한|중요한) [건거게] 아니[야고]|급하지[는도]? 않아',
 );
 const MEDIUM_PRIORITY_PATTERN = compileKorean(
   `${PRIORITY} (보통|중간)(으로)?|(보통|중간) ${PRIORITY}로?`,
 );
 const HIGH_PRIORITY_PATTERN = compileKorean(
   `${PRIORITY} (높[음게은여]|올려|최상|상${WORD_END})(으로)?|높은 ${PRIORITY}로?`,
-  '급한데|급하게|급히|(급해|중요해)요?',
-  `((아주|제일|매우) )?(급한|중요한|긴급한)${AS_ITEM}|(긴급|최우선)(으로)?`,
+  `(${VERY} )?(급한데|급하게|급히|(급해|중요해)요?)`,
+  `(${VERY} )?(급한|중요한|긴급한)${AS_ITEM}|(긴급|최우선)(으로)?`,
 );
 const TASK_PATTERN = compileKorean(
   `${TASK}|(?<!${EVENT} )${LIST}|해야 [할하되돼해]|할 [거게]\\s`,
@@ -52,6 +54,8 @@ export const fields: FieldVocabulary = {
   // 까지 also ends a range, and gives the time to arrive somewhere.
   deadline: compileKorean('까지(?<!(부터|에서).{0,20})(?!.{0,20}(가야|도착))|마감(?!일)|기한'),
   distancePhrase: compileKorean('[전뒤후](에|으?로)?$'),
+  // It has no particle: "토요일 식당 예약".
+  topicTime: compileKorean('(?<![에엔은는로쯤]|까지|부터|마다)$'),
   discussedDate: compileKorean(`${WORD_START}(그|같은) 날에?${WORD_END}`),
   alarm: compileKorean(ALARM, '기상'),
   wakeUp: { pattern: compileKorean('깨워|일어나야'), title: '기상' },

@@ -1,7 +1,7 @@
 import { compileKorean, GAP, joinAlternatives, TIME } from '../patterns';
 import type { ForeignSignals } from '../vocabulary';
 
-import { ADD_VERB, MUST, PLAN, UNTIMED, WORD_END, WORD_START } from './words';
+import { ADD_VERB, MUST, PLAN, UNTIMED, VERY, WORD_END, WORD_START } from './words';
 
 const CITY = '(서울|부산|인천|대구|대전|광주|울산|제주)';
 
@@ -9,13 +9,13 @@ const TOPIC = joinAlternatives(
   // Weather, news and facts
   '날씨|예보|기온|온도|습도|미세 먼지|황사|자외선|태풍|장마|강수|(코트|외투|[재자][킷켓])[을를]? 입어야',
   `${WORD_START}[비눈][가이]? ([와오온올왔]|소식)|^${TIME} (날짜|요일|바람|비|눈)$`,
-  '뉴스|속보|기사(?!님)|주식|주가|코스피|환율|달러|레시피|요리법|조리법|농담|시간대|시차',
+  '뉴스|속보|기사(?!님)|주식|주가|코스피|코인|환율|달러|레시피|요리법|조리법|농담|시간대|시차',
   '더하기|나누기|곱하기',
   // Media
-  '음악|노래(?!방)|재생|플레이 리스트|즐겨 찾기|앨범|가수|트랙|재즈|발라드|클래식|힙합',
+  '음악|노래(?!방)|재생|플레이 리스트|즐겨 찾기|앨범|신곡|가수|트랙|재즈|발라드|클래식|힙합',
   '라디오|팟캐스트|오디오 북|에피소드|채널|방송|티비|^방금 (거|그거) 좋',
   // Devices
-  `볼륨|음량|무음|소리(?!를? [들듣])|안 들[려렸]|${WORD_START}[불곡][을이]?${WORD_END}`,
+  `볼륨|음량|무음|모드|소리(?!를? [들듣])|안 들[려렸]|${WORD_START}[불곡][을이]?${WORD_END}`,
   '조명|전등|밝기|플러그|소켓|청소기|에어컨|보일러|[가제]습기|공기 청정기|블라인드',
   '커피를?( 좀)? (머신|만들|내려|준비|끓|타)',
   // Messages
@@ -29,7 +29,7 @@ const TOPIC = joinAlternatives(
 );
 
 /** Adjectives and plans end in -해 too: "피곤해", "8시에 시작해". */
-const NOT_IMPERATIVE = '(?<![야곤복울상운안답듯사요급작])';
+const NOT_IMPERATIVE = '(?<![야곤복울상운안답듯사요급작전련란망든쾌])';
 
 export const foreignSignals: ForeignSignals = {
   // A topic that only describes a plan does not count: "음악 수업".
@@ -38,7 +38,7 @@ export const foreignSignals: ForeignSignals = {
     // Any request that no command of Doran's matched
     '(줘요?|줄래요?|주라|주겠니|줄 수 있[가-힣]+|[세셔]요|시오|바랍니다|[합읍갑봅십]시다)$',
     '(해라|하렴|[아어해]\\s봐|해봐|조용히)$',
-    `[가-힣]{2}${NOT_IMPERATIVE}해$(?<!(너무|정말|진짜)\\s\\S{1,6})`,
+    `[가-힣]{2}${NOT_IMPERATIVE}해$(?<!${VERY}\\s\\S{1,6})`,
     `${WORD_START}(틀어|켜|꺼|열어|닫아|불러|찾아|보내|멈춰|시켜|바꿔|돌려)[봐라]?$`,
     `${WORD_START}(올려|내려|줄여|높여|낮춰)[봐라]?$|(한테|에게)${GAP}다고 (해|전해)$`,
     '(재생|검색|주문|실행|정지|중지|음소거|추천|설명|계산|번역|작동|전송|설정)해?$',
@@ -53,7 +53,7 @@ export const foreignSignals: ForeignSignals = {
   ),
   generalQuestion: compileKorean(
     '근처|주변|인근|가까운|동네|지역|시내|도시|세상|세계',
-    '맛집|상영|열리는|개최|축제|[갈볼할] 만한|추천',
+    '맛집|상영|열리는|개최|축제|[갈볼할] 만한|추천|메뉴|운세|경기',
     `${CITY}${GAP}(행사|이벤트|공연|콘서트)`,
     '크리스마스|추석|설날|공휴일|선거|일[출몰]|(다음|첫|마지막) (기차|열차|버스)',
   ),

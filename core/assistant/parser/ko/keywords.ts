@@ -26,13 +26,15 @@ const STOP_STEM = joinAlternatives(
   '줘|주세|주겠|줄래|해[줘야주놓]|부탁|아니|미안',
   // State, and verbs too general to find a record
   '설정|등록|예정|잡[혀힌혔아은]|다가오|대기|급한|중요한|밀린|한가|바[빠쁘쁜]|괜찮|일이',
-  '[되돼됐했갔봤썼샀냈]|먹었|만[났난나]|다녀|보냈|찾았|버렸|돌렸|맡겼|[가하]기로',
+  '[되돼됐했갔봤썼샀냈]|먹[었어]|만[났난나]|다녀|보냈|찾았|버렸|돌렸|맡겼|[가하]기로',
 );
 
 export const keywords: KeywordVocabulary = {
   stopWord: compileKorean(
     // A reason before the request: "준호가 못 온대 약속 취소해줘"
     `^${GAP}([온간한된]대|니까|[아어해파]서|는데),?\\s(?=${GAP}${PLAN})`,
+    // A new time too vague to use: "점심 뒤로 옮겨줘"
+    '(점심|저녁|퇴근) (뒤|이?후|이?전)으?로',
     `${WORD_START}${STOP_NOUN}들?${PARTICLE}{0,2}${COPULA}?${WORD_END}`,
     `${WORD_START}(${STOP_STEM}[가-힣]*|${PARTICLE})${WORD_END}`,
     `${WORD_START}([들인야해한할간갈본쓴온]|같[아다]|하[는지니나]|가[는지니야]|먹은)${WORD_END}`,

@@ -9,7 +9,7 @@ const CHANGE_VERB = '(바[꿔꾸]|변경|수정|고쳐|옮겨|해|$)';
 const NAMES_NO_FIELD = `(?!${GAP}(${PLACEHOLDER}|장소|위치|순위|급한|중요))`;
 
 const FREE_TIME_PATTERN = compileKorean(
-  '(빈|비는|남는|자유|여유|가능한|없는) (시간|날|요일)',
+  '(빈|비는|남는|자유|여유|가능한|없는) (시간|날|요일|때)',
   '시간[이은]? (있|돼|되|비|괜찮|나)|한가|바[빠쁘쁜]|비[어었]',
 );
 
@@ -45,12 +45,20 @@ export const references: ReferenceVocabulary = {
     ['mood', compileKorean('기분|감정|컨디션')],
     ['freeTime', FREE_TIME_PATTERN],
     ['last', compileKorean(`마지막|언제(?!였)${GAP}${PAST}|얼마나 됐|최근에`)],
-    ['next', compileKorean(`${WORD_START}다음|언제|며칠`)],
+    ['next', compileKorean(`${WORD_START}(다음|첫)|언제|며칠`)],
+  ],
+  taskFilters: [
+    ['overdue', compileKorean('(기한|마감)이? 지난')],
+    ['urgent', compileKorean('(?<!안 )급한|순위 높은')],
+  ],
+  openRanges: [
+    ['after', compileKorean('[시분반] (이후|넘어)')],
+    ['before', compileKorean('[시반] 이?전')],
   ],
   discussedQuestion: compileKorean(`^(${PRONOUN}|그게|거기|장소)[가는]? (어디|언제|몇 시)`),
   pastQuestion: compileKorean(
     // "언제였지" and "뭐 남았어" are about what lies ahead
     `(?<!언제|시|남|기로 |설정|등록|맞|잡|비)${PAST}`,
-    '마지막|지난|완료한|(?<!안 )끝낸',
+    '마지막|(?<!(기한|마감)이? )지난|완료한|(?<!안 )끝낸',
   ),
 };

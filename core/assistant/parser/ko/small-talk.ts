@@ -27,6 +27,7 @@ export const smallTalk: Vocabulary['smallTalk'] = [
   ['name', NAME_PATTERN],
   ['help', HELP_PATTERN],
   ['thanks', THANKS_PATTERN],
+  ['acknowledgement', compileKorean('^(응|그래|오케이|좋아|알[겠았]어요?)$')],
   ['farewell', FAREWELL_PATTERN],
   ['greeting', GREETING_PATTERN],
 ];

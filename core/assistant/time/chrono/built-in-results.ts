@@ -8,6 +8,7 @@ import { daysInWeek, minutesInDay, secondsInMinute } from 'date-fns/constants';
 
 import { buildDayOffset } from '../date-expressions';
 import type { DateExpression, TimeExpression } from '../time-expression';
+
 import { isTimePart, isValidExpression, type ParsingContext, TimePart } from './time-part';
 
 /** chrono-node resolves offsets against a date. Subtracting this one recovers the offset. */

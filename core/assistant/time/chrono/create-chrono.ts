@@ -1,6 +1,7 @@
 import { Chrono } from 'chrono-node/en';
 
 import type { TimeGrammar } from '../time-grammar';
+
 import { builtInResultRefiner } from './built-in-results';
 import { createRuleParser } from './create-rule-parser';
 import {

@@ -1,6 +1,7 @@
 import type { Parser } from 'chrono-node/en';
 
 import type { TimeGrammar, TimeRule } from '../time-grammar';
+
 import { getSurroundings, isValidExpression, TimePart } from './time-part';
 
 const ENDS_IN_NUMBER = /(?:[\d$#]|\d[.:/])$/;

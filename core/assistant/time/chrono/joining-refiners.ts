@@ -4,6 +4,7 @@ import { joinParts, joinRange } from '../join-time-expressions';
 import { mergeTimeExpressions } from '../merge-time-expressions';
 import type { TimeExpression } from '../time-expression';
 import type { Surroundings, TimeGrammar } from '../time-grammar';
+
 import { getSurroundings, isTimePart, type ParsingContext, TimePart } from './time-part';
 
 const MAX_GAP_LENGTH = 40;

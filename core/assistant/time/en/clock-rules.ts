@@ -1,8 +1,10 @@
 import { buildPattern } from '../build-pattern';
 import { addClockMinutes, buildClock } from '../clock-time';
 import { buildDayOffset } from '../date-expressions';
+import { TIME_ZONES_BY_ABBREVIATION, TIME_ZONES_BY_NAME } from '../named-time-zones';
 import type { ClockTime, TimeExpression } from '../time-expression';
 import type { Captures, Surroundings, TimeRule } from '../time-grammar';
+
 import { DAY_NAME, MONTH_AND_DAY, DAY_AND_MONTH, ORDINAL_SUFFIX, STANDS_ALONE } from './patterns';
 import {
   AMOUNT_UNITS,
@@ -24,7 +26,7 @@ const MINUTE_AMOUNT = /(?:a )?(quarter|half|\d{1,2})( minutes?)?/;
 const COUNTED_NOUN = buildPattern`^ (?:${AMOUNT_UNITS}s?|of|(?:\w+ )?${STREET_TYPES})\b`;
 const AFTER_AT =
   /(?:(?<!\b(?:look|looked|looking|aim|priced) )\bat |@ ?)(?:about |around |exactly |like )?$/;
-const AFTER_DEADLINE_WORD = /\b(?:by|around|before|after|until|till|make (?:it|that)) $/;
+const AFTER_DEADLINE_WORD = /\b(?:by|around|before|after|until|till|make (?:the |my )?\w+) $/;
 const AFTER_SET_FOR = /\b(?:alarm|reminder|appointment|meeting|set|it|scheduled) for $/;
 const AFTER_MOVE_TO = buildPattern`\b${MOVE_VERBS}\b[^.]* to $`;
 const AFTER_OPENING_CORRECTION = buildPattern`^(?:${CORRECTION_WORDS}[ ,.]+){1,4}$`;
@@ -114,6 +116,20 @@ const halfHourRule: TimeRule = {
   read: (clock, { after }) => (STANDS_ALONE.test(after) ? shiftClock(readClock(clock), 30) : null),
 };
 
+const AFTER_CLOCK = buildPattern`(?:\d|[ap]m|oclock|${DAY_NAME}|${DAY_PARTS}),? $`;
+// Looking for "time" before trying every name keeps long texts fast.
+const NAME_START = /\b(?=.{2,30} time)/;
+const ZONE_NAME = buildPattern`${NAME_START}(${TIME_ZONES_BY_NAME})(?: standard| daylight)? time`;
+
+/** "4pm EST", "9am London time". */
+const timeZoneRule: TimeRule = {
+  pattern: buildPattern`(?:${ZONE_NAME}|(${TIME_ZONES_BY_ABBREVIATION}))\b`,
+  read: ([name = '', abbreviation = ''], { before }) =>
+    AFTER_CLOCK.test(before)
+      ? { timeZone: TIME_ZONES_BY_NAME[name] ?? TIME_ZONES_BY_ABBREVIATION[abbreviation] }
+      : null,
+};
+
 const DAY_PART = buildPattern`(?:early |late )?(${DAY_PARTS})`;
 const DATE_END = buildPattern`${DAY_NAME}|${MONTH_AND_DAY}|${DAY_AND_MONTH}|\d${ORDINAL_SUFFIX}`;
 const AFTER_DATE = buildPattern`(?:${DATE_END}|weekday|weekend) $`;
@@ -150,5 +166,6 @@ export const EN_CLOCK_RULES = [
   minutesPastRule,
   minutesToRule,
   halfHourRule,
+  timeZoneRule,
   ...DAY_PART_RULES,
 ];

@@ -23,7 +23,7 @@ export const EN_CUE_WORDS: CueWords = {
   daytime: matchWords(`meeting, standup, stand-up, sync, interview, presentation, workshop, seminar,
     conference, appointment, clinic, dentist, dental, doctor, dr, hospital, checkup, check-up, vet,
     physio, physical, dermatologist, pediatrician, optometrist, bank, exam, test, inspection,
-    planning, retro`),
+    planning, retro, demo, kickoff, 1:1, \\w+ review, therapy, consultation`),
   anyHour: matchWords('flight, fly, flying, plane, train, ktx, ferry, airport, alarm'),
   allDay: matchWords(`birthday, bday, anniversary, anniversaries, day off, payday, christmas,
     thanksgiving, easter, chuseok`),

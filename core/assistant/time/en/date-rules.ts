@@ -10,6 +10,7 @@ import {
   LAST_ORDINAL,
 } from '../date-expressions';
 import type { TimeRule } from '../time-grammar';
+
 import { DAY_NAME, MONTH_AND_DAY, ORDINAL_SUFFIX, STANDS_ALONE } from './patterns';
 import {
   CALENDAR_UNITS,
@@ -17,7 +18,6 @@ import {
   DAY_PARTS,
   HOLIDAYS,
   MONTHS,
-  NAMED_WEEKDAYS,
   PERIOD_OFFSETS,
   PERIOD_UNITS,
   WEEKDAY_HOMONYMS,
@@ -36,8 +36,8 @@ const namedDayRule: TimeRule = {
   read: ([name = '']) => ({ date: buildDayOffset(Number(DAY_OFFSETS[name])) }),
 };
 
-const NAMED_WEEKDAY = buildPattern`(?<!\ba )\b${NAMED_WEEKDAYS}$`;
-const AFTER_SUBJECT = /\b(?:i|we|he|she|they|and|the) $/;
+const AFTER_HONORIFIC = /\b(?:mrs?|ms|dr|prof|professor)\.? $/;
+const AFTER_SUBJECT = /\b(?:i|we|he|she|they|and|the|with) $/;
 
 const weekdayRule: TimeRule = {
   pattern: buildPattern`(this )?(?:(${WEEKDAY_MODIFIERS}) )?(${WEEKDAY_NAMES})\b`,
@@ -45,7 +45,7 @@ const weekdayRule: TimeRule = {
     date: buildWeekday(Number(WEEKDAY_NAMES[name]), WEEKDAY_MODIFIERS[word]),
   }),
   isTentative: ([determiner, modifier, name = ''], { before, after }) => {
-    if (NAMED_WEEKDAY.test(before + name)) return true;
+    if (AFTER_HONORIFIC.test(before)) return true;
     if (determiner || modifier || !WEEKDAY_HOMONYMS.includes(name)) return false;
     if (AFTER_SUBJECT.test(before)) return true;
     return !AFTER_DATE_PREPOSITION.test(before) && !BEFORE_TIME_OF_DAY.test(after);

@@ -3,6 +3,7 @@ import { strict } from 'chrono-node/en';
 import { buildPattern } from '../build-pattern';
 import type { TimeGrammar } from '../time-grammar';
 import { splitWords } from '../word-lists';
+
 import { EN_CLOCK_RULES } from './clock-rules';
 import { EN_DATE_RULES } from './date-rules';
 import { EN_LENGTH_RULES } from './length-rules';
@@ -20,7 +21,7 @@ const LINK = buildPattern`(?!about |until |till )(?:${LINKING_WORDS} ){0,3}`;
 const ADJACENT_GAP = buildPattern`^${PART_TAIL}? ${LINK}(?:@ ?)?$`;
 const CORRECTION_GAP = buildPattern`^${CORRECTION}(?:${LINKING_WORDS} ){0,2}$`;
 const RANGE_GAP =
-  /^(?: ?- ?| (?:to|until|till|til|through|thru) (?:the )?|,? (?:and )?end(?:s|ing) at )$/;
+  /^(?: ?- ?| (?:to|until|till|til|through|thru) (?:the )?|,? (?:and )?(?:it )?end(?:s|ing) at )$/;
 const AFTER_BETWEEN = /\bbetween\b[^.]*$/;
 
 const LEAD_IN = /(?:(?:starting|beginning|sometime) )?/;

@@ -2,6 +2,7 @@ import { buildPattern } from '../build-pattern';
 import { WEEKEND_WEEKDAYS, WORKING_WEEKDAYS } from '../date-expressions';
 import type { TimeExpression } from '../time-expression';
 import type { Captures, TimeRule } from '../time-grammar';
+
 import { STANDS_ALONE } from './patterns';
 import { DAY_PARTS, MOVE_VERBS, UNIT_MINUTES, WEEKDAY_NAMES, WEEKDAYS } from './vocabulary';
 

@@ -1,4 +1,5 @@
 import { buildPattern } from '../build-pattern';
+
 import {
   CORRECTION_WORDS,
   DAY_OFFSETS,

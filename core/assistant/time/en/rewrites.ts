@@ -1,5 +1,6 @@
 import { buildPattern } from '../build-pattern';
 import type { TextRewrite } from '../time-grammar';
+
 import {
   CORRECTION,
   DAY_AND_MONTH,
@@ -15,8 +16,10 @@ import {
   DIGIT_WORDS,
   FUNCTION_WORDS,
   MONTH_NAMES,
+  MOVE_VERBS,
   NUMBER_LABELS,
   ORDINAL_WORDS,
+  PROPER_NAMES,
   TENS_WORDS,
   TOMORROW_SPELLINGS,
 } from './vocabulary';
@@ -50,9 +53,11 @@ const NUMBER_REWRITES: TextRewrite[] = [
 
 const TIME_UNIT = /(?:second|minute|hour|day|week|month|quarter|year)s?/;
 const HALF = /(?:a |1 )?(?:half|1\/2|½)/;
+// "In 1h30".
 const HOURS_AND_MINUTES = /h(?<=\b(?:in|for) \dh)([0-5]\d)m?\b/;
 const SHORT_HOURS = /(?<=\d|\ban)(?:[ -]?hrs?|h|-hours?)\b/;
 const SHORT_MINUTES = /(?<=\d)(?:[ -]?mins?|-minutes?)\b|m\b(?<=(?:\bin|hours) ?\d{1,3}m)/;
+// "2 and a half hours", then "an hour and a half".
 const HALF_BEFORE_UNIT = buildPattern`(?<=\d)(?: and ${HALF}| 1/2| ?½)(?= (?:minute|hour|day))`;
 const HALF_AFTER_UNIT = buildPattern`\b(an?|\d{1,2}) (minute|hour)s? and ${HALF}`;
 const THREE_QUARTERS_OF_HOUR = /\b(?:3[ -]quarters?|3\/4) (?:of )?(?:an )?hours?/;
@@ -61,9 +66,14 @@ const HALF_OF_HOUR = buildPattern`(?<!\w)${HALF}[ -](?:of )?(?:an? )?hours?`;
 const COUPLE = /\b(?:a )?couple(?: of)?(?= (?:minute|hour|day|week|month)s)/;
 const ONE_UNIT = /\b(?:an?|another)(?= (?:minute|hour)\b)/;
 const AFTER_AMOUNT = /\bafter(?= (?:a|[\d.]{1,4}) (?:second|minute|hour|day|week)s?\b)/;
-const BARE_NUMBER_END = /(?<=\d)(?=[,.]|$| to )/;
-const IMPLIED_MINUTES = buildPattern`${BARE_NUMBER_END}(?<=\b(?:me|up|alarm|again) in \d{1,2})`;
+const BARE_NUMBER_END = /(?<=\d)(?=[,.](?!\d)|$| to )/;
+// "Remind me in 10", "push it back by 15".
+const ALERT_LEAD = /\b(?:me|up|alarm|again|remind me [^.]{1,60}) in/;
+const MINUTES_LEAD = buildPattern`${ALERT_LEAD}|\b${MOVE_VERBS} [^.]{1,40} (?:by|back)`;
+const IMPLIED_MINUTES = buildPattern`${BARE_NUMBER_END}(?<=${MINUTES_LEAD} \d{1,2})`;
+// The unit that one side of a correction omits: "10 minutes, no, 15", "10, no, 15 minutes".
 const CORRECTED_AMOUNT = buildPattern`${BARE_NUMBER_END}(?<=(minutes|hours?)${CORRECTION}\d{1,3})`;
+const RETRACTED_AMOUNT = buildPattern`(?<=\b(?:in|for) \d{1,3})(?=${CORRECTION}\d{1,3} (minutes|hours))`;
 
 const AMOUNT_END = buildPattern`(?:\d|an?) ?${TIME_UNIT}`;
 // chrono-node backtracks exponentially over a run of amounts, so a long run is cut.
@@ -83,6 +93,7 @@ const DURATION_REWRITES: TextRewrite[] = [
   { pattern: /\b(?:a|1) fortnight\b/, replace: () => '2 weeks' },
   { pattern: AFTER_AMOUNT, replace: () => 'in' },
   { pattern: AMOUNT_RUN, replace: () => ';' },
+  { pattern: RETRACTED_AMOUNT, replace: ([unit]) => ` ${unit}` },
   { pattern: IMPLIED_MINUTES, replace: () => ' minutes' },
   { pattern: CORRECTED_AMOUNT, replace: ([unit]) => ` ${unit}` },
 ];
@@ -90,11 +101,13 @@ const DURATION_REWRITES: TextRewrite[] = [
 const OCLOCK = /(?<=\d) ?o ?'? ?clock\b/;
 const MERIDIEM = /(?<=\d|oclock) ?([ap])(?: ?\. ?m\b(?: ?\.)?| ?m\b)/;
 const LONE_MERIDIEM = /\b([ap])\. ?m\b\.?/;
+// "At 3p", "oh 8 hundred hours", "15h30".
 const MERIDIEM_LETTER = /([ap])\b(?<=(?:\d:\d\d|\b(?:at|from|to) \d{1,2})[ap])/;
 const HUNDRED_HOURS = /\b(?:oh? |0 )?(\d{1,2}) hundred hours/;
 const HOUR_LETTER = /(?<=\d)h(?=[0-5]\d\b)/;
 const NOON = /\b(?:12(?: oclock)? ?|high )?(?:noon(?:time)?|mid-?day)(?=ish\b|\b)/;
 const HOUR = /\b(?:[01]?\d|2[0-3])/;
+// "7 45" is one clock time after a lead ("at") or before a tail ("pm"), but not in "room 7 45".
 const CLOCK_LEAD = buildPattern`(?:\b(?:at|for|from|to|until|till|by|around|it)|${DAY_NAME}) `;
 const CLOCK_TAIL = buildPattern`[ap]m\b| (?:in the |this |at )${DAY_PARTS}| ${DAY_NAME}| oclock`;
 const SPOKEN_MINUTES = buildPattern`(?:oh?|0)[ -](\d)|([0-5]\d)(?![\d:]| ${AMOUNT_UNITS})`;
@@ -130,6 +143,7 @@ const CLOCK_REWRITES: TextRewrite[] = [
   { pattern: COMPACT_AFTER_AT, replace: ([hour, minutes]) => `${hour}:${minutes}` },
 ];
 
+// Words to drop: "March the 5th", "March. 5", "the 5th day of March", "March 5 of 2028".
 const ARTICLE_AFTER_MONTH = buildPattern` the(?= ${DAY_NUMBER}\b)(?<=\b${MONTH_NAMES},? the)`;
 const PAUSE_AFTER_MONTH = buildPattern`\.(?<=\b${MONTH_NAMES}\.)(?= ${DAY_NUMBER}(?:${CLOCK_END}))`;
 const DAY_OF = buildPattern` day(?= of )(?<=\d${ORDINAL_SUFFIX} day)`;
@@ -143,6 +157,9 @@ const FRACTION =
 const OWN_PERIOD = buildPattern`(?:${DAY_PARTS}|week|weekend|month)(?:$|[,.!?]| like| look)`;
 const MY_BEFORE_PERIOD = buildPattern`\bmy(?= ${OWN_PERIOD})(?<!(?:made|ruined|of) my)`;
 const MODAL_MAY = /\bmay(?= (?:be|have|not|need|want|i|we|you)\b)(?<!(?:of|in|\dth) may)/;
+// The second half of "Saturday, not Sunday" or "at 3, not 4".
+const DAY_OR_CLOCK = buildPattern`${DAY_NAME}|\b\d{1,2}(?::\d\d)?(?:[ap]m)?\b`;
+const REJECTED_TIME = buildPattern`(?=,? not )(?<=${DAY_OR_CLOCK}),? not (?:on |at )?${DAY_OR_CLOCK}`;
 
 const DATE_REWRITES: TextRewrite[] = [
   { pattern: ARTICLE_AFTER_MONTH, replace: () => '' },
@@ -154,11 +171,13 @@ const DATE_REWRITES: TextRewrite[] = [
   { pattern: FRACTION, replace: () => 'fraction' },
   { pattern: MY_BEFORE_PERIOD, replace: () => 'this' },
   { pattern: MODAL_MAY, replace: () => 'might' },
+  { pattern: REJECTED_TIME, replace: () => '' },
 ];
 
 /** Turns number words and speech-recogniser spellings into the forms that the parsers read. */
 export const EN_REWRITES: TextRewrite[] = [
   { pattern: buildPattern`\b${TOMORROW_SPELLINGS}\b`, replace: () => 'tomorrow' },
+  { pattern: buildPattern`\b(?<!\ba )${PROPER_NAMES}\b`, replace: () => 'name' },
   { pattern: /\bfirst thing\b/, replace: () => 'early' },
   { pattern: /\btonite\b/, replace: () => 'tonight' },
   { pattern: HYPHEN_BEFORE_MINUTES, replace: () => ' ' },

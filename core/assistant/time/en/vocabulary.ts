@@ -51,9 +51,10 @@ export const WEEKDAY_NAMES: Record<string, number> = {
 /** Weekday abbreviations that are also ordinary words. */
 export const WEEKDAY_HOMONYMS = ['mon', 'wed', 'sat', 'sun'];
 
-/** Names that contain a weekday without meaning its next occurrence. */
-export const NAMED_WEEKDAYS = splitWords(`good friday, black friday, cyber monday, ash wednesday,
-  palm sunday, easter sunday, easter monday`);
+/** Names that contain a day or a number without meaning a time. */
+export const PROPER_NAMES = splitWords(`good friday, black friday, cyber monday, ash wednesday,
+  palm sunday, easter sunday, easter monday, saturday night live, tgi fridays, ruby tuesday,
+  7 eleven, 7-eleven, seven-eleven, five guys`);
 
 export const DAY_OFFSETS: Record<string, number> = { yesterday: -1, today: 0, tomorrow: 1 };
 export const TOMORROW_SPELLINGS = splitWords('tomorow, tommorow, tommorrow, tmrw, tmr, tmw');
@@ -142,4 +143,4 @@ export const FUNCTION_WORDS = splitWords(`on, at, in, for, with, to, from, by, u
 export const CORRECTION_WORDS = splitWords(`no, nope, wait, sorry, actually, oh, oops, i mean,
   i meant, rather, or rather, make that, make it, scratch that, let's say, change that to`);
 export const MOVE_VERBS = splitWords(`move, moved, change, changed, push, pushed, reschedule,
-  rescheduled, postpone, postponed, shift, switch, bump, delay, bring, snooze`);
+  rescheduled, postpone, postponed, shift, switch, swap, bump, delay, bring, snooze`);

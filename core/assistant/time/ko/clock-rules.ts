@@ -1,7 +1,9 @@
 import { buildPattern } from '../build-pattern';
 import { addClockMinutes, buildClock } from '../clock-time';
+import { TIME_ZONES_BY_ABBREVIATION, TIME_ZONES_BY_NAME } from '../named-time-zones';
 import type { TimeExpression } from '../time-expression';
 import type { Captures, Surroundings, TimeRule } from '../time-grammar';
+
 import { AFTER_DATE, EARLIER, MINUTE_UNIT, WORD_END } from './patterns';
 import { DAY_PARTS, MEAL_WORDS, MERIDIEMS, UNAMBIGUOUS_DAY_PARTS } from './vocabulary';
 
@@ -75,4 +77,26 @@ const dayPartRule: TimeRule = {
     !qualifier && !UNAMBIGUOUS_DAY_PARTS.includes(name) && !isDayPartPosition(surroundings),
 };
 
-export const KO_CLOCK_RULES = [spokenClockRule, numericClockRule, namedClockRule, dayPartRule];
+const ZONE_WORD = /시간|시각|기준/;
+// Looking for `ZONE_WORD` before trying every name keeps long texts fast.
+const NAME_START = buildPattern`(?<![가-힣])(?=.{2,12}${ZONE_WORD})`;
+const ZONE_NAME = buildPattern`${NAME_START}(${TIME_ZONES_BY_NAME}) ?(?:현지 ?)?${ZONE_WORD}`;
+const ZONE_ABBREVIATION = buildPattern`\b(${TIME_ZONES_BY_ABBREVIATION})\b`;
+const NEARBY_CLOCK = /\d ?(?:시|:|[ap]m)|정오|자정/;
+
+/** "뉴욕 시간으로 오후 4시", "오전 9시 PST". */
+const timeZoneRule: TimeRule = {
+  pattern: buildPattern`(?:${ZONE_NAME}|${ZONE_ABBREVIATION})(?: ?기준)?(?:으?로)?`,
+  read: ([name = '', abbreviation = ''], { before, after }) =>
+    NEARBY_CLOCK.test(before + after)
+      ? { timeZone: TIME_ZONES_BY_NAME[name] ?? TIME_ZONES_BY_ABBREVIATION[abbreviation] }
+      : null,
+};
+
+export const KO_CLOCK_RULES = [
+  spokenClockRule,
+  numericClockRule,
+  namedClockRule,
+  dayPartRule,
+  timeZoneRule,
+];

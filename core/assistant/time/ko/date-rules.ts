@@ -1,6 +1,7 @@
 import { buildPattern } from '../build-pattern';
 import { buildDayOffset, buildMonth, buildWeekday, LAST_ORDINAL } from '../date-expressions';
 import type { TimeRule } from '../time-grammar';
+
 import { AFTER_DATE, WORD_END } from './patterns';
 import {
   DAY_OFFSETS,
@@ -90,14 +91,15 @@ const PERIOD_RULES: TimeRule[] = [
 
 const BEFORE_DATE_MARKER = buildPattern`^(?:$|에|까지|부터| ?날| 전날| 때| ${DAY_PARTS}| \d{1,2}시)`;
 
-/** "크리스마스에" is a date, and "크리스마스 선물" is a title. */
+/** "크리스마스에" is a date, and "크리스마스 선물" and "5월 5일 어린이날" are titles. */
 const holidayRule: TimeRule = {
   pattern: buildPattern`(${HOLIDAYS})`,
   read: ([name = '']) => {
     const holiday = HOLIDAYS[name];
     return holiday ? { date: { kind: 'calendar', ...holiday } } : null;
   },
-  isTentative: (_captures, { after }) => !BEFORE_DATE_MARKER.test(after),
+  isTentative: (_captures, { before, after }) =>
+    AFTER_DATE.test(before) ? !after.startsWith('에') : !BEFORE_DATE_MARKER.test(after),
 };
 
 /** "금요일 전날", "15일 다음 날". */

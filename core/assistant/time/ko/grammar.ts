@@ -2,6 +2,7 @@ import { strict } from 'chrono-node/ko';
 
 import { buildPattern } from '../build-pattern';
 import type { TimeGrammar } from '../time-grammar';
+
 import { KO_CLOCK_RULES } from './clock-rules';
 import { KO_DATE_RULES } from './date-rules';
 import { KO_LENGTH_RULES } from './length-rules';
@@ -16,7 +17,7 @@ const CORRECTION_GAP = buildPattern`^(?:${PARTICLES}|[이가])?${CORRECTION}$`;
 const RANGE_GAP = /^ ?(?:-|부터|에서부터|에서)(?: ?(?:다음 ?날|익일))? ?$/;
 const AND_GAP = /^(?:와|과|이?랑|하고) ?$/;
 const BEFORE_BETWEEN = /^ ?사이/;
-const DEADLINE_WORD = / ?(?:이?전|이?내|안|중)(?=에|까지|으?로)| ?(?:때|무렵|정도|사이)/;
+const DEADLINE_WORD = / ?(?:이?전|이?내|안|중)(?=에|까지|으?로)| ?(?:때|무렵|정도|사이|이후)/;
 // Recognisers sometimes put a space before a particle: "다섯 시 에".
 const SUFFIX = buildPattern`^${DEADLINE_WORD}?(?: ?${PARTICLES}{1,3})?(?![가-힣])|^(?:에|까지|부터)`;
 const HAS_DIGIT = /\d/;

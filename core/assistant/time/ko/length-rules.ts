@@ -8,6 +8,7 @@ import {
   WORKING_WEEKDAYS,
 } from '../date-expressions';
 import type { Captures, TimeRule } from '../time-grammar';
+
 import { EARLIER, LATER, MINUTE_UNIT, WORD_END } from './patterns';
 import { CALENDAR_UNITS, DAY_OFFSETS, WEEKDAYS } from './vocabulary';
 
@@ -90,7 +91,9 @@ const DAY_RULES: TimeRule[] = [
 
 const WEEKDAY_LIST = buildPattern`${WEEKDAYS}(?:요일)?(?:(?:,|과|이랑|하고)? ?${WEEKDAYS}(?:요일)?){0,6}`;
 
-const WEEKLY_ON_DAYS = buildPattern`(?:매주|격주) ?(${WEEKDAY_LIST})(?:마다)?${WORD_END}`;
+// Three weekdays repeat without 매주. Two may be another word: 금일, 수금.
+const WEEKLY = buildPattern`(?:매주|격주) ?|(?=${WEEKDAYS}{3})`;
+const WEEKLY_ON_DAYS = buildPattern`${WEEKLY}(${WEEKDAY_LIST})(?:마다)?${WORD_END}`;
 
 const REPEAT_RULES: TimeRule[] = [
   {

@@ -1,4 +1,5 @@
 import { buildPattern } from '../build-pattern';
+
 import { DAY_OFFSETS, DAY_PARTS, ENDINGS, PARTICLES, WEEKDAYS } from './vocabulary';
 
 const TIME_WORD_ENDING =

@@ -1,5 +1,6 @@
 import { buildPattern } from '../build-pattern';
 import type { Captures, TextRewrite } from '../time-grammar';
+
 import { EARLIER, LATER, WORD_END, WORD_START } from './patterns';
 import {
   DAY_PARTS,
@@ -42,7 +43,7 @@ const MONTH_TAIL = buildPattern` ?(?:\d|${SINO_NUMBER} ?일|첫|마지막|.째|�
 const SINO_MONTH = buildPattern`${SINO_START}(${SINO_DIGITS})(?= ?월${MONTH_TAIL})`;
 const SINO_DAY = buildPattern`${SINO_START}(?<=(?:[월달]|부터) ?)(${SINO_NUMBER})(?= ?일${WORD_END})`;
 const SINO_MINUTE = buildPattern`${SINO_START}(?<=\d ?시간? ?)(${SINO_NUMBER})(?= ?분)`;
-const LENGTH_UNIT = buildPattern`주일|개월|[분초일주년]${AMOUNT_TAIL}`;
+const LENGTH_UNIT = buildPattern`주일|개월|(?<=[삼사육칠팔구])일에|[분초일주년]${AMOUNT_TAIL}`;
 const SHORT_SINO_AMOUNT = buildPattern`${SINO_START}(?!이 일)(${SINO_DIGITS})(?= ?${LENGTH_UNIT})`;
 const SINO_YEAR = buildPattern`이천 ?(${SINO_TENS})(?= ?년)`;
 

@@ -65,6 +65,19 @@ describe('in English', () => {
   });
 
   it.each([
+    ['Is there anything after 12 tomorrow?', ['dentist']],
+    ['Anything before noon tomorrow?', ['sync']],
+    ["What's my first meeting tomorrow?", ['sync']],
+    ["What's my last event tomorrow?", ['dentist']],
+    ['What are my urgent tasks?', ['report']],
+    ["What's overdue?", []],
+  ])('narrows the answer to "%s"', async (text, expectedIds) => {
+    const reply = await chat.sendMessage(text);
+
+    expect(reply.actionRefs.map(({ id }) => id)).toEqual(expectedIds);
+  });
+
+  it.each([
     [
       'What do I have tomorrow?',
       'You have 2 events tomorrow, Mina. That’s “Team sync” (10 AM) and “Dentist” (2 PM).',

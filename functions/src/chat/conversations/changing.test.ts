@@ -21,6 +21,9 @@ describe('a follow-up', () => {
       { start: '2027-03-11T06:00:00.000Z', end: '2027-03-11T06:30:00.000Z' },
     ],
     ['make it 2 hours', { start: '2027-03-11T05:00:00.000Z', end: '2027-03-11T07:00:00.000Z' }],
+    ['make dentist 4', { start: '2027-03-11T07:00:00.000Z' }],
+    ['dentist is now at 4', { start: '2027-03-11T07:00:00.000Z' }],
+    ['push it by 15', { start: '2027-03-11T05:15:00.000Z' }],
     ['rename it to Checkup', { title: 'Checkup', start: '2027-03-11T05:00:00.000Z' }],
   ])('"%s" changes the event last discussed', async (text, expectedFields) => {
     await chat.sendMessage('Dentist Thursday at 2pm for 30 minutes');

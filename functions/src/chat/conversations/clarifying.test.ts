@@ -20,6 +20,7 @@ describe('a question about a time', () => {
     '8 p.m.',
     'pm',
     'in the evening',
+    'the later one',
     'the second one',
     "let's do eight pm",
     'make it 8pm',
@@ -43,6 +44,15 @@ describe('a question about a time', () => {
       expect(chat.listRecords('events')).toMatchObject([{ title: '테니스', start: SATURDAY_8_PM }]);
     },
   );
+
+  it('takes "morning" as an answer and not as a greeting', async () => {
+    const chat = createOngoingChat();
+    await chat.sendMessage('Tennis Saturday at 8');
+
+    await chat.sendMessage('morning');
+
+    expect(chat.listRecords('events')).toMatchObject([{ start: '2027-03-12T23:00:00.000Z' }]);
+  });
 
   it('collects a title, a day and a time over several answers', async () => {
     const chat = createOngoingChat();
@@ -119,6 +129,16 @@ describe('dropping a question', () => {
     await chat.sendMessage('8 PM');
 
     expect(chat.listRecords('events')).toEqual([]);
+  });
+
+  it('does not read "that’s all" as every offered record', async () => {
+    const chat = createOngoingChat();
+    chat.seedRecords('events', [buildEvent({ id: 'first' }), buildEvent({ id: 'second' })]);
+    await chat.sendMessage('Cancel the dentist');
+
+    await chat.sendMessage('Thanks, that’s all');
+
+    expect(chat.listRecords('events')).toHaveLength(2);
   });
 
   it('treats a new request with a time as unrelated', async () => {

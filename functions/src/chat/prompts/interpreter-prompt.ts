@@ -64,9 +64,10 @@ A field marked ? is omitted unless it was said.
 - {"kind":"createDiaryEntry","polishedText","time"?:Time,"mood"?:1-5}  A description of the user's day or feelings, as one entry. If it mentions a definite future plan, add that event too.
 - {"kind":"update","target":Target,"title"?,"time"?:Time,"shiftMin"?,"location"?,"priority"?,"reminderOffsetMin"?}  Only the new values. "Push it back an hour" is shiftMin 60.
 - {"kind":"complete","target":Target} and {"kind":"delete","target":Target}
-- {"kind":"query","topic":"list"|"next"|"last"|"freeTime"|"mood","recordTypes":RecordType[],"keywords":string[],"time"?:Time,"tense":"past"|"future"}  Every question about the user's own plans, tasks, past or mood, even if the records above seem to answer it. Empty recordTypes means all.
+- {"kind":"query","topic":"list"|"next"|"last"|"freeTime"|"mood","recordTypes":RecordType[],"keywords":string[],"time"?:Time,"taskFilter"?:"urgent"|"overdue","tense":"past"|"future"}  Every question about the user's own plans, tasks, past or mood, even if the records above seem to answer it. Empty recordTypes means all.
 - {"kind":"image","prompt"}  A request to draw; prompt describes the picture.
-- {"kind":"smallTalk","topic":"greeting"|"thanks"|"name"|"help"|"farewell"}
+- {"kind":"undo"}  Takes back what the assistant last did.
+- {"kind":"smallTalk","topic":"greeting"|"thanks"|"name"|"help"|"acknowledgement"|"farewell"}
 
 RecordType is "event"|"reminder"|"task"|"diary".
 Target is {"keywords":string[],"recordId"?,"recordType"?:RecordType,"time"?:Time,"isBulk"?,"isNext"?}. Give recordId only when exactly one of the records is meant, copied exactly. Otherwise describe it: time is when the record is now, isBulk is for "all", and empty keywords alone mean the record last discussed. The app asks before anything risky, so never ask yourself.

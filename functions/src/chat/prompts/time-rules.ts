@@ -9,5 +9,6 @@ export const TIME_RULES = `A Time records what was said. Never compute a date an
   {"kind":"month","month":n,"year"?:n}  "in March"
 - clock, endClock: {"hour":1-12,"minute":0-59,"meridiem"?:"am"|"pm"}. Give meridiem only if it was said or follows from a 24-hour time, noon or midnight.
 - dayPart: "dawn"|"morning"|"midday"|"afternoon"|"evening"|"night"
+- timeZone: the IANA name of a zone that was said ("4pm EST" is "America/New_York"). Leave the clock as it was said.
 - offsetMin: minutes from now ("in half an hour" is 30). durationMin: a length ("for an hour" is 60).
 - isAllDay, isRepeating: true when said. For a repeating plan, describe its first occurrence.`;
