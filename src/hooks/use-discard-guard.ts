@@ -31,7 +31,7 @@ export function useDiscardGuard(
     return requestConfirmation({
       title: t('common.discardChanges.title'),
       message: t('common.discardChanges.message'),
-      confirmLabel: t('common.discard'),
+      confirmLabel: t('common.discardChanges.action'),
       cancelLabel: t('common.discardChanges.keepEditing'),
       isDestructive: true,
     });

@@ -34,7 +34,7 @@ export function ReminderList({ onAdd }: { onAdd: () => void }): ReactElement {
   const isUpcoming = filter === 'upcoming';
 
   function getHeading({ fireAt }: Reminder): GroupHeading {
-    if (isUpcoming && fireAt < now) return { title: t('tasks.overdue'), color: 'danger' };
+    if (isUpcoming && fireAt < now) return { title: t('reminders.overdue'), color: 'danger' };
     return {
       title: formatter.formatDay(toLocalDate(fireAt, timeZone)),
       color: isUpcoming ? 'reminder' : undefined,

@@ -31,6 +31,7 @@ export const common = {
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you changed here hasn’t been saved.',
+    action: 'Discard',
     keepEditing: 'Keep editing',
   },
   crash: {

@@ -3,6 +3,7 @@ export const reminders = {
   add: 'Add a reminder',
   filters: { upcoming: 'Upcoming', done: 'Done' },
   statuses: { alerted: 'Alerted', done: 'Done' },
+  overdue: 'Overdue',
   forEvent: 'For an event',
   markDone: 'Mark done',
   swipeHint: 'Swipe right to mark done, left to delete.',

@@ -13,7 +13,7 @@ export const account: typeof english = {
     refused: { title: '로그인하지 못했어요.', message: '다시 시도해 주세요.' },
     example: {
       utterance: '금요일 저녁 7시에 지수랑 저녁 약속',
-      overline: '일정 추가됨',
+      overline: '일정 추가',
       title: '지수랑 저녁 약속',
       time: '금요일 오후 7:00',
     },
@@ -34,7 +34,7 @@ export const account: typeof english = {
       title: '거의 다 됐어요',
       subtitle: '두 가지를 허용하면 더 편하게 쓸 수 있어요.',
     },
-    timeZoneHint: '일정과 알림은 이 시간을 따라요.',
+    timeZoneHint: '일정과 알림을 이 시간대에 맞춰 드려요.',
   },
   names: {
     assistantName: '비서 이름',
@@ -51,7 +51,7 @@ export const account: typeof english = {
     allowed: '허용됨',
     microphone: {
       title: '마이크',
-      purpose: '입력하지 않고 말로 해요. 마이크 버튼을 누를 때만 들어요.',
+      purpose: '입력할 필요 없이 말하면 돼요. 마이크 버튼을 누를 때만 들어요.',
       denied: '마이크가 꺼져 있어요. 글로 입력할 수 있고, 나중에 켜도 돼요.',
       action: '마이크 허용',
     },

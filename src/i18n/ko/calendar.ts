@@ -24,7 +24,7 @@ export const calendar: typeof english = {
     error: '이 달을 불러오지 못했어요',
   },
   upNext: '다음 일정',
-  countdown: { now: '진행 중', minutes: '{{minuteCount}}분 후' },
+  countdown: { now: '진행 중', minutes: '{{minuteCount}}분 뒤' },
   dayOfEvent: '{{dayCount}}일 중 {{dayNumber}}일째',
   editor: {
     newTitle: '새 일정',

@@ -5,7 +5,7 @@ export const chat: typeof english = {
   remainingMessages: '오늘 {{remainingCount}}회 남음',
   greeting: {
     morning: '좋은 아침이에요, {{userCallName, honorific}}',
-    afternoon: '좋은 오후예요, {{userCallName, honorific}}',
+    afternoon: '안녕하세요, {{userCallName, honorific}}',
     evening: '오늘 어땠어요, {{userCallName, honorific}}?',
   },
   introduction: '저는 {{assistantName, copula}}. 누르고 편하게 말해 보세요.',
@@ -13,7 +13,7 @@ export const chat: typeof english = {
   trySaying: '이렇게 말해 보세요',
   examples: {
     event: '목요일 오후 2시에 치과',
-    reminder: '30분 뒤에 스트레칭하라고 알려줘',
+    reminder: '30분 뒤에 스트레칭하라고 알려 줘',
     diary: '오늘은 한강을 따라 걸었어',
   },
   composer: {
@@ -34,7 +34,7 @@ export const chat: typeof english = {
     holdHint: '손을 떼면 보내요 · 옆으로 밀면 취소돼요',
   },
   notices: {
-    offline: '대화하려면 연결이 필요해요.',
+    offline: '인터넷에 연결되면 대화할 수 있어요.',
     microphoneDenied: '마이크가 꺼져 있어요',
     microphoneDeniedMessage: '글로는 입력할 수 있어요.',
     interrupted: '듣기가 멈췄어요. 마이크를 눌러 이어서 말해 주세요.',
@@ -71,13 +71,13 @@ export const chat: typeof english = {
     complete: '완료로 표시하기',
     delete: '삭제하기',
     query: '기록에서 찾아보기',
-    image: '그림 그리기',
+    image: '이미지 만들기',
   },
   limit: {
     title: '오늘 대화 {{limit}}회를 모두 썼어요',
     message: '하신 말씀은 입력창에 남겨 뒀어요.\n무료 대화는 자정에 다시 채워져요.',
     unlimited: '무제한 대화',
-    prioritySupport: '우선 고객 지원',
+    prioritySupport: '우선 지원',
     upgrade: '프리미엄 시작하기',
     notNow: '나중에',
   },

@@ -13,7 +13,7 @@ export const common: typeof english = {
   dismiss: '창 닫기',
   edit: '수정',
   loading: '불러오는 중',
-  minimize: '내리기',
+  minimize: '화면 내리기',
   offline: '오프라인 상태예요',
   openSettings: '설정 열기',
   retry: '다시 시도',
@@ -26,13 +26,14 @@ export const common: typeof english = {
   validation: {
     required: '내용을 입력해 주세요',
     tooLong: '{{maximum}}자까지 쓸 수 있어요',
-    endBeforeStart: '종료가 시작보다 빠를 수 없어요',
+    endBeforeStart: '종료 시간은 시작 시간 이후여야 해요',
     timePassed: '이미 지난 시간이에요',
     emptyEntry: '글, 기분, 사진 중 하나는 남겨 주세요',
   },
   discardChanges: {
-    title: '수정한 내용을 버릴까요?',
-    message: '아직 저장하지 않은 내용이 있어요.',
+    title: '저장하지 않고 나갈까요?',
+    message: '지금 나가면 입력한 내용이 사라져요.',
+    action: '나가기',
     keepEditing: '계속 쓰기',
   },
   crash: {
@@ -40,7 +41,7 @@ export const common: typeof english = {
     message: '저장한 내용은 그대로 있어요. 화면을 다시 열어 주세요.',
   },
   notFound: {
-    title: '없는 페이지예요',
+    title: '페이지를 찾을 수 없어요',
     message: '오래된 링크일 수 있어요.',
     action: '대화로 가기',
   },

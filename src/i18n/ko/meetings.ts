@@ -90,7 +90,7 @@ export const meetings: typeof english = {
     },
     processing: {
       label: '정리 중',
-      title: '회의록을 쓰고 있어요',
+      title: '회의록을 만들고 있어요',
       message: '몇 분 걸릴 수 있어요. 앱을 닫아도 괜찮아요.',
     },
     failed: { label: '실패', title: '회의록을 만들지 못했어요' },
@@ -103,7 +103,7 @@ export const meetings: typeof english = {
     ready: { label: '완료' },
   },
   errors: {
-    audio: '녹음 파일을 읽지 못했어요. 잠시 후 다시 시도해 주세요.',
+    audio: '녹음 파일을 읽지 못했어요. 잠시 뒤 다시 시도해 주세요.',
     transcription:
       '일부 구간을 받아 적지 못했어요. 녹음은 그대로 있고, 다시 시도하면 이어서 진행해요.',
     summary: '대화는 다 받아 적었지만 요약하지 못했어요. 녹음은 그대로 있어요.',
@@ -111,7 +111,7 @@ export const meetings: typeof english = {
       '오늘 만들 수 있는 회의록을 다 만들었어요. 녹음은 그대로 있으니 내일 다시 시도해 주세요.',
     interrupted: '정리하던 중에 멈췄어요. 녹음은 그대로 있고, 다시 시도하면 이어서 진행해요.',
   },
-  retryFailed: '연결하지 못했어요. 인터넷을 확인하고 다시 시도해 주세요.',
+  retryFailed: '연결하지 못했어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
   tabs: {
     summary: {
       label: '요약',
@@ -121,7 +121,7 @@ export const meetings: typeof english = {
     keyPoints: {
       label: '핵심 내용',
       emptyTitle: '핵심 내용이 없어요',
-      emptyMessage: '따로 추릴 내용이 없었어요. 대화 기록에서 전체를 볼 수 있어요.',
+      emptyMessage: '따로 추릴 내용이 없었어요. 녹취록에서 전체를 볼 수 있어요.',
     },
     decisions: {
       label: '결정 사항',
@@ -134,8 +134,8 @@ export const meetings: typeof english = {
       emptyMessage: '이 회의에서 새로 맡은 일은 없어요.',
     },
     transcript: {
-      label: '대화 기록',
-      emptyTitle: '대화 기록이 없어요',
+      label: '녹취록',
+      emptyTitle: '녹취록이 없어요',
       emptyMessage: '녹음에서 받아 적은 말이 없어요.',
     },
   },
@@ -143,15 +143,15 @@ export const meetings: typeof english = {
   share: {
     label: '공유',
     notes: '회의록 공유',
-    withTranscript: '대화 기록과 함께 공유',
+    withTranscript: '녹취록과 함께 공유',
     failed: '공유하지 못했어요. 다시 시도해 주세요.',
-    transcriptUnavailable: '대화 기록을 불러오지 못했어요. 연결을 확인해 주세요.',
+    transcriptUnavailable: '녹취록을 불러오지 못했어요. 연결을 확인해 주세요.',
   },
   more: '더 보기',
   rename: { label: '제목 바꾸기', done: '제목을 바꿨어요' },
   delete: {
     title: '이 회의를 삭제할까요?',
-    message: '녹음과 회의록, 대화 기록이 모두 지워지고 되돌릴 수 없어요. 추가한 할 일은 남아요.',
+    message: '녹음과 회의록, 녹취록이 모두 지워지고 되돌릴 수 없어요. 추가한 할 일은 남아요.',
     done: '회의를 삭제했어요',
   },
 };

@@ -16,8 +16,8 @@ export const settings: typeof english = {
   names: { title: '이름', saved: '이름을 저장했어요' },
   plan: {
     free: '무료 플랜',
-    usage: '오늘 {{limit}}개 중 {{usedCount}}개 사용',
-    limit: '하루 메시지 {{limit}}개',
+    usage: '오늘 {{limit}}회 중 {{usedCount}}회 사용',
+    limit: '하루 대화 {{limit}}회',
     upgrade: '업그레이드',
     manage: '관리',
   },
@@ -25,7 +25,7 @@ export const settings: typeof english = {
     title: '프리미엄',
     offer: { title: '마음껏 이야기하세요', subtitle: '대화는 제한 없이, 문의는 가장 먼저.' },
     active: { title: '프리미엄 이용 중', subtitle: '도란과 함께해 주셔서 고마워요.' },
-    unlimited: { title: '무제한 대화', subtitle: '무료 플랜은 하루 {{limit}}개까지예요' },
+    unlimited: { title: '무제한 대화', subtitle: '무료 플랜은 하루 {{limit}}회까지예요' },
     prioritySupport: { title: '우선 지원', subtitle: '문의하면 먼저 답변해 드려요' },
     imageLimit: '이미지는 모든 플랜에서 하루 {{limit}}장까지 만들 수 있어요.',
     price: '월 {{price}}',
@@ -65,14 +65,14 @@ export const settings: typeof english = {
       rejected: { title: '유효한 구매가 아니에요.', message: '요금이 청구됐다면 문의해 주세요.' },
       unverified: {
         title: '구매를 확인하지 못했어요.',
-        message: '결제 내역은 안전해요. 잠시 뒤 구매 복원을 눌러 주세요.',
+        message: '결제 내역은 그대로 있어요. 잠시 뒤 구매 복원을 눌러 주세요.',
       },
     },
   },
   support: {
     standard: { title: '문의하기', summary: '모든 문의를 꼼꼼히 읽어요' },
     priority: { title: '우선 지원 문의', summary: '가장 먼저 답변해 드려요' },
-    replyAddress: '{{email}} 주소로 답장해 드려요',
+    replyAddress: '{{email}} 주소로 답변해 드려요',
     body: '무엇을 도와드릴까요?',
     placeholder: '불편했던 점이나 바라는 점을 적어 주세요.',
     send: '보내기',
@@ -86,7 +86,7 @@ export const settings: typeof english = {
     title: '로그아웃할까요?',
     message:
       '기록은 계정에 그대로 남아요. 다시 로그인할 때까지 이 휴대폰에서는 알림이 울리지 않아요.',
-    unsent: '아직 동기화되지 않은 내용은 이 휴대폰에서 다시 로그인하면 저장돼요.',
+    unsent: '아직 반영되지 않은 내용은 이 휴대폰에서 다시 로그인하면 반영돼요.',
     recording: '녹음 중인 회의는 여기까지 저장돼요.',
   },
   deleteAccount: {

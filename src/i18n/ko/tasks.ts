@@ -5,8 +5,8 @@ export const tasks: typeof english = {
   add: '할 일 추가',
   filters: { open: '남은 일', done: '완료' },
   priorities: { high: '높음', medium: '보통', low: '낮음' },
-  overdue: '기한 지남',
-  fromMeeting: '{{title}}에서 추가',
+  overdue: '마감 지남',
+  fromMeeting: '‘{{title}}’에서 추가',
   empty: {
     open: {
       title: '남은 할 일이 없어요',
@@ -26,7 +26,7 @@ export const tasks: typeof english = {
     title: '제목',
     titlePlaceholder: '무엇을 해야 하나요?',
     priority: '우선순위',
-    due: '기한',
+    due: '마감',
     dueDate: '마감일',
     noDueDate: '없음',
     notes: '메모',
