@@ -8,26 +8,26 @@ import { buildTask } from '@core/testing/builders';
 
 import { usePagedRecordQuery } from './use-paged-record-query';
 
-let device: TestStore;
+let testStore: TestStore;
 
 function renderPagesOfTwo() {
   return renderHook(() => usePagedRecordQuery(buildOpenTasksQuery, 2), {
-    wrapper: ({ children }) => <Provider store={device.store}>{children}</Provider>,
+    wrapper: ({ children }) => <Provider store={testStore.store}>{children}</Provider>,
   }).result;
 }
 
 beforeEach(async () => {
-  device = await createTestStore();
-  device.gateway.applyMutations(
+  testStore = await createTestStore();
+  testStore.gateway.applyMutations(
     ['a', 'b', 'c'].map((id) => buildCreateMutation('tasks', buildTask({ id }))),
   );
 });
 
-afterEach(() => act(() => device.close()));
+afterEach(() => act(() => testStore.close()));
 
 it('keeps the first page ready while the second loads', () => {
   const result = renderPagesOfTwo();
-  device.gateway.setReachable(false);
+  testStore.gateway.setReachable(false);
 
   act(() => result.current.loadMore());
 

@@ -18,12 +18,12 @@ jest.mock('expo-router', () => ({
 }));
 jest.mock('@/hooks/use-discard-guard', () => ({ useDiscardGuard: () => jest.fn() }));
 
-let device: TestStore;
+let testStore: TestStore;
 
 async function renderEditor(): Promise<void> {
   render(
-    <ServicesContext value={createTestServices(null, device.gateway)}>
-      <Provider store={device.store}>
+    <ServicesContext value={createTestServices(null, testStore.gateway)}>
+      <Provider store={testStore.store}>
         <SheetHost>
           <ToastHost>
             <EventEditorScreen />
@@ -41,25 +41,25 @@ async function pressButton(name: string): Promise<void> {
 }
 
 function deleteOnServer(): void {
-  device.gateway.applyMutations([buildDeleteMutation('events', 'event-1')]);
+  testStore.gateway.applyMutations([buildDeleteMutation('events', 'event-1')]);
 }
 
 beforeEach(async () => {
-  device = await createTestStore();
-  device.gateway.applyMutations([buildCreateMutation('events', buildEvent())]);
+  testStore = await createTestStore();
+  testStore.gateway.applyMutations([buildCreateMutation('events', buildEvent())]);
 });
 
-afterEach(() => act(() => device.close()));
+afterEach(() => act(() => testStore.close()));
 
 it('saves nothing when the user answers an overlap with Change', async () => {
-  device.gateway.applyMutations([buildCreateMutation('events', buildEvent({ id: 'event-2' }))]);
+  testStore.gateway.applyMutations([buildCreateMutation('events', buildEvent({ id: 'event-2' }))]);
   await renderEditor();
   fireEvent.changeText(screen.getByLabelText('Title'), 'Gym');
 
   await pressButton('Save');
   await pressButton('Change');
 
-  expect(device.gateway.committedBatches).toEqual([]);
+  expect(testStore.gateway.committedBatches).toEqual([]);
 });
 
 it('restores a deleted event on Undo', async () => {
@@ -69,7 +69,7 @@ it('restores a deleted event on Undo', async () => {
   await pressButton('Undo');
 
   await waitFor(() =>
-    expect(device.gateway.listRecords('events')).toMatchObject([{ title: 'Dentist' }]),
+    expect(testStore.gateway.listRecords('events')).toMatchObject([{ title: 'Dentist' }]),
   );
 });
 
@@ -81,7 +81,7 @@ it('keeps what the user typed when the event is deleted elsewhere during the edi
   await pressButton('Save');
 
   await waitFor(() =>
-    expect(device.gateway.listRecords('events')).toMatchObject([{ title: 'Gym' }]),
+    expect(testStore.gateway.listRecords('events')).toMatchObject([{ title: 'Gym' }]),
   );
 });
 

@@ -12,22 +12,22 @@ import { buildReminder } from '@core/testing/builders';
 
 import { SwipeableReminderRow } from './swipeable-reminder-row';
 
-let app: TestStore;
+let testStore: TestStore;
 
 beforeEach(async () => {
-  app = await createTestStore();
-  app.gateway.applyMutations([buildCreateMutation('reminders', buildReminder())]);
+  testStore = await createTestStore();
+  testStore.gateway.applyMutations([buildCreateMutation('reminders', buildReminder())]);
 });
 
-afterEach(() => app.close());
+afterEach(() => testStore.close());
 
 it.each([
   ['complete', [{ status: 'done' }]],
   ['delete', []],
 ])('lets a screen reader %s the reminder without a swipe', async (actionName, expected) => {
   render(
-    <ServicesContext value={createTestServices(null, app.gateway)}>
-      <Provider store={app.store}>
+    <ServicesContext value={createTestServices(null, testStore.gateway)}>
+      <Provider store={testStore.store}>
         <ToastHost>
           <SwipeableReminderRow reminder={buildReminder()} />
         </ToastHost>
@@ -40,5 +40,5 @@ it.each([
     nativeEvent: { actionName },
   });
 
-  await waitFor(() => expect(app.gateway.listRecords('reminders')).toMatchObject(expected));
+  await waitFor(() => expect(testStore.gateway.listRecords('reminders')).toMatchObject(expected));
 });

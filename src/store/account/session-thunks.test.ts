@@ -63,10 +63,15 @@ afterEach(async () => {
 });
 
 describe('signOut', () => {
-  it('removes the cached records and media', async () => {
+  it('removes the cached records', async () => {
     await fixture.store.dispatch(signOut());
 
     expect(fixture.readStorage()).not.toContain('Mina');
+  });
+
+  it('removes the cached media', async () => {
+    await fixture.store.dispatch(signOut());
+
     expect([...fixture.fileCache.paths]).toEqual([]);
   });
 
@@ -142,12 +147,19 @@ describe('deleteAccount', () => {
     ]);
   });
 
-  it('keeps the session and its data when the server does not confirm', async () => {
-    await fixture.addUnsentTask();
+  it('keeps the session when the server does not confirm', async () => {
     fixture.api.call.mockResolvedValue({ ok: false, code: 'unavailable' });
 
     expect(await fixture.store.dispatch(deleteAccount())).toBe(false);
     expect(fixture.auth.signOut).not.toHaveBeenCalled();
+  });
+
+  it('keeps unsent changes when the server does not confirm', async () => {
+    await fixture.addUnsentTask();
+    fixture.api.call.mockResolvedValue({ ok: false, code: 'unavailable' });
+
+    await fixture.store.dispatch(deleteAccount());
+
     expect(fixture.readStorage()).toContain('Unsent task');
   });
 });

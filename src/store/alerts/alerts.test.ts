@@ -24,15 +24,15 @@ const REMINDER = buildReminder({ fireAt: FIRE_AT });
 const ALERT = buildAlert(REMINDER, null, buildProfile());
 
 let now: string;
-let phone: InMemoryAlerts;
-let app: TestStore;
+let fakeAlerts: InMemoryAlerts;
+let testStore: TestStore;
 
 function openStore(): Promise<TestStore> {
   return createTestStore({
     getNow: () => now,
     push: { registerToken: async () => 'this-phone', setMessageHandler: jest.fn() },
     notifications: {
-      ...phone.operations,
+      ...fakeAlerts.operations,
       getPermission: async () => 'granted',
       requestPermission: jest.fn(),
       canScheduleExactly: jest.fn(),
@@ -44,30 +44,30 @@ function openStore(): Promise<TestStore> {
 }
 
 async function listPendingTimes(): Promise<string[]> {
-  return (await phone.operations.listPendingAlerts()).map(({ fireAt }) => fireAt);
+  return (await fakeAlerts.operations.listPendingAlerts()).map(({ fireAt }) => fireAt);
 }
 
 function listDisplayedAlerts(): Promise<Alert[]> {
-  return phone.operations.listDisplayedAlerts();
+  return fakeAlerts.operations.listDisplayedAlerts();
 }
 
 function fireAlarm(): void {
   now = FIRE_AT;
-  phone.fireDueAlerts(now);
+  fakeAlerts.fireDueAlerts(now);
 }
 
 beforeEach(async () => {
   now = TEST_NOW;
-  phone = new InMemoryAlerts();
-  app = await openStore();
-  app.gateway.applyMutations([buildCreateMutation('reminders', REMINDER)]);
-  await loadQuery(app.store, buildActiveRemindersQuery(getAlertWindowStart(now)));
-  await app.store.dispatch(reconcileAlerts());
+  fakeAlerts = new InMemoryAlerts();
+  testStore = await openStore();
+  testStore.gateway.applyMutations([buildCreateMutation('reminders', REMINDER)]);
+  await loadQuery(testStore.store, buildActiveRemindersQuery(getAlertWindowStart(now)));
+  await testStore.store.dispatch(reconcileAlerts());
 });
 
 afterEach(async () => {
   jest.restoreAllMocks();
-  await app.close();
+  await testStore.close();
 });
 
 describe('reconcileAlerts', () => {
@@ -76,9 +76,9 @@ describe('reconcileAlerts', () => {
   });
 
   it('moves the alarm with the reminder', async () => {
-    await app.store.dispatch(enqueueMutations([buildReminderReschedule(REMINDER.id, LATER)]));
+    await testStore.store.dispatch(enqueueMutations([buildReminderReschedule(REMINDER.id, LATER)]));
 
-    await app.store.dispatch(reconcileAlerts());
+    await testStore.store.dispatch(reconcileAlerts());
 
     expect(await listPendingTimes()).toEqual([LATER]);
   });
@@ -88,46 +88,46 @@ describe('reconcileAlerts', () => {
     ['cancelled', buildReminderStatusChange(REMINDER.id, 'cancelled')],
     ['deleted', buildDeleteMutation('reminders', REMINDER.id)],
   ])('never alerts for a reminder %s offline', async (_change, mutation) => {
-    app.setOnline(false);
-    await app.store.dispatch(enqueueMutations([mutation]));
-    await app.store.dispatch(reconcileAlerts());
+    testStore.setOnline(false);
+    await testStore.store.dispatch(enqueueMutations([mutation]));
+    await testStore.store.dispatch(reconcileAlerts());
 
     fireAlarm();
-    await app.store.dispatch(receivePush(ALERT));
+    await testStore.store.dispatch(receivePush(ALERT));
 
     expect(await listDisplayedAlerts()).toEqual([]);
   });
 
   it('keeps a late alarm when the server marks its reminder sent', async () => {
     now = '2027-03-10T03:01:00.000Z';
-    app.store.dispatch(documentsReceived([buildReminderStatusChange(REMINDER.id, 'sent')]));
+    testStore.store.dispatch(documentsReceived([buildReminderStatusChange(REMINDER.id, 'sent')]));
 
-    await app.store.dispatch(reconcileAlerts('all'));
+    await testStore.store.dispatch(reconcileAlerts('all'));
 
     expect(await listPendingTimes()).toEqual([FIRE_AT]);
   });
 
   it('keeps the alarms while the reminders are not cached', async () => {
-    await app.close();
-    app = await openStore();
+    await testStore.close();
+    testStore = await openStore();
 
-    await app.store.dispatch(reconcileAlerts());
+    await testStore.store.dispatch(reconcileAlerts());
 
     expect(await listPendingTimes()).toEqual([FIRE_AT]);
   });
 
-  it('leaves an unchanged alarm alone', async () => {
-    const scheduleAlert = jest.spyOn(app.services.notifications, 'scheduleAlert');
+  it('does not reschedule an unchanged alarm', async () => {
+    const scheduleAlert = jest.spyOn(testStore.services.notifications, 'scheduleAlert');
 
-    await app.store.dispatch(reconcileAlerts());
+    await testStore.store.dispatch(reconcileAlerts());
 
     expect(scheduleAlert).not.toHaveBeenCalled();
   });
 
   it('replaces an unchanged alarm on return to the foreground', async () => {
-    const scheduleAlert = jest.spyOn(app.services.notifications, 'scheduleAlert');
+    const scheduleAlert = jest.spyOn(testStore.services.notifications, 'scheduleAlert');
 
-    await app.store.dispatch(refreshAlerts());
+    await testStore.store.dispatch(refreshAlerts());
 
     expect(scheduleAlert).toHaveBeenCalledWith(ALERT);
   });
@@ -135,15 +135,15 @@ describe('reconcileAlerts', () => {
   it('schedules the other alarms when one fails', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     jest
-      .spyOn(app.services.notifications, 'scheduleAlert')
+      .spyOn(testStore.services.notifications, 'scheduleAlert')
       .mockRejectedValueOnce(new Error('timestamp has passed'));
-    await app.store.dispatch(
+    await testStore.store.dispatch(
       enqueueMutations([
         buildCreateMutation('reminders', buildReminder({ id: 'later', fireAt: LATER })),
       ]),
     );
 
-    await app.store.dispatch(reconcileAlerts('all'));
+    await testStore.store.dispatch(reconcileAlerts('all'));
 
     expect(await listPendingTimes()).toContain(LATER);
   });
@@ -152,11 +152,11 @@ describe('reconcileAlerts', () => {
 describe('receivePush', () => {
   it('does not alert again after the alarm was shown and dismissed', async () => {
     fireAlarm();
-    phone.dismissAlert(REMINDER.id);
-    await app.restart();
-    await app.store.dispatch(reconcileAlerts());
+    fakeAlerts.dismissAlert(REMINDER.id);
+    await testStore.restart();
+    await testStore.store.dispatch(reconcileAlerts());
 
-    await app.store.dispatch(receivePush(ALERT));
+    await testStore.store.dispatch(receivePush(ALERT));
 
     expect(await listDisplayedAlerts()).toEqual([]);
   });
@@ -164,14 +164,14 @@ describe('receivePush', () => {
   it('alerts in place of an alarm that is late', async () => {
     now = FIRE_AT;
 
-    await app.store.dispatch(receivePush(ALERT));
+    await testStore.store.dispatch(receivePush(ALERT));
 
     expect(await listDisplayedAlerts()).toEqual([ALERT]);
     expect(await listPendingTimes()).toEqual([]);
   });
 
   it('alerts for a reminder that this phone has not synced', async () => {
-    await app.store.dispatch(receivePush({ ...ALERT, reminderId: 'from-tablet' }));
+    await testStore.store.dispatch(receivePush({ ...ALERT, reminderId: 'from-tablet' }));
 
     expect(await listDisplayedAlerts()).toMatchObject([{ reminderId: 'from-tablet' }]);
   });
@@ -181,34 +181,34 @@ describe('applyAlertAction', () => {
   beforeEach(fireAlarm);
 
   it('syncs a Done that was pressed offline after a relaunch', async () => {
-    app.setOnline(false);
-    await app.store.dispatch(applyAlertAction('done', ALERT));
+    testStore.setOnline(false);
+    await testStore.store.dispatch(applyAlertAction('done', ALERT));
 
-    await app.restart();
-    app.setOnline(true);
-    await app.store.dispatch(flushMutationQueue());
+    await testStore.restart();
+    testStore.setOnline(true);
+    await testStore.store.dispatch(flushMutationQueue());
 
-    expect(app.gateway.listRecords('reminders')).toMatchObject([{ status: 'done' }]);
+    expect(testStore.gateway.listRecords('reminders')).toMatchObject([{ status: 'done' }]);
   });
 
   it('removes the notification', async () => {
-    await app.store.dispatch(applyAlertAction('done', ALERT));
+    await testStore.store.dispatch(applyAlertAction('done', ALERT));
 
     expect(await listDisplayedAlerts()).toEqual([]);
   });
 
   it('sets an alarm ten minutes after Snooze', async () => {
-    await app.store.dispatch(applyAlertAction('snooze', ALERT));
+    await testStore.store.dispatch(applyAlertAction('snooze', ALERT));
 
     expect(await listPendingTimes()).toEqual(['2027-03-10T03:10:00.000Z']);
   });
 
   it('snoozes a reminder that the server marked sent while the app was closed', async () => {
-    app.gateway.applyMutations([buildReminderStatusChange(REMINDER.id, 'sent')]);
+    testStore.gateway.applyMutations([buildReminderStatusChange(REMINDER.id, 'sent')]);
 
-    await app.store.dispatch(applyAlertAction('snooze', ALERT));
+    await testStore.store.dispatch(applyAlertAction('snooze', ALERT));
 
-    expect(app.gateway.listRecords('reminders')).toMatchObject([
+    expect(testStore.gateway.listRecords('reminders')).toMatchObject([
       { status: 'scheduled', fireAt: '2027-03-10T03:10:00.000Z' },
     ]);
   });
@@ -216,9 +216,9 @@ describe('applyAlertAction', () => {
 
 describe('sign-out', () => {
   it('cancels the alarms of a reconciliation in progress too', async () => {
-    void app.store.dispatch(reconcileAlerts('all'));
+    void testStore.store.dispatch(reconcileAlerts('all'));
 
-    await clearAlerts(app.services);
+    await clearAlerts(testStore.services);
 
     expect(await listPendingTimes()).toEqual([]);
   });
@@ -227,12 +227,12 @@ describe('sign-out', () => {
     ['this-phone', null],
     ['other-phone', 'other-phone'],
   ])('changes the push token %s to %s', async (pushToken, expected) => {
-    app.store.dispatch(
+    testStore.store.dispatch(
       documentsReceived([buildCreateMutation('users', buildProfile({ pushToken }))]),
     );
 
-    await app.store.dispatch(clearPushToken());
+    await testStore.store.dispatch(clearPushToken());
 
-    expect(selectProfile(app.store.getState())?.pushToken).toBe(expected);
+    expect(selectProfile(testStore.store.getState())?.pushToken).toBe(expected);
   });
 });

@@ -6,27 +6,27 @@ import { createTestStore, type TestStore } from '../testing/test-store';
 
 import { loadQuery } from './load-query';
 
-let device: TestStore;
+let testStore: TestStore;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  device = await createTestStore();
-  device.gateway.applyMutations([buildCreateMutation('tasks', buildTask())]);
-  device.gateway.setReachable(false);
+  testStore = await createTestStore();
+  testStore.gateway.applyMutations([buildCreateMutation('tasks', buildTask())]);
+  testStore.gateway.setReachable(false);
 });
 
-afterEach(() => device.close());
+afterEach(() => testStore.close());
 
 it('waits for the server when the query is not cached', async () => {
-  const result = loadQuery(device.store, buildOpenTasksQuery());
+  const result = loadQuery(testStore.store, buildOpenTasksQuery());
 
-  device.gateway.setReachable(true);
+  testStore.gateway.setReachable(true);
 
   expect(await result).toMatchObject({ status: 'ready', records: [{ id: 'task-1' }] });
 });
 
 it('stops waiting after five seconds', async () => {
-  const result = loadQuery(device.store, buildOpenTasksQuery());
+  const result = loadQuery(testStore.store, buildOpenTasksQuery());
 
   jest.advanceTimersByTime(5_000);
 
@@ -34,9 +34,9 @@ it('stops waiting after five seconds', async () => {
 });
 
 it('does not wait offline', async () => {
-  device.setOnline(false);
+  testStore.setOnline(false);
 
-  expect(await loadQuery(device.store, buildOpenTasksQuery())).toEqual({
+  expect(await loadQuery(testStore.store, buildOpenTasksQuery())).toEqual({
     status: 'uncached',
     records: [],
   });

@@ -5,18 +5,21 @@ import { buildEvent } from '@core/testing/builders';
 
 import { findMatchingRecords } from './record-index';
 
-const date = fc.integer({ min: 10, max: 15 }).map((day) => `2027-03-${day}`);
-const dateFields = fc.record({ startDate: fc.option(date), endDate: fc.option(date) });
-const filter = fc.record({
+const dateArbitrary = fc.integer({ min: 10, max: 15 }).map((day) => `2027-03-${day}`);
+const dateFieldsArbitrary = fc.record({
+  startDate: fc.option(dateArbitrary),
+  endDate: fc.option(dateArbitrary),
+});
+const filterArbitrary = fc.record({
   field: fc.constantFrom('startDate', 'endDate'),
   operator: fc.constantFrom('==', '<', '<=', '>', '>='),
-  value: date,
+  value: dateArbitrary,
 });
 
 it('finds the same records as a full scan', () => {
   const property = fc.property(
-    fc.array(dateFields),
-    fc.array(filter, { maxLength: 3 }),
+    fc.array(dateFieldsArbitrary),
+    fc.array(filterArbitrary, { maxLength: 3 }),
     (fieldSets, filters) => {
       const events = fieldSets.map((fields, index) =>
         buildEvent({ id: `event-${index}`, ...fields }),

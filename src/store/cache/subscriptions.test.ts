@@ -23,24 +23,26 @@ import {
 const openTasksQuery = buildOpenTasksQuery();
 const marchQuery = buildTasksDueInRangeQuery({ startDate: '2027-03-01', endDate: '2027-03-31' });
 
-let device: TestStore;
+let testStore: TestStore;
 
 function addServerTasks(...ids: string[]): void {
-  device.gateway.applyMutations(ids.map((id) => buildCreateMutation('tasks', buildTask({ id }))));
+  testStore.gateway.applyMutations(
+    ids.map((id) => buildCreateMutation('tasks', buildTask({ id }))),
+  );
 }
 
 function listCachedIds(): string[] {
-  return createQuerySelector(openTasksQuery)(device.store.getState()).map(({ id }) => id);
+  return createQuerySelector(openTasksQuery)(testStore.store.getState()).map(({ id }) => id);
 }
 
 function getStatus(query: RecordQuery, requiredCount?: number) {
-  return selectQueryStatus(device.store.getState(), query, requiredCount);
+  return selectQueryStatus(testStore.store.getState(), query, requiredCount);
 }
 
 function subscribeToManyRanges(): void {
   for (let dayCount = 0; dayCount < 150; dayCount += 1) {
     const date = addLocalDays('2020-01-01', dayCount);
-    device.store.dispatch(
+    testStore.store.dispatch(
       subscribeToQuery(buildTasksDueInRangeQuery({ startDate: date, endDate: date })),
     );
   }
@@ -48,33 +50,35 @@ function subscribeToManyRanges(): void {
 
 /** Subscribes with a listener that delivers only what the test sends to the returned observer. */
 function subscribeManually() {
-  const subscribe = jest.spyOn(device.gateway, 'subscribeToQuery').mockReturnValueOnce(jest.fn());
-  device.store.dispatch(subscribeToQuery(openTasksQuery));
+  const subscribe = jest
+    .spyOn(testStore.gateway, 'subscribeToQuery')
+    .mockReturnValueOnce(jest.fn());
+  testStore.store.dispatch(subscribeToQuery(openTasksQuery));
   return subscribe.mock.calls[0][2];
 }
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  device = await createTestStore();
+  testStore = await createTestStore();
 });
 
-afterEach(() => device.close());
+afterEach(() => testStore.close());
 
 describe('snapshots', () => {
   it('removes a record that was deleted while the app was closed', async () => {
     addServerTasks('a', 'b');
-    device.store.dispatch(subscribeToQuery(openTasksQuery));
-    await device.restart();
-    device.gateway.applyMutations([buildDeleteMutation('tasks', 'a')]);
+    testStore.store.dispatch(subscribeToQuery(openTasksQuery));
+    await testStore.restart();
+    testStore.gateway.applyMutations([buildDeleteMutation('tasks', 'a')]);
 
-    device.store.dispatch(subscribeToQuery(openTasksQuery));
+    testStore.store.dispatch(subscribeToQuery(openTasksQuery));
 
     expect(listCachedIds()).toEqual(['b']);
   });
 
   it('keeps a record that only moved past the limit', () => {
     addServerTasks('a', 'b');
-    device.store.dispatch(subscribeToQuery(buildOpenTasksQuery(2)));
+    testStore.store.dispatch(subscribeToQuery(buildOpenTasksQuery(2)));
 
     addServerTasks('c');
 
@@ -84,7 +88,7 @@ describe('snapshots', () => {
   it("keeps a callable's result when the listener lags behind it", () => {
     const observer = subscribeManually();
     observer.onSnapshot([]);
-    device.store.dispatch(
+    testStore.store.dispatch(
       documentsReceived([buildCreateMutation('tasks', buildTask({ id: 'b' }))]),
     );
 
@@ -95,15 +99,15 @@ describe('snapshots', () => {
 
   it('keeps the identity of a result when an unrelated record changes', () => {
     addServerTasks('a');
-    device.store.dispatch(subscribeToQuery(openTasksQuery));
+    testStore.store.dispatch(subscribeToQuery(openTasksQuery));
     const selectOpenTasks = createQuerySelector(openTasksQuery);
-    const resultBefore = selectOpenTasks(device.store.getState());
+    const resultBefore = selectOpenTasks(testStore.store.getState());
 
-    device.store.dispatch(
+    testStore.store.dispatch(
       documentsReceived([buildCreateMutation('tasks', buildTask({ status: 'done' }))]),
     );
 
-    expect(selectOpenTasks(device.store.getState())).toBe(resultBefore);
+    expect(selectOpenTasks(testStore.store.getState())).toBe(resultBefore);
   });
 });
 
@@ -125,7 +129,7 @@ describe('query status', () => {
   it('recovers from an error on Retry', () => {
     subscribeManually().onError(new Error('permission-denied'));
 
-    device.store.dispatch(restartFailedSubscriptions());
+    testStore.store.dispatch(restartFailedSubscriptions());
 
     expect(getStatus(openTasksQuery)).toBe('ready');
   });
@@ -142,10 +146,10 @@ describe('query status', () => {
     ['2027-03-08', '2027-03-14', 'ready'],
     ['2027-03-29', '2027-04-04', 'uncached'],
   ])('offline with March cached, %s to %s is %s', async (startDate, endDate, expected) => {
-    device.store.dispatch(subscribeToQuery(marchQuery));
-    device.setOnline(false);
+    testStore.store.dispatch(subscribeToQuery(marchQuery));
+    testStore.setOnline(false);
 
-    await device.restart();
+    await testStore.restart();
 
     expect(getStatus(buildTasksDueInRangeQuery({ startDate, endDate }))).toBe(expected);
   });
@@ -153,7 +157,7 @@ describe('query status', () => {
   it('stays ready for the first page while the second loads', () => {
     addServerTasks('a', 'b', 'c');
 
-    device.store.dispatch(subscribeToQuery(buildOpenTasksQuery(2)));
+    testStore.store.dispatch(subscribeToQuery(buildOpenTasksQuery(2)));
 
     expect(getStatus(buildOpenTasksQuery(4), 2)).toBe('ready');
   });
@@ -164,13 +168,15 @@ describe('query status', () => {
   ])('with 3 matches and a limit of %i, knowing all matches is %s', (limit, expected) => {
     addServerTasks('a', 'b', 'c');
 
-    device.store.dispatch(subscribeToQuery(buildOpenTasksQuery(limit)));
+    testStore.store.dispatch(subscribeToQuery(buildOpenTasksQuery(limit)));
 
-    expect(selectHasAllMatches(device.store.getState(), buildOpenTasksQuery(limit))).toBe(expected);
+    expect(selectHasAllMatches(testStore.store.getState(), buildOpenTasksQuery(limit))).toBe(
+      expected,
+    );
   });
 
   it('stays ready for an open range however many others are opened', () => {
-    device.store.dispatch(subscribeToQuery(marchQuery));
+    testStore.store.dispatch(subscribeToQuery(marchQuery));
 
     subscribeToManyRanges();
 
@@ -178,10 +184,10 @@ describe('query status', () => {
   });
 
   it('keeps the open tasks cached however many ranges are opened', async () => {
-    device.store.dispatch(subscribeToQuery(openTasksQuery));
+    testStore.store.dispatch(subscribeToQuery(openTasksQuery));
     subscribeToManyRanges();
 
-    await device.restart();
+    await testStore.restart();
 
     expect(getStatus(openTasksQuery)).toBe('ready');
   });
@@ -192,30 +198,30 @@ describe('record status', () => {
     ['deleted', 'ready'],
     ['unknown', 'uncached'],
   ])('offline, the %s record is %s', async (id, expected) => {
-    device.store.dispatch(subscribeToRecord('tasks', 'deleted'));
-    device.setOnline(false);
+    testStore.store.dispatch(subscribeToRecord('tasks', 'deleted'));
+    testStore.setOnline(false);
 
-    await device.restart();
+    await testStore.restart();
 
-    expect(selectRecordStatus(device.store.getState(), 'tasks', id)).toBe(expected);
+    expect(selectRecordStatus(testStore.store.getState(), 'tasks', id)).toBe(expected);
   });
 });
 
 describe('listeners', () => {
   it('reconnects as soon as the phone is back online', () => {
-    const reconnectListeners = jest.spyOn(device.gateway, 'reconnectListeners');
-    device.setOnline(false);
+    const reconnectListeners = jest.spyOn(testStore.gateway, 'reconnectListeners');
+    testStore.setOnline(false);
 
-    device.setOnline(true);
+    testStore.setOnline(true);
 
     expect(reconnectListeners).toHaveBeenCalledTimes(1);
   });
 
   it('shares one listener between equal queries', () => {
-    const subscribe = jest.spyOn(device.gateway, 'subscribeToQuery');
+    const subscribe = jest.spyOn(testStore.gateway, 'subscribeToQuery');
 
-    device.store.dispatch(subscribeToQuery(buildOpenTasksQuery()));
-    device.store.dispatch(subscribeToQuery(buildOpenTasksQuery()));
+    testStore.store.dispatch(subscribeToQuery(buildOpenTasksQuery()));
+    testStore.store.dispatch(subscribeToQuery(buildOpenTasksQuery()));
 
     expect(subscribe).toHaveBeenCalledTimes(1);
   });
@@ -224,7 +230,7 @@ describe('listeners', () => {
     [29_000, ['a']],
     [30_000, []],
   ])('%i ms after the last subscriber left, a new record leaves %j cached', (idleMs, expected) => {
-    const unsubscribe = device.store.dispatch(subscribeToQuery(openTasksQuery));
+    const unsubscribe = testStore.store.dispatch(subscribeToQuery(openTasksQuery));
     unsubscribe();
     jest.advanceTimersByTime(idleMs);
 

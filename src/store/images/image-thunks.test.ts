@@ -18,21 +18,21 @@ const IMAGE = {
 let call: jest.Mock;
 let saveImage: jest.Mock;
 let fileCache: InMemoryFileStore;
-let device: TestStore;
+let testStore: TestStore;
 
 function sendRequest(): Promise<boolean> {
-  return device.store.dispatch(requestImage({ imageId: 'image-1', prompt: 'A cat' }));
+  return testStore.store.dispatch(requestImage({ imageId: 'image-1', prompt: 'A cat' }));
 }
 
 function getRequestStatus(): string | null {
-  return selectImageRequestStatus(device.store.getState(), 'image-1');
+  return selectImageRequestStatus(testStore.store.getState(), 'image-1');
 }
 
 beforeEach(async () => {
   call = jest.fn().mockResolvedValue({ ok: true, data: { status: 'generated', image: IMAGE } });
   saveImage = jest.fn().mockResolvedValue('saved');
   fileCache = new InMemoryFileStore([IMAGE.imageKey]);
-  device = await createTestStore({
+  testStore = await createTestStore({
     api: { call },
     files: new InMemoryFileStore(),
     fileCache,
@@ -40,13 +40,13 @@ beforeEach(async () => {
   });
 });
 
-afterEach(() => device.close());
+afterEach(() => testStore.close());
 
 describe('requestImage', () => {
   it('replaces the request with the image from the response', async () => {
     await sendRequest();
 
-    expect(selectRecord(device.store.getState(), 'generatedImages', 'image-1')).toEqual(IMAGE);
+    expect(selectRecord(testStore.store.getState(), 'generatedImages', 'image-1')).toEqual(IMAGE);
     expect(getRequestStatus()).toBeNull();
   });
 
@@ -63,7 +63,7 @@ describe('requestImage', () => {
   });
 
   it('reports that the device is offline', async () => {
-    device.setOnline(false);
+    testStore.setOnline(false);
 
     await sendRequest();
 
@@ -79,17 +79,17 @@ describe('requestImage', () => {
 
 describe('saveImageToLibrary', () => {
   it('saves a cached image while offline', async () => {
-    device.setOnline(false);
+    testStore.setOnline(false);
 
-    await device.store.dispatch(saveImageToLibrary(IMAGE.imageKey));
+    await testStore.store.dispatch(saveImageToLibrary(IMAGE.imageKey));
 
     expect(saveImage).toHaveBeenCalledWith('file:///users/user-1/images/a.png');
   });
 
   it('fails when the image cannot be downloaded', async () => {
-    device.setOnline(false);
+    testStore.setOnline(false);
 
-    expect(await device.store.dispatch(saveImageToLibrary('users/user-1/images/b.png'))).toBe(
+    expect(await testStore.store.dispatch(saveImageToLibrary('users/user-1/images/b.png'))).toBe(
       'failed',
     );
   });
@@ -97,12 +97,12 @@ describe('saveImageToLibrary', () => {
   it('fails when the library rejects the write', async () => {
     saveImage.mockRejectedValue(new Error('Disk full'));
 
-    expect(await device.store.dispatch(saveImageToLibrary(IMAGE.imageKey))).toBe('failed');
+    expect(await testStore.store.dispatch(saveImageToLibrary(IMAGE.imageKey))).toBe('failed');
   });
 });
 
 it('deletes the cached file with its image', async () => {
-  await device.store.dispatch(deleteImage(IMAGE));
+  await testStore.store.dispatch(deleteImage(IMAGE));
 
   expect([...fileCache.paths]).toEqual([]);
 });

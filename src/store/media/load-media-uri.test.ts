@@ -5,10 +5,10 @@ import { loadMediaUri } from './load-media-uri';
 
 let call: jest.Mock;
 let downloadFile: jest.SpyInstance;
-let device: TestStore;
+let testStore: TestStore;
 
 function loadUri(key: string): Promise<string | null> {
-  return device.store.dispatch(loadMediaUri(key));
+  return testStore.store.dispatch(loadMediaUri(key));
 }
 
 beforeEach(async () => {
@@ -18,14 +18,14 @@ beforeEach(async () => {
     ok: true,
     data: { urls: keys.map((key) => `signed-${key}`) },
   }));
-  device = await createTestStore({
+  testStore = await createTestStore({
     api: { call },
     files: new InMemoryFileStore(['unsent.jpg']),
     fileCache,
   });
 });
 
-afterEach(() => device.close());
+afterEach(() => testStore.close());
 
 it('returns a photo that is waiting for upload without a request', async () => {
   expect(await loadUri('unsent.jpg')).toBe('file:///unsent.jpg');
@@ -35,13 +35,13 @@ it('returns a photo that is waiting for upload without a request', async () => {
 it('returns an earlier download while offline', async () => {
   await loadUri('a.jpg');
 
-  device.setOnline(false);
+  testStore.setOnline(false);
 
   expect(await loadUri('a.jpg')).toBe('file:///a.jpg');
 });
 
 it('returns null offline for a file that was never downloaded', async () => {
-  device.setOnline(false);
+  testStore.setOnline(false);
 
   expect(await loadUri('a.jpg')).toBeNull();
 });

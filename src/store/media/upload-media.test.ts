@@ -7,10 +7,10 @@ const KEY = 'users/user-1/photos/a.jpg';
 
 let call: jest.Mock;
 let files: InMemoryFileStore;
-let device: TestStore;
+let testStore: TestStore;
 
 function startUpload(signal = new AbortController().signal): Promise<string> {
-  return device.store.dispatch(uploadMedia({ key: KEY, signal }));
+  return testStore.store.dispatch(uploadMedia({ key: KEY, signal }));
 }
 
 beforeEach(async () => {
@@ -19,10 +19,10 @@ beforeEach(async () => {
     .fn()
     .mockResolvedValue({ ok: true, data: { url: 'signed-url', contentType: 'image/jpeg' } });
   files = new InMemoryFileStore([KEY]);
-  device = await createTestStore({ api: { call }, files });
+  testStore = await createTestStore({ api: { call }, files });
 });
 
-afterEach(() => device.close());
+afterEach(() => testStore.close());
 
 it("requests a URL for the file's size", async () => {
   await startUpload();
@@ -49,7 +49,7 @@ it.each(['unavailable', 'resource-exhausted'])('retries after the error %s', asy
 });
 
 it('sends nothing while offline', async () => {
-  device.setOnline(false);
+  testStore.setOnline(false);
 
   void startUpload();
   await jest.advanceTimersByTimeAsync(60_000);
@@ -58,17 +58,17 @@ it('sends nothing while offline', async () => {
 });
 
 it('resumes as soon as the device reconnects', async () => {
-  device.setOnline(false);
+  testStore.setOnline(false);
   const upload = startUpload();
 
-  device.setOnline(true);
+  testStore.setOnline(true);
 
   expect(await upload).toBe('uploaded');
 });
 
 it('stops waiting when aborted', async () => {
   const controller = new AbortController();
-  device.setOnline(false);
+  testStore.setOnline(false);
   const upload = startUpload(controller.signal);
 
   controller.abort();
@@ -76,13 +76,13 @@ it('stops waiting when aborted', async () => {
   expect(await upload).toBe('aborted');
 });
 
-it('gives up on a file that the server rejects', async () => {
+it('does not retry a file that the server rejects', async () => {
   call.mockResolvedValue({ ok: false, code: 'invalid-argument' });
 
   expect(await startUpload()).toBe('rejected');
 });
 
-it('gives up on a missing file', async () => {
+it('does not retry a missing file', async () => {
   await files.deleteFile(KEY);
 
   expect(await startUpload()).toBe('rejected');

@@ -8,35 +8,37 @@ import { clearUserStore, openUserStore, purgeUserStore } from '../store-registry
 import { createMemoryStorage, createTestStore, type TestStore } from '../testing/test-store';
 
 let storedValues: Map<string, string>;
-let device: TestStore;
+let testStore: TestStore;
 
 function createTask(id: string): Promise<void> {
-  return device.store.dispatch(enqueueMutations([buildCreateMutation('tasks', buildTask({ id }))]));
+  return testStore.store.dispatch(
+    enqueueMutations([buildCreateMutation('tasks', buildTask({ id }))]),
+  );
 }
 
 async function restartWithFailingReads(): Promise<void> {
   const getItem = jest
-    .spyOn(device.services.storage, 'getItem')
+    .spyOn(testStore.services.storage, 'getItem')
     .mockRejectedValue(new Error('I/O error'));
-  await device.restart();
+  await testStore.restart();
   getItem.mockRestore();
 }
 
 async function signOutAndIn(): Promise<void> {
-  await device.close();
-  await clearUserStore(device.services, TEST_USER_ID);
-  await device.restart();
+  await testStore.close();
+  await clearUserStore(testStore.services, TEST_USER_ID);
+  await testStore.restart();
 }
 
 beforeEach(async () => {
   jest.useFakeTimers();
   storedValues = new Map();
-  device = await createTestStore({ storage: createMemoryStorage(storedValues) });
-  device.setOnline(false);
+  testStore = await createTestStore({ storage: createMemoryStorage(storedValues) });
+  testStore.setOnline(false);
   await createTask('unsent');
 });
 
-afterEach(() => device.close());
+afterEach(() => testStore.close());
 
 describe('a failed storage read', () => {
   it('erases nothing', async () => {
@@ -44,7 +46,7 @@ describe('a failed storage read', () => {
     const valuesBefore = new Map(storedValues);
 
     await createTask('later');
-    await device.close();
+    await testStore.close();
 
     expect(storedValues).toEqual(valuesBefore);
   });
@@ -52,47 +54,47 @@ describe('a failed storage read', () => {
   it('is reported', async () => {
     await restartWithFailingReads();
 
-    expect(selectHasStorageError(device.store.getState())).toBe(true);
+    expect(selectHasStorageError(testStore.store.getState())).toBe(true);
   });
 
   it('does not stop new edits from syncing', async () => {
     await restartWithFailingReads();
-    device.setOnline(true);
+    testStore.setOnline(true);
 
     await createTask('later');
-    await device.store.dispatch(flushMutationQueue());
+    await testStore.store.dispatch(flushMutationQueue());
 
-    expect(device.gateway.listRecords('tasks')).toMatchObject([{ id: 'later' }]);
+    expect(testStore.gateway.listRecords('tasks')).toMatchObject([{ id: 'later' }]);
   });
 });
 
 it('waits for a slow storage read', async () => {
   jest
-    .spyOn(device.services.storage, 'getItem')
+    .spyOn(testStore.services.storage, 'getItem')
     .mockImplementation(
       (key) =>
         new Promise((resolve) => setTimeout(() => resolve(storedValues.get(key) ?? null), 20_000)),
     );
 
-  await Promise.all([device.restart(), jest.advanceTimersByTimeAsync(20_000)]);
+  await Promise.all([testStore.restart(), jest.advanceTimersByTimeAsync(20_000)]);
 
-  expect(selectRecord(device.store.getState(), 'tasks', 'unsent')).not.toBeNull();
+  expect(selectRecord(testStore.store.getState(), 'tasks', 'unsent')).not.toBeNull();
 });
 
 describe('a failed storage write', () => {
   beforeEach(async () => {
-    jest.spyOn(device.services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+    jest.spyOn(testStore.services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
     await createTask('second');
   });
 
   it('is reported', () => {
-    expect(selectHasStorageError(device.store.getState())).toBe(true);
+    expect(selectHasStorageError(testStore.store.getState())).toBe(true);
   });
 
   it('is no longer reported after a successful write', async () => {
     await createTask('third');
 
-    expect(selectHasStorageError(device.store.getState())).toBe(false);
+    expect(selectHasStorageError(testStore.store.getState())).toBe(false);
   });
 });
 
@@ -100,48 +102,48 @@ describe('signing out', () => {
   it('clears the cache', async () => {
     await signOutAndIn();
 
-    expect(selectProfile(device.store.getState())).toBeNull();
+    expect(selectProfile(testStore.store.getState())).toBeNull();
   });
 
   it('keeps unsent mutations for the next sign-in', async () => {
     await signOutAndIn();
 
-    device.setOnline(true);
-    await device.store.dispatch(flushMutationQueue());
+    testStore.setOnline(true);
+    await testStore.store.dispatch(flushMutationQueue());
 
-    expect(device.gateway.listRecords('tasks')).toMatchObject([{ id: 'unsent' }]);
+    expect(testStore.gateway.listRecords('tasks')).toMatchObject([{ id: 'unsent' }]);
   });
 
   it('does not make a profile with an unsent edit look absent', async () => {
-    await device.store.dispatch(
+    await testStore.store.dispatch(
       enqueueMutations([buildUpdateMutation('users', buildProfile(), { language: 'ko' })]),
     );
 
     await signOutAndIn();
 
-    expect(selectRecordStatus(device.store.getState(), 'users', TEST_USER_ID)).toBe('uncached');
+    expect(selectRecordStatus(testStore.store.getState(), 'users', TEST_USER_ID)).toBe('uncached');
   });
 });
 
 it("shows a second user nothing of the first user's data", async () => {
-  const secondStore = await openUserStore(device.services, 'user-2');
+  const secondStore = await openUserStore(testStore.services, 'user-2');
 
   expect(selectRecord(secondStore.getState(), 'tasks', 'unsent')).toBeNull();
 });
 
 it('gives the UI and a notification handler the same store', async () => {
   const [first, second] = await Promise.all([
-    openUserStore(device.services, 'user-3'),
-    openUserStore(device.services, 'user-3'),
+    openUserStore(testStore.services, 'user-3'),
+    openUserStore(testStore.services, 'user-3'),
   ]);
 
   expect(first).toBe(second);
 });
 
 it('leaves nothing on the device after a purge', async () => {
-  await device.close();
+  await testStore.close();
 
-  await purgeUserStore(device.services, TEST_USER_ID);
+  await purgeUserStore(testStore.services, TEST_USER_ID);
   await jest.runAllTimersAsync();
 
   expect([...storedValues.keys()]).toEqual([]);

@@ -19,14 +19,14 @@ const ENTRY = buildDiaryEntry({ photoKeys: [KEY] });
 let encodePhoto: jest.Mock;
 let files: InMemoryFileStore;
 let fileCache: InMemoryFileStore;
-let device: TestStore;
+let testStore: TestStore;
 
 function listStatuses(): string[] {
-  return device.store.getState().photos.localPhotos.map(({ status }) => status);
+  return testStore.store.getState().photos.localPhotos.map(({ status }) => status);
 }
 
 function enqueueMutation(mutation: Mutation): Promise<void> {
-  return device.store.dispatch(enqueueMutations([mutation]));
+  return testStore.store.dispatch(enqueueMutations([mutation]));
 }
 
 beforeEach(async () => {
@@ -34,17 +34,17 @@ beforeEach(async () => {
   encodePhoto = jest.fn().mockResolvedValue('file:///encoded.jpg');
   files = new InMemoryFileStore();
   fileCache = new InMemoryFileStore();
-  device = await createTestStore({
+  testStore = await createTestStore({
     api: { call: jest.fn().mockResolvedValue({ ok: true, data: {} }) },
     createId: () => `id-${++idCount}`,
     photoPicker: { pickPhotos: jest.fn(), encodePhoto },
     files,
     fileCache,
   });
-  await device.store.dispatch(attachPhoto('file:///original.heic'));
+  await testStore.store.dispatch(attachPhoto('file:///original.heic'));
 });
 
-afterEach(() => device.close());
+afterEach(() => testStore.close());
 
 describe('a photo in a draft', () => {
   it('is stored under its key', () => {
@@ -66,7 +66,7 @@ describe('a photo in a draft', () => {
   });
 
   it('is discarded with its draft', () => {
-    device.store.dispatch(draftPhotosDiscarded([KEY]));
+    testStore.store.dispatch(draftPhotosDiscarded([KEY]));
 
     expect(listStatuses()).toEqual(['discarded']);
   });
@@ -74,12 +74,12 @@ describe('a photo in a draft', () => {
   it('is kept when a later photo is unreadable', async () => {
     encodePhoto.mockRejectedValue(new Error('Decoding failed'));
 
-    expect(await device.store.dispatch(attachPhoto('file:///damaged.jpg'))).toBeNull();
+    expect(await testStore.store.dispatch(attachPhoto('file:///damaged.jpg'))).toBeNull();
     expect(listStatuses()).toEqual(['draft']);
   });
 
   it('leaves nothing when it is deleted', async () => {
-    await device.store.dispatch(deleteLocalPhoto(KEY));
+    await testStore.store.dispatch(deleteLocalPhoto(KEY));
 
     expect([...files.paths]).toEqual([]);
     expect(listStatuses()).toEqual([]);
@@ -90,13 +90,13 @@ describe('a photo in a saved entry', () => {
   beforeEach(() => enqueueMutation(buildCreateMutation('diaryEntries', ENTRY)));
 
   it('is still queued after a restart', async () => {
-    await device.restart();
+    await testStore.restart();
 
     expect(listStatuses()).toEqual(['queued']);
   });
 
   it('is still queued after a later draft is discarded', () => {
-    device.store.dispatch(draftPhotosDiscarded([KEY]));
+    testStore.store.dispatch(draftPhotosDiscarded([KEY]));
 
     expect(listStatuses()).toEqual(['queued']);
   });
@@ -117,14 +117,14 @@ describe('a photo in a saved entry', () => {
   });
 
   it('moves from the queue to the cache once uploaded', async () => {
-    await device.store.dispatch(uploadPhoto(KEY, new AbortController().signal));
+    await testStore.store.dispatch(uploadPhoto(KEY, new AbortController().signal));
 
     expect([...fileCache.paths]).toEqual([KEY]);
     expect(listStatuses()).toEqual([]);
   });
 
   it('is still queued after an aborted upload', async () => {
-    await device.store.dispatch(uploadPhoto(KEY, AbortSignal.abort()));
+    await testStore.store.dispatch(uploadPhoto(KEY, AbortSignal.abort()));
 
     expect(listStatuses()).toEqual(['queued']);
   });

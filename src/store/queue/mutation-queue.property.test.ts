@@ -16,12 +16,12 @@ import { createMemoryStorage, createTestStore } from '../testing/test-store';
 
 import { enqueueMutations } from './queue-thunks';
 
-const taskId = fc.constantFrom('a', 'b', 'c');
-const step = fc.oneof(
-  { weight: 4, arbitrary: fc.tuple(fc.constant('editTask'), taskId) },
-  fc.tuple(fc.constant('deleteTask'), taskId),
-  fc.tuple(fc.constant('editOnOtherDevice'), taskId),
-  fc.tuple(fc.constant('deleteOnOtherDevice'), taskId),
+const taskIdArbitrary = fc.constantFrom('a', 'b', 'c');
+const stepArbitrary = fc.oneof(
+  { weight: 4, arbitrary: fc.tuple(fc.constant('editTask'), taskIdArbitrary) },
+  fc.tuple(fc.constant('deleteTask'), taskIdArbitrary),
+  fc.tuple(fc.constant('editOnOtherDevice'), taskIdArbitrary),
+  fc.tuple(fc.constant('deleteOnOtherDevice'), taskIdArbitrary),
   { weight: 2, arbitrary: fc.tuple(fc.constant('setOnline'), fc.boolean()) },
   {
     weight: 2,
@@ -30,7 +30,7 @@ const step = fc.oneof(
   fc.tuple(fc.constant('loseAcknowledgement')),
   fc.tuple(fc.constant('killAndRelaunch')),
 );
-const scenario = fc.array(step, { minLength: 10, maxLength: 40 });
+const scenarioArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 40 });
 const PARAMETERS = { seed: 20270109, numRuns: 500 };
 const ONE_WAY_LATENCY_MS = 50;
 
@@ -40,8 +40,8 @@ function waitForLatency(): Promise<void> {
 
 async function createSimulation() {
   const storedValues = new Map<string, string>();
-  const device = await createTestStore({ storage: createMemoryStorage(storedValues) });
-  const { gateway } = device;
+  const testStore = await createTestStore({ storage: createMemoryStorage(storedValues) });
+  const { gateway } = testStore;
   const acceptedBatches: Mutation[][] = [];
   let lostAcknowledgementCount = 0;
   let editCount = 0;
@@ -55,7 +55,7 @@ async function createSimulation() {
     lostAcknowledgementCount -= 1;
     return { status: 'unavailable' };
   };
-  device.store.dispatch(subscribeToQuery(buildOpenTasksQuery()));
+  testStore.store.dispatch(subscribeToQuery(buildOpenTasksQuery()));
 
   function buildEdit(id: string, task?: Task | null): Mutation {
     editCount += 1;
@@ -66,53 +66,53 @@ async function createSimulation() {
   }
 
   async function submitMutation(mutation: Mutation): Promise<void> {
-    await device.store.dispatch(enqueueMutations([mutation]));
+    await testStore.store.dispatch(enqueueMutations([mutation]));
     acceptedBatches.push([mutation]);
   }
 
   const actions = {
     editTask: (id: string) =>
-      submitMutation(buildEdit(id, selectRecord(device.store.getState(), 'tasks', id))),
+      submitMutation(buildEdit(id, selectRecord(testStore.store.getState(), 'tasks', id))),
     deleteTask: (id: string) => submitMutation(buildDeleteMutation('tasks', id)),
     editOnOtherDevice(id: string) {
       const task = gateway.listRecords('tasks').find((candidate) => candidate.id === id);
       gateway.applyMutations([buildEdit(id, task)]);
     },
     deleteOnOtherDevice: (id: string) => gateway.applyMutations([buildDeleteMutation('tasks', id)]),
-    setOnline: device.setOnline,
+    setOnline: testStore.setOnline,
     advanceTime: (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs),
     loseAcknowledgement: () => (lostAcknowledgementCount += 1),
     // A killed process writes nothing more, so the writes of the orderly close are reverted.
     async killAndRelaunch() {
       const valuesAtKill = new Map(storedValues);
-      await device.close();
+      await testStore.close();
       storedValues.clear();
       valuesAtKill.forEach((value, key) => storedValues.set(key, value));
-      await device.restart();
-      device.store.dispatch(subscribeToQuery(buildOpenTasksQuery()));
+      await testStore.restart();
+      testStore.store.dispatch(subscribeToQuery(buildOpenTasksQuery()));
     },
   };
-  return { device, acceptedBatches, actions };
+  return { testStore, acceptedBatches, actions };
 }
 
 /** Runs `steps`, then reconnects and lets every retry happen. */
 async function runScenario(steps: [string, ...unknown[]][]) {
-  const { device, acceptedBatches, actions } = await createSimulation();
+  const { testStore, acceptedBatches, actions } = await createSimulation();
   for (const [name, argument] of steps) await actions[name](argument);
-  device.setOnline(true);
+  testStore.setOnline(true);
   await jest.runAllTimersAsync();
-  await device.close();
-  return { device, acceptedBatches };
+  await testStore.close();
+  return { testStore, acceptedBatches };
 }
 
 beforeEach(() => jest.useFakeTimers());
 
 describe('with edits, disconnections, lost acknowledgements and restarts interleaved', () => {
   it('commits every edit exactly once, in order', async () => {
-    const property = fc.asyncProperty(scenario, async (steps) => {
-      const { device, acceptedBatches } = await runScenario(steps);
+    const property = fc.asyncProperty(scenarioArbitrary, async (steps) => {
+      const { testStore, acceptedBatches } = await runScenario(steps);
 
-      expect(device.gateway.committedBatches.map(({ mutations }) => mutations)).toEqual(
+      expect(testStore.gateway.committedBatches.map(({ mutations }) => mutations)).toEqual(
         acceptedBatches,
       );
     });
@@ -121,11 +121,11 @@ describe('with edits, disconnections, lost acknowledgements and restarts interle
   });
 
   it('ends with the same records as the server', async () => {
-    const property = fc.asyncProperty(scenario, async (steps) => {
-      const { device } = await runScenario(steps);
+    const property = fc.asyncProperty(scenarioArbitrary, async (steps) => {
+      const { testStore } = await runScenario(steps);
 
-      const visibleTasks = createQuerySelector(buildOpenTasksQuery())(device.store.getState());
-      expect(new Set(visibleTasks)).toEqual(new Set(device.gateway.listRecords('tasks')));
+      const visibleTasks = createQuerySelector(buildOpenTasksQuery())(testStore.store.getState());
+      expect(new Set(visibleTasks)).toEqual(new Set(testStore.gateway.listRecords('tasks')));
     });
 
     await fc.assert(property, PARAMETERS);

@@ -21,47 +21,47 @@ import {
 
 const task = buildTask({ id: 'report', title: 'Report' });
 const otherTask = buildTask({ id: 'milk', title: 'Milk' });
-const rename = buildUpdateMutation('tasks', task, { title: 'Final report' });
-const prioritize = buildUpdateMutation('tasks', task, { priority: 'high' });
+const titleMutation = buildUpdateMutation('tasks', task, { title: 'Final report' });
+const priorityMutation = buildUpdateMutation('tasks', task, { priority: 'high' });
 
-let device: TestStore;
+let testStore: TestStore;
 
 async function submitMutation(mutation: Mutation): Promise<void> {
-  await device.store.dispatch(enqueueMutations([mutation]));
+  await testStore.store.dispatch(enqueueMutations([mutation]));
   await jest.advanceTimersByTimeAsync(0);
 }
 
-async function reconnect(): Promise<void> {
-  device.setOnline(true);
+async function restoreConnection(): Promise<void> {
+  testStore.setOnline(true);
   await jest.advanceTimersByTimeAsync(0);
 }
 
 function getVisibleTask() {
-  return selectRecord(device.store.getState(), 'tasks', 'report');
+  return selectRecord(testStore.store.getState(), 'tasks', 'report');
 }
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  device = await createTestStore();
-  device.gateway.applyMutations([buildCreateMutation('tasks', task)]);
-  device.store.dispatch(subscribeToQuery(buildOpenTasksQuery()));
+  testStore = await createTestStore();
+  testStore.gateway.applyMutations([buildCreateMutation('tasks', task)]);
+  testStore.store.dispatch(subscribeToQuery(buildOpenTasksQuery()));
 });
 
-afterEach(() => device.close());
+afterEach(() => testStore.close());
 
 describe('offline', () => {
-  beforeEach(() => device.setOnline(false));
+  beforeEach(() => testStore.setOnline(false));
 
   it('shows an edit at once', () => {
-    void device.store.dispatch(enqueueMutations([rename]));
+    void testStore.store.dispatch(enqueueMutations([titleMutation]));
 
     expect(getVisibleTask()?.title).toBe('Final report');
   });
 
   it('keeps an edit across a relaunch', async () => {
-    await submitMutation(rename);
+    await submitMutation(titleMutation);
 
-    await device.restart();
+    await testStore.restart();
 
     expect(getVisibleTask()?.title).toBe('Final report');
   });
@@ -70,55 +70,55 @@ describe('offline', () => {
     await submitMutation(buildCreateMutation('tasks', otherTask));
     await submitMutation(buildUpdateMutation('tasks', otherTask, { title: 'Oat milk' }));
 
-    await reconnect();
+    await restoreConnection();
 
-    expect(device.gateway.listRecords('tasks')).toMatchObject([
+    expect(testStore.gateway.listRecords('tasks')).toMatchObject([
       { title: 'Report' },
       { title: 'Oat milk' },
     ]);
   });
 
   it('keeps both changes when two devices edit different fields', async () => {
-    await submitMutation(rename);
-    device.gateway.applyMutations([prioritize]);
+    await submitMutation(titleMutation);
+    testStore.gateway.applyMutations([priorityMutation]);
 
-    await reconnect();
+    await restoreConnection();
 
     expect(getVisibleTask()).toMatchObject({ title: 'Final report', priority: 'high' });
   });
 
   it('is not blocked by an edit to a record that was deleted elsewhere', async () => {
-    await submitMutation(rename);
+    await submitMutation(titleMutation);
     await submitMutation(buildCreateMutation('tasks', otherTask));
-    device.gateway.applyMutations([buildDeleteMutation('tasks', 'report')]);
+    testStore.gateway.applyMutations([buildDeleteMutation('tasks', 'report')]);
 
-    await reconnect();
+    await restoreConnection();
 
-    expect(device.gateway.listRecords('tasks')).toMatchObject([{ title: 'Milk' }]);
+    expect(testStore.gateway.listRecords('tasks')).toMatchObject([{ title: 'Milk' }]);
   });
 
   it('reports that a flush left a batch unsent', async () => {
-    await submitMutation(rename);
+    await submitMutation(titleMutation);
 
-    expect(await device.store.dispatch(flushMutationQueue())).toBe(false);
+    expect(await testStore.store.dispatch(flushMutationQueue())).toBe(false);
   });
 
   it('does not queue an edit that changes nothing', async () => {
     await submitMutation({ kind: 'update', collection: 'tasks', id: 'report', patch: {} });
 
-    expect(selectPendingBatchCount(device.store.getState())).toBe(0);
+    expect(selectPendingBatchCount(testStore.store.getState())).toBe(0);
   });
 });
 
 describe('sending', () => {
   it('stores a batch on the device before sending it', async () => {
     let storedQueue: string | null = null;
-    jest.spyOn(device.gateway, 'commitBatch').mockImplementation(async () => {
-      storedQueue = await device.services.storage.getItem('doran:user-1:queue');
+    jest.spyOn(testStore.gateway, 'commitBatch').mockImplementation(async () => {
+      storedQueue = await testStore.services.storage.getItem('doran:user-1:queue');
       return { status: 'unavailable' };
     });
 
-    await submitMutation(rename);
+    await submitMutation(titleMutation);
 
     expect(storedQueue).toContain('Final report');
   });
@@ -126,26 +126,26 @@ describe('sending', () => {
   it('doubles the retry delay up to a minute', async () => {
     const startMs = Date.now();
     const attemptTimesSec: number[] = [];
-    jest.spyOn(device.gateway, 'commitBatch').mockImplementation(async () => {
+    jest.spyOn(testStore.gateway, 'commitBatch').mockImplementation(async () => {
       attemptTimesSec.push((Date.now() - startMs) / 1_000);
       return { status: 'unavailable' };
     });
 
-    await submitMutation(rename);
+    await submitMutation(titleMutation);
     await jest.advanceTimersByTimeAsync(200_000);
 
     expect(attemptTimesSec).toEqual([0, 1, 3, 7, 15, 31, 63, 123, 183]);
   });
 
   it('keeps a newer snapshot that arrives before the acknowledgement', async () => {
-    const commitBatch = device.gateway.commitBatch.bind(device.gateway);
-    jest.spyOn(device.gateway, 'commitBatch').mockImplementation(async (userId, batch) => {
+    const commitBatch = testStore.gateway.commitBatch.bind(testStore.gateway);
+    jest.spyOn(testStore.gateway, 'commitBatch').mockImplementation(async (userId, batch) => {
       const result = await commitBatch(userId, batch);
-      device.gateway.applyMutations([prioritize]);
+      testStore.gateway.applyMutations([priorityMutation]);
       return result;
     });
 
-    await submitMutation(rename);
+    await submitMutation(titleMutation);
 
     expect(getVisibleTask()).toMatchObject({ title: 'Final report', priority: 'high' });
   });
@@ -153,14 +153,14 @@ describe('sending', () => {
 
 describe('a refused batch', () => {
   beforeEach(async () => {
-    jest.spyOn(device.gateway, 'commitBatch').mockResolvedValueOnce({ status: 'refused' });
-    await submitMutation(rename);
+    jest.spyOn(testStore.gateway, 'commitBatch').mockResolvedValueOnce({ status: 'refused' });
+    await submitMutation(titleMutation);
   });
 
   it('stays queued without being sent again', async () => {
     await jest.advanceTimersByTimeAsync(200_000);
 
-    expect(selectRefusedBatchCount(device.store.getState())).toBe(1);
+    expect(selectRefusedBatchCount(testStore.store.getState())).toBe(1);
   });
 
   it('stays visible', () => {
@@ -168,42 +168,42 @@ describe('a refused batch', () => {
   });
 
   it('is listed by the title of its record', () => {
-    expect(selectRefusedTitles(device.store.getState())).toEqual(['Final report']);
+    expect(selectRefusedTitles(testStore.store.getState())).toEqual(['Final report']);
   });
 
   it('blocks a later edit of the same record', async () => {
-    await submitMutation(prioritize);
+    await submitMutation(priorityMutation);
 
-    expect(device.gateway.listRecords('tasks')).toMatchObject([{ priority: 'medium' }]);
+    expect(testStore.gateway.listRecords('tasks')).toMatchObject([{ priority: 'medium' }]);
   });
 
   it('does not block other records', async () => {
     await submitMutation(buildCreateMutation('tasks', otherTask));
 
-    expect(device.gateway.listRecords('tasks')).toMatchObject([
+    expect(testStore.gateway.listRecords('tasks')).toMatchObject([
       { title: 'Report' },
       { title: 'Milk' },
     ]);
   });
 
   it('is sent again on Retry', async () => {
-    await device.store.dispatch(retryRefusedBatches());
+    await testStore.store.dispatch(retryRefusedBatches());
 
-    expect(device.gateway.listRecords('tasks')).toMatchObject([{ title: 'Final report' }]);
+    expect(testStore.gateway.listRecords('tasks')).toMatchObject([{ title: 'Final report' }]);
   });
 
   it('is reverted on Discard', async () => {
-    await device.store.dispatch(discardRefusedBatches());
+    await testStore.store.dispatch(discardRefusedBatches());
 
     expect(getVisibleTask()?.title).toBe('Report');
   });
 
   it('unblocks later edits on Discard', async () => {
-    await submitMutation(prioritize);
+    await submitMutation(priorityMutation);
 
-    await device.store.dispatch(discardRefusedBatches());
+    await testStore.store.dispatch(discardRefusedBatches());
 
-    expect(device.gateway.listRecords('tasks')).toMatchObject([
+    expect(testStore.gateway.listRecords('tasks')).toMatchObject([
       { title: 'Report', priority: 'high' },
     ]);
   });

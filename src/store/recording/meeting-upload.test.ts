@@ -11,13 +11,13 @@ import { selectPendingUploads, selectUploadState, uploadRetryRequested } from '.
 const KEYS = ['users/user-1/audio/meeting-1-0.aac', 'users/user-1/audio/meeting-1-1.aac'];
 const MEETING = buildMeeting({ audioKeys: KEYS });
 
-let device: TestStore;
+let testStore: TestStore;
 let files: InMemoryFileStore;
 let callables: Record<string, jest.Mock>;
 let stopUploads: () => void;
 
 async function queueUpload(): Promise<void> {
-  await device.store.dispatch(queueMeetingUpload(MEETING));
+  await testStore.store.dispatch(queueMeetingUpload(MEETING));
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -30,16 +30,16 @@ beforeEach(async () => {
       .mockResolvedValue({ ok: true, data: { url: 'signed-url', contentType: 'audio/aac' } }),
     processMeeting: jest.fn().mockResolvedValue({ ok: true, data: { status: 'ready' } }),
   };
-  device = await createTestStore({
+  testStore = await createTestStore({
     files,
     api: { call: (name, request) => callables[name](request) },
   });
-  stopUploads = startMeetingUploads(device.store);
+  stopUploads = startMeetingUploads(testStore.store);
 });
 
 afterEach(async () => {
   stopUploads();
-  await device.close();
+  await testStore.close();
 });
 
 it('requests processing once, after every file is uploaded', async () => {
@@ -76,28 +76,28 @@ it('reports progress across files', async () => {
 
   await queueUpload();
 
-  expect(selectUploadState(device.store.getState(), 'meeting-1')).toEqual({
+  expect(selectUploadState(testStore.store.getState(), 'meeting-1')).toEqual({
     status: 'running',
     fraction: 0.75,
   });
 });
 
 it('uploads a meeting recorded offline on reconnecting', async () => {
-  device.setOnline(false);
+  testStore.setOnline(false);
   await queueUpload();
 
-  device.setOnline(true);
+  testStore.setOnline(true);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(files.uploadedPaths).toEqual(KEYS);
 });
 
 it('uploads nothing for a meeting deleted while waiting', async () => {
-  device.setOnline(false);
+  testStore.setOnline(false);
   await queueUpload();
 
-  await device.store.dispatch(deleteMeeting(MEETING));
-  device.setOnline(true);
+  await testStore.store.dispatch(deleteMeeting(MEETING));
+  testStore.setOnline(true);
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(files.uploadedPaths).toEqual([]);
@@ -105,13 +105,13 @@ it('uploads nothing for a meeting deleted while waiting', async () => {
 
 it('recreates a record that the server lacks rather than lose its audio', async () => {
   callables.processMeeting.mockImplementationOnce(async () => {
-    device.gateway.applyMutations([buildDeleteMutation('meetings', 'meeting-1')]);
+    testStore.gateway.applyMutations([buildDeleteMutation('meetings', 'meeting-1')]);
     return { ok: false, code: 'not-found' };
   });
 
   await queueUpload();
 
-  expect(device.gateway.listRecords('meetings')).toEqual([MEETING]);
+  expect(testStore.gateway.listRecords('meetings')).toEqual([MEETING]);
 });
 
 describe('after the second file fails', () => {
@@ -128,25 +128,27 @@ describe('after the second file fails', () => {
   });
 
   it('reports the failure', () => {
-    expect(selectUploadState(device.store.getState(), 'meeting-1')).toEqual({ status: 'failed' });
+    expect(selectUploadState(testStore.store.getState(), 'meeting-1')).toEqual({
+      status: 'failed',
+    });
   });
 
   it('finishes by itself after a delay', async () => {
     await jest.advanceTimersByTimeAsync(1_000);
 
-    expect(selectPendingUploads(device.store.getState())).toEqual({});
+    expect(selectPendingUploads(testStore.store.getState())).toEqual({});
   });
 
   it('finishes at once on Retry', async () => {
-    device.store.dispatch(uploadRetryRequested('meeting-1'));
+    testStore.store.dispatch(uploadRetryRequested('meeting-1'));
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(selectPendingUploads(device.store.getState())).toEqual({});
+    expect(selectPendingUploads(testStore.store.getState())).toEqual({});
   });
 
   it('sends only that file after a relaunch', async () => {
     stopUploads();
-    stopUploads = startMeetingUploads(await device.restart());
+    stopUploads = startMeetingUploads(await testStore.restart());
     await jest.advanceTimersByTimeAsync(0);
 
     expect(files.uploadedPaths).toEqual([KEYS[1]]);

@@ -17,12 +17,12 @@ import {
   startRecording,
 } from './recording-thunks';
 
-let device: TestStore;
+let testStore: TestStore;
 let files: InMemoryFileStore;
 let recorder: FakeAudioRecorder;
 
 async function runThunks(...thunks: AppThunk<Promise<void>>[]): Promise<void> {
-  for (const thunk of thunks) await device.store.dispatch(thunk);
+  for (const thunk of thunks) await testStore.store.dispatch(thunk);
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -33,27 +33,27 @@ async function endCapture(reason: Parameters<FakeAudioRecorder['endCapture']>[0]
 
 async function killAndRelaunch(): Promise<void> {
   recorder.session = null;
-  await device.restart();
+  await testStore.restart();
   await runThunks(recoverRecording());
 }
 
 function getRecorderState() {
-  const state = device.store.getState();
+  const state = testStore.store.getState();
   return { phase: selectRecordingPhase(state), error: selectRecordingError(state) };
 }
 
 function listMeetings() {
-  return device.gateway.listRecords('meetings');
+  return testStore.gateway.listRecords('meetings');
 }
 
 beforeEach(async () => {
   jest.useFakeTimers();
   files = new InMemoryFileStore();
   recorder = new FakeAudioRecorder(files);
-  device = await createTestStore({ files, recorder });
+  testStore = await createTestStore({ files, recorder });
 });
 
-afterEach(() => device.close());
+afterEach(() => testStore.close());
 
 describe('starting', () => {
   it('reports a denied microphone', async () => {
@@ -89,7 +89,7 @@ describe('a running recording', () => {
   });
 
   it('is saved although its title is too long', async () => {
-    device.store.dispatch(recordingRenamed('a'.repeat(300)));
+    testStore.store.dispatch(recordingRenamed('a'.repeat(300)));
 
     await runThunks(finishRecording());
 
@@ -99,7 +99,7 @@ describe('a running recording', () => {
   it('releases the microphone while paused', async () => {
     await runThunks(pauseRecording());
 
-    expect(selectIsRecording(device.store.getState())).toBe(false);
+    expect(selectIsRecording(testStore.store.getState())).toBe(false);
   });
 
   it('is saved when the recorder completes by itself', async () => {
