@@ -31,14 +31,16 @@ export function ListRow({
   const content = (
     <>
       <Icon name={icon} color={iconColor} />
-      <AppText color={labelColor} className={value ? 'max-w-[60%]' : 'flex-1'}>
-        {label}
-      </AppText>
-      {value ? (
-        <AppText color="textMuted" numberOfLines={2} className="flex-1 text-right">
-          {value}
+      <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
+        <AppText color={labelColor} className="shrink">
+          {label}
         </AppText>
-      ) : null}
+        {value ? (
+          <AppText color="textMuted" numberOfLines={2} className="shrink">
+            {value}
+          </AppText>
+        ) : null}
+      </View>
       {accessory}
     </>
   );

@@ -48,7 +48,7 @@ export function TextField({
           <AppText
             variant="caption"
             color={length > lengthLimit ? 'danger' : 'textMuted'}
-            className="self-end pb-4"
+            className={inputProps.multiline ? 'self-end pb-4' : 'self-center'}
           >{`${length}/${lengthLimit}`}</AppText>
         )}
       </View>
