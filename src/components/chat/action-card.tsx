@@ -10,6 +10,7 @@ import { RECORD_APPEARANCE } from '@/constants/record-appearance';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useRecord } from '@/hooks/use-record';
 import { useAppDispatch } from '@/hooks/use-store';
+import { joinDetails } from '@/i18n/join-parts';
 import { acceptOverlap } from '@/store/chat/card-thunks';
 import { updateDiaryEntry } from '@/store/diary/diary-thunks';
 import type { CalendarEvent } from '@core/records/event';
@@ -17,7 +18,6 @@ import type { ActionRef, Message } from '@core/records/message';
 
 import { OverlapWarning } from './overlap-warning';
 import { type CardRef, useCardRecord } from './use-card-record';
-import { joinDetails } from './use-record-description';
 import { useUndo } from './use-undo';
 
 function useAlertText(event: CalendarEvent | null): string | null {

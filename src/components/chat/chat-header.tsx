@@ -8,17 +8,16 @@ import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { Logo } from '@/components/ui/logo';
 import { useIsPremium } from '@/hooks/use-is-premium';
-import { useRecord } from '@/hooks/use-record';
-import { useToday } from '@/hooks/use-today';
+import { useUsageCount } from '@/hooks/use-usage-count';
 import { FREE_DAILY_MESSAGE_LIMIT } from '@core/limits';
 
 const LOW_REMAINING_COUNT = 3;
 
 function UsageBadge(): ReactElement | null {
   const { t } = useTranslation();
-  const { record: usageDay, status } = useRecord('usageDays', useToday());
-  if (status !== 'ready') return null;
-  const remainingCount = Math.max(FREE_DAILY_MESSAGE_LIMIT - (usageDay?.chatCount ?? 0), 0);
+  const usedCount = useUsageCount('chatCount');
+  if (usedCount === null) return null;
+  const remainingCount = Math.max(FREE_DAILY_MESSAGE_LIMIT - usedCount, 0);
   return (
     <Badge
       label={t('chat.remainingMessages', { remainingCount })}

@@ -5,6 +5,7 @@ import { Card, PressableCard } from '@/components/ui/card';
 import { CardSummary } from '@/components/ui/card-summary';
 import { Icon } from '@/components/ui/icon';
 import { RECORD_APPEARANCE } from '@/constants/record-appearance';
+import { joinLabels } from '@/i18n/join-parts';
 
 import { type CardRef, useCardRecord } from './use-card-record';
 
@@ -27,7 +28,7 @@ export function CitedCard({ cardRef }: { cardRef: CardRef }): ReactElement {
     );
   }
   return (
-    <PressableCard label={[title, subtitle].join(', ')} onPress={openEditor} className="p-4">
+    <PressableCard label={joinLabels(title, subtitle)} onPress={openEditor} className="p-4">
       <CardSummary
         icon={icon}
         color={color}

@@ -1,7 +1,6 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { EDITOR_ROUTES } from '@/constants/editor-routes';
+import { useOpenEditor } from '@/hooks/use-open-editor';
 import { useRecord } from '@/hooks/use-record';
 import type { RecordType } from '@core/assistant/intent';
 import { COLLECTION_BY_ACTION_TYPE } from '@core/records/message';
@@ -26,13 +25,13 @@ interface CardRecordState {
 /** The current state of the record behind a card. */
 export function useCardRecord({ type, id, title }: CardRef): CardRecordState {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openEditor = useOpenEditor();
   const describeRecord = useRecordDescription();
   const { record, status } = useRecord(COLLECTION_BY_ACTION_TYPE[type], id);
   return {
     ...(record ? describeRecord(record) : { title: title || t('chat.card.diaryEntry') }),
     record,
     isDeleted: record === null && status === 'ready',
-    openEditor: () => router.navigate({ pathname: EDITOR_ROUTES[type], params: { id } }),
+    openEditor: () => openEditor(type, { id }),
   };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { formatEntryPreview } from '@/i18n/diary-entry-text';
+import { joinDetails } from '@/i18n/join-parts';
 import type { DiaryEntry } from '@core/records/diary-entry';
 import type { CalendarEvent } from '@core/records/event';
 import type { Reminder } from '@core/records/reminder';
@@ -12,10 +13,6 @@ export type CardRecord = CalendarEvent | Reminder | Task | DiaryEntry;
 interface RecordDescription {
   title: string;
   subtitle: string;
-}
-
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 /** Returns a function that gives the two lines of a record's card. */
