@@ -5,7 +5,7 @@ import { getPreviewSettingKey } from '../../dev/web/preview-settings';
 
 const APP_START_TIMEOUT_MS = 60_000;
 
-/** Signs `user` in without the hosted login page, and waits for Chat. */
+/** Signs `user` in without the hosted login page, and waits for Chat's history. */
 export async function openApp(
   page: Page,
   user: TestUser,
@@ -19,6 +19,7 @@ export async function openApp(
     password: TEST_PASSWORD,
   });
   await page.getByRole('tablist').waitFor({ timeout: APP_START_TIMEOUT_MS });
+  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
 }
 
 export async function setPreviewSetting(page: Page, name: string, value: string): Promise<void> {
