@@ -47,7 +47,7 @@ export function createRootReducer(context: PersistenceContext): RootReducer {
     diaryDrafts: persistSlice(context, diaryDraftsSlice),
     images: imagesSlice.reducer,
     photos: persistSlice(context, photosSlice),
-    recording: persistSlice(context, recordingSlice, ['isBusy', 'uploadStates']),
+    recording: persistSlice(context, recordingSlice, ['error', 'isBusy', 'uploadStates']),
     cache: combineReducers({
       users: persistCollection(context, 'users'),
       messages: persistCollection(context, 'messages'),

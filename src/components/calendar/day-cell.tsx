@@ -8,6 +8,9 @@ import type { AgendaKind } from '@core/scheduling/agenda';
 
 import { KindDot } from './kind-dot';
 
+/** Above this scale, two digits do not fit the tile. */
+const MAX_DAY_FONT_SCALE = 1.3;
+
 interface DayCellProps {
   date: LocalDate;
   label: string;
@@ -40,7 +43,11 @@ export function DayCell({
       <View
         className={`h-9 w-9 items-center justify-center rounded-tile border ${isSelected ? 'bg-accent' : ''} ${isToday ? 'border-accent/60' : 'border-transparent'}`}
       >
-        <AppText variant="bodyStrong" color={isSelected ? 'onAccent' : unselectedColor}>
+        <AppText
+          variant="bodyStrong"
+          color={isSelected ? 'onAccent' : unselectedColor}
+          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+        >
           {getDate(parseISO(date))}
         </AppText>
       </View>

@@ -34,7 +34,7 @@ export function DateTimeButton({
       role="button"
       aria-label={`${label}, ${text}`}
       onPress={handlePress}
-      className="min-h-11 max-w-full justify-center active:opacity-60"
+      className="min-h-11 max-w-full justify-center py-0.5 active:opacity-60"
     >
       <View className="rounded-[10px] bg-border px-2.5 py-1.5">
         <AppText color={isInvalid ? 'danger' : 'text'}>{text}</AppText>

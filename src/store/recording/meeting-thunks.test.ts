@@ -2,9 +2,11 @@ import { buildCreateMutation } from '@core/records/mutation';
 import { buildMeeting } from '@core/testing/meeting-builders';
 
 import { documentsReceived } from '../cache/collection-cache';
+import { selectCache } from '../record-selectors';
+import { InMemoryFileStore } from '../testing/in-memory-file-store';
 import { createTestStore } from '../testing/test-store';
 
-import { retryProcessing } from './meeting-thunks';
+import { deleteMeeting, retryProcessing } from './meeting-thunks';
 
 it.each([
   ['processing', true],
@@ -23,3 +25,20 @@ it.each([
     expect(isAccepted).toBe(expected);
   },
 );
+
+it('removes the cached transcript of a deleted meeting, and no other', async () => {
+  const { store, close } = await createTestStore({ files: new InMemoryFileStore() });
+  store.dispatch(
+    documentsReceived([
+      buildCreateMutation('transcriptSegments', { id: 'segment-1', meetingId: 'meeting-1' }),
+      buildCreateMutation('transcriptSegments', { id: 'segment-2', meetingId: 'meeting-2' }),
+    ]),
+  );
+
+  await store.dispatch(deleteMeeting(buildMeeting()));
+
+  await close();
+  expect(Object.keys(selectCache(store.getState(), 'transcriptSegments').records)).toEqual([
+    'segment-2',
+  ]);
+});

@@ -1,8 +1,9 @@
 import type { Meeting } from '@core/records/meeting';
 import { buildDeleteMutation } from '@core/records/mutation';
 
+import { documentsReceived } from '../cache/collection-cache';
 import { enqueueMutations } from '../queue/queue-thunks';
-import { selectRecord } from '../record-selectors';
+import { selectCache, selectRecord } from '../record-selectors';
 import type { AppThunk } from '../types';
 
 import { removeMeetingUpload } from './meeting-upload';
@@ -16,9 +17,13 @@ export function retryProcessing(meetingId: string): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Deletes the record and any audio on the device. A trigger deletes the server's audio and transcript. */
+/** Deletes the record, and this device's audio and transcript. A trigger deletes the server's. */
 export function deleteMeeting(meeting: Meeting): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    const segmentDeletions = Object.values(selectCache(getState(), 'transcriptSegments').records)
+      .filter(({ meetingId }) => meetingId === meeting.id)
+      .map(({ id }) => buildDeleteMutation('transcriptSegments', id));
+    dispatch(documentsReceived(segmentDeletions));
     await dispatch(removeMeetingUpload(meeting));
     await dispatch(enqueueMutations([buildDeleteMutation('meetings', meeting.id)]));
   };

@@ -64,6 +64,15 @@ describe('starting', () => {
     expect(getRecorderState()).toEqual({ phase: 'idle', error: 'microphone-denied' });
   });
 
+  it('does not report a denied microphone again after a relaunch', async () => {
+    recorder.permission = 'denied';
+    await runThunks(startRecording(''));
+
+    await killAndRelaunch();
+
+    expect(getRecorderState()).toEqual({ phase: 'idle', error: null });
+  });
+
   it('twice at once makes one capture', async () => {
     await Promise.all([runThunks(startRecording('')), runThunks(startRecording(''))]);
 
