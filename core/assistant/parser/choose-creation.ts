@@ -3,7 +3,8 @@ import { hasExactTime } from './clause-traits';
 import { unmaskTimes } from './mask-times';
 import { findTableValue } from './patterns';
 
-function hasDeadline({ text, vocabulary, timesByPlaceholder }: Clause): boolean {
+function hasDeadline({ text, time, vocabulary, timesByPlaceholder }: Clause): boolean {
+  if (time?.endClock) return false;
   return vocabulary.fields.deadline.test(unmaskTimes(text, timesByPlaceholder));
 }
 

@@ -14,10 +14,12 @@ function classifyDictation(clause: Clause): IntentKind | null {
   return clause.hasSignal('imageCommand') ? 'image' : null;
 }
 
-/** A time phrase can ask for a change by its own particle: "요가 7시로". */
+/** A time phrase can ask for a change by its own wording: "요가 7시로", "it ends at 5". */
 function isNewTime(clause: Clause): boolean {
   const phraseText = clause.times.at(-1)?.sourceText ?? '';
-  return clause.vocabulary.references.newTime.test(phraseText) && clause.hasSignal('timeChoice');
+  const isEndOnly = Boolean(clause.time?.endClock) && !clause.time?.clock;
+  const isChange = isEndOnly || clause.vocabulary.references.newTime.test(phraseText);
+  return isChange && clause.hasSignal('timeChoice');
 }
 
 function classifyEdit(clause: Clause): IntentKind | null {

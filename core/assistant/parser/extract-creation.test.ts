@@ -2,6 +2,20 @@ import { parseIntents } from '../../testing/parse-intents';
 
 describe('extractEvent', () => {
   it.each([
+    ['meeting tomorrow at 3 it ends at 5', 'Meeting'],
+    ['Meeting tomorrow at 3 with Bob. It finishes at 5.', 'Meeting with Bob'],
+    ['Put rehearsal on Saturday at 3 and it goes until 5', 'Rehearsal'],
+    ['내일 3시 회의 잡아줘 5시에 끝나', '회의'],
+    ['금요일 3시에 세미나 있어. 5시쯤 끝날 거야.', '세미나'],
+    ['토요일 3시에 리허설 넣어줘 5시까지야', '리허설'],
+    ['워크숍 내일 3시에 시작해서 5시에 끝나', '워크숍'],
+  ])('reads the separately stated end of "%s"', (text, title) => {
+    expect(parseIntents(text)).toMatchObject([
+      { kind: 'createEvent', title, time: { clock: { hour: 3 }, endClock: { hour: 5 } } },
+    ]);
+  });
+
+  it.each([
     ["Lunch with Ben at Luigi's tomorrow at noon", 'Lunch with Ben', "Luigi's"],
     ['Team meeting in room 4 on Friday at 10am', 'Team meeting', 'room 4'],
     ['월요일 2시 워크숍, 장소는 성수야', '워크숍', '성수'],

@@ -91,7 +91,8 @@ function extractTimeChange(clause: Clause): Change {
   const isNewRange = [text, unmaskTimes(newTimeText, timesByPlaceholder)].some((candidate) =>
     vocabulary.references.newRange.test(candidate),
   );
-  if (!(time?.endClock ?? time?.endDate) || isNewRange) return { target, time };
+  const isRange = time && Boolean(time.endDate ?? (time.clock && time.endClock));
+  if (!isRange || isNewRange) return { target, time };
 
   // "From 2 to 4" names the old time and then the new one.
   const { date, clock, endDate, endClock } = time;

@@ -30,6 +30,8 @@ export interface Conversation {
   /** The newest reply that asked, or did something not yet undone. A spoken undo reverses it. */
   lastActionReply: Message | null;
   discussedRefs: RecordRef[];
+  /** What the user said to get each reply that has cards, newest first. */
+  topicTranscripts: string[];
   pendingClarification: PendingClarification | null;
   isClarificationExpired: boolean;
   /** Null when the assistant has not replied yet. */
@@ -75,6 +77,9 @@ export function readConversation(recentMessages: Message[], now: Instant): Conve
     lastActionReply:
       replies.find((reply) => reply.clarification ?? listActionCards(reply).length > 0) ?? null,
     discussedRefs: lastTopicReply ? listTopicRefs(lastTopicReply) : [],
+    topicTranscripts: recentMessages
+      .filter(({ role }, index) => role === 'user' && recentMessages[index - 1]?.actionRefs.length)
+      .map(({ text }) => text),
     pendingClarification: readPendingClarification(lastReply),
     isClarificationExpired:
       lastReply !== undefined &&

@@ -14,6 +14,7 @@ import {
   listContentWords,
 } from './choose-option';
 import type { Conversation, PendingClarification } from './conversation';
+import { readOffsetCorrection } from './correct-offset';
 import { findTargets, pinTarget } from './find-targets';
 import { buildRejection, isTimedIntent, type Outcome } from './outcome';
 import type { PlanContext } from './plan-context';
@@ -137,13 +138,19 @@ function applyAnswer(pending: PendingClarification, context: PlanContext): Clari
   return intents && { intents };
 }
 
-/** Reads the transcript as the answer to the pending question. Null if there is none or it is unrelated. */
+/**
+ * Reads the transcript as a clarification of the previous request: the answer to the pending
+ * question, or a number that corrects its offset. Null if it is neither.
+ */
 export function resumeClarification(
   conversation: Conversation,
   context: PlanContext,
 ): Interpretation | null {
   const pending = conversation.pendingClarification;
-  if (!pending) return null;
+  if (!pending) {
+    const correction = readOffsetCorrection(conversation, context);
+    return correction && { intents: [correction], context };
+  }
   // Also after the timeout, when "Cancel" would otherwise delete the record last discussed.
   if (isCancellation(pending, context.transcript)) return { outcome: buildRejection('cancelled') };
 

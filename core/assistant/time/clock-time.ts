@@ -79,6 +79,12 @@ export function getStatedMinute(clock: ClockTime, dayPart?: DayPart | null): num
   return clock.meridiem ? toMinuteOfDay(clock) : null;
 }
 
+/** `clock` with the AM or PM that `dayPart` gives it. */
+export function applyDayPart(clock: ClockTime, dayPart?: DayPart | null): ClockTime {
+  const minuteOfDay = getStatedMinute(clock, dayPart);
+  return minuteOfDay === null ? clock : fromMinuteOfDay(minuteOfDay);
+}
+
 /** Whether the hour is 12 to 5, which is PM unless something says otherwise. */
 export function isAfternoonHour(clock: ClockTime): boolean {
   return clock.hour % 12 < FIRST_AMBIGUOUS_HOUR;

@@ -1,4 +1,4 @@
-import { fromMinuteOfDay, getStatedMinute } from './clock-time';
+import { applyDayPart } from './clock-time';
 import { applyDateScope } from './date-expressions';
 import type { DateExpression, TimeExpression } from './time-expression';
 
@@ -52,9 +52,7 @@ export function joinRange(
   const { date, clock, dayPart, ...sharedFields } = end;
   if (!clock) return null;
 
-  const endMinute = getStatedMinute(clock, dayPart);
-  const endClock = endMinute === null ? clock : fromMinuteOfDay(endMinute);
-  const range = { ...sharedFields, ...start, endClock };
+  const range = { ...sharedFields, ...start, endClock: applyDayPart(clock, dayPart) };
   if (!date) return range;
   // "Monday 1pm to 3pm next week".
   const scopedDate = start.date && date.kind !== 'weekday' && applyDateScope(start.date, date);

@@ -39,6 +39,8 @@ export interface TimeGrammar {
   adjacentGap: RegExp;
   correctionGap: RegExp;
   isRangeGap: (gap: string, surroundings: Surroundings) => boolean;
+  /** The words on each side of a clock time that make it the end of an earlier plan. */
+  endWording: Record<keyof Surroundings, RegExp>;
   /** Whether a date may follow its clock time, as in "at 3 tomorrow". */
   allowsTrailingDate: boolean;
   /** Returns the preposition that ends `before` and belongs to `phrase`, or an empty string. */

@@ -4,6 +4,7 @@ import type { TimeGrammar } from '../time-grammar';
 
 import { builtInResultRefiner } from './built-in-results';
 import { createRuleParser } from './create-rule-parser';
+import { createEndRefiner } from './end-refiner';
 import {
   createAdjacencyRefiner,
   createCorrectionRefiner,
@@ -27,6 +28,7 @@ export function createChrono(grammar: TimeGrammar): Chrono {
       createCorrectionRefiner(grammar),
       // A range or a correction may have confirmed a tentative part: "Thursday" + "9-11am".
       adjacencyRefiner,
+      createEndRefiner(grammar),
     ],
   });
 }

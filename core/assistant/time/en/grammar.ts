@@ -22,6 +22,12 @@ const ADJACENT_GAP = buildPattern`^${PART_TAIL}? ${LINK}(?:@ ?)?$`;
 const CORRECTION_GAP = buildPattern`^${CORRECTION}(?:${LINKING_WORDS} ){0,2}$`;
 const RANGE_GAP =
   /^(?: ?- ?| (?:to|until|till|til|through|thru) (?:the )?|,? (?:and )?(?:it )?end(?:s|ing) at )$/;
+const END_VERB = /(?:end|finish|wrap)(?:s|es|ing)?(?: up)? (?:at|by|around)/;
+const CONTINUE_VERB = /(?:go|run|last)(?:s|es|n?ing)? (?:until|till)/;
+/** The subject is a pronoun or is left out. "The sale ends at 5" is about something else. */
+const END_SUBJECT =
+  /\b(?:and )?(?:it|which|that)(?:'ll| will| should)? |\band |(?<=, )|\b(?=\w+ing)/;
+const END_PREFIX = buildPattern`${END_SUBJECT}(?:${END_VERB}|${CONTINUE_VERB}) (?:${QUALIFIERS} )?$`;
 const AFTER_BETWEEN = /\bbetween\b[^.]*$/;
 
 const LEAD_IN = /(?:(?:starting|beginning|sometime) )?/;
@@ -52,6 +58,7 @@ export const EN_GRAMMAR: TimeGrammar = {
   correctionGap: CORRECTION_GAP,
   isRangeGap: (gap, { before }) =>
     RANGE_GAP.test(gap) || (gap === ' and ' && AFTER_BETWEEN.test(before)),
+  endWording: { before: END_PREFIX, after: /^/ },
   allowsTrailingDate: true,
   findPreposition,
   suffix:

@@ -21,6 +21,8 @@ describe('a follow-up', () => {
       { start: '2027-03-11T06:00:00.000Z', end: '2027-03-11T06:30:00.000Z' },
     ],
     ['make it 2 hours', { start: '2027-03-11T05:00:00.000Z', end: '2027-03-11T07:00:00.000Z' }],
+    ['it ends at 5', { start: '2027-03-11T05:00:00.000Z', end: '2027-03-11T08:00:00.000Z' }],
+    ['5시에 끝나', { start: '2027-03-11T05:00:00.000Z', end: '2027-03-11T08:00:00.000Z' }],
     ['make dentist 4', { start: '2027-03-11T07:00:00.000Z' }],
     ['dentist is now at 4', { start: '2027-03-11T07:00:00.000Z' }],
     ['push it by 15', { start: '2027-03-11T05:15:00.000Z' }],
@@ -52,6 +54,48 @@ describe('a follow-up', () => {
     expect((await chat.sendMessage('make it 30 minutes')).text).toBe(
       'I moved “Stretch” to today at 10:30 AM, Mina.',
     );
+  });
+
+  it.each([
+    ['remind me in 10 minutes', 'Actually 20', '2027-03-10T01:20'],
+    ['Remind me to stretch in 10 minutes', 'no, make it forty five', '2027-03-10T01:45'],
+    ['Remind me to stretch in 10 minutes', 'sorry, 5', '2027-03-10T01:05'],
+    ['Remind me to stretch in an hour', 'actually 2', '2027-03-10T03:00'],
+    ['Remind me to stretch in an hour', 'actually 20', '2027-03-10T01:20'],
+    ['Remind me in 10 minutes about the 5pm call', 'actually 20', '2027-03-10T01:20'],
+    ['Set a timer for 10 minutes', 'make that 15', '2027-03-10T01:15'],
+    ['10분 뒤에 스트레칭 알려줘', '아니 20', '2027-03-10T01:20'],
+  ])('after "%s", reads "%s" as a new offset', async (request, correction, fireMinute) => {
+    await chat.sendMessage(request);
+
+    await chat.sendMessage(correction);
+
+    expect(chat.listRecords('reminders')).toMatchObject([
+      { fireAt: expect.stringContaining(fireMinute) },
+    ]);
+  });
+
+  it('corrects an offset twice', async () => {
+    await chat.sendMessage('Remind me to stretch in 10 minutes');
+    await chat.sendMessage('actually 20');
+
+    await chat.sendMessage('no, 15');
+
+    expect(chat.listRecords('reminders')).toMatchObject([
+      { fireAt: expect.stringContaining('2027-03-10T01:15') },
+    ]);
+  });
+
+  it.each([
+    ['Remind me to stretch at 3pm', 'actually 4'],
+    ['Remind me to stretch in 10 minutes', 'actually at 4'],
+    ['Remind me to stretch in 10 minutes', 'actually 4pm'],
+  ])('after "%s", reads "%s" as a clock time', async (request, correction) => {
+    await chat.sendMessage(request);
+
+    await chat.sendMessage(correction);
+
+    expect(chat.listRecords('reminders')).toMatchObject([{ fireAt: '2027-03-10T07:00:00.000Z' }]);
   });
 
   it('moves the reminder with its event', async () => {
