@@ -7,6 +7,8 @@ describe('classifyIntent', () => {
     "We're having dinner with the Parks on Saturday at 6",
     'Pick up the kids at 3pm',
     'Pottery on Saturday',
+    'Watch the final at 7pm',
+    'Prune the roses tomorrow at 4pm',
     'Music lesson Tuesday at 4pm',
     'Open house Saturday at 2pm',
     'I have an important meeting on Friday',
@@ -52,11 +54,15 @@ describe('classifyIntent', () => {
     'I need to lose weight. I went for a walk and ate a salad.',
     'I listened to music and relaxed',
     "I'm so happy today",
+    'Glad I went outside',
+    'Brunch with my cousins was lovely',
+    'I cycle to the office most days because it clears my head',
     '어제 3시에 면접 봤다',
     '오늘 엄마가 약 먹으라고 말해줬어',
     '아파서 일정 취소하고 하루 종일 쉬었어',
     '오늘 날씨가 좋아서 산책했어',
     '오늘따라 외롭다',
+    '오늘 완전 피곤',
   ])('reads "%s" as a diary entry', (text) => {
     expect(parseIntentKinds(text)).toEqual(['createDiaryEntry']);
   });
@@ -66,6 +72,10 @@ describe('classifyIntent', () => {
     'Remind me what I have on Friday',
     "how's Friday looking",
     'my reminders',
+    'appointments tomorrow at 2',
+    'lunch with Ben tomorrow where is it',
+    '금요일 4시 면접 장소',
+    '달력에 회식 넣었어',
     '내일 일정 알려줘',
     '목요일 2시에 치과 예약 있어?',
     '오늘 두 시 회의 장소 알려줘',
@@ -104,6 +114,25 @@ describe('classifyIntent', () => {
     '새 메일 왔어',
     '비 오는 날엔 운전 조심해야 해',
   ])('leaves "%s" out of scope', (text) => {
+    expect(parseIntentKinds(text)).toEqual([]);
+  });
+
+  it.each([
+    'great bakeries downtown',
+    'videos i watched yesterday',
+    'were vikings tall',
+    'share the clip i just saw',
+    '요즘 재미있는 소설',
+    '어제 반가웠다고 문자',
+  ])('makes no diary entry of "%s", which is not a statement', (text) => {
+    expect(parseIntentKinds(text)).toEqual([]);
+  });
+
+  it.each([
+    'Defrost the windscreen at 7am',
+    'Set the sauna to 80 at 6pm',
+    '저녁 6시에 온수 맞춰줘',
+  ])('makes no plan of the unfamiliar order "%s"', (text) => {
     expect(parseIntentKinds(text)).toEqual([]);
   });
 });

@@ -1,7 +1,7 @@
 import { chooseCreation } from './choose-creation';
 import { classifyStatement, classifyStory } from './classify-statement';
 import type { Clause, IntentKind } from './clause';
-import { hasExactTime, isOffTopic, isQuestion } from './clause-traits';
+import { hasExactTime, isOffTopic, isQuestion, isUnfamiliarOrder } from './clause-traits';
 import { getDateDirection } from './date-direction';
 
 /** Returns the kind of a clause that it recognises, or null to leave the clause to later rules. */
@@ -46,7 +46,7 @@ function classifyReminder(clause: Clause): IntentKind | null {
 function classifyAddition(clause: Clause): IntentKind | null {
   if (isOffTopic(clause)) return null;
   if (clause.hasSignal('addCommand')) return chooseCreation(clause);
-  if (!clause.hasSignal('makeCommand')) return null;
+  if (!clause.hasSignal('makeCommand') || isUnfamiliarOrder(clause)) return null;
   const hasRecordObject = clause.hasSignal('recordNoun', 'planNoun') || hasExactTime(clause);
   return hasRecordObject ? chooseCreation(clause) : null;
 }

@@ -7,6 +7,7 @@ import {
   isCommand,
   isOffTopic,
   isQuestion,
+  isUnfamiliarOrder,
 } from './clause-traits';
 import { getDateDirection } from './date-direction';
 import { removePlaceholders } from './mask-times';
@@ -39,7 +40,8 @@ function isScheduled(clause: Clause): boolean {
 function isNote(clause: Clause): boolean {
   if (countWords(clause) > MAX_NOTE_WORD_COUNT || !removePlaceholders(clause.text)) return false;
   if (clause.hasSignal('chore')) return true;
-  if (clause.hasSignal('pastTense') || !isScheduled(clause)) return false;
+  if (clause.hasSignal('pastTense') || !isScheduled(clause) || isUnfamiliarOrder(clause))
+    return false;
   if (!clause.hasSignal('fullSentence')) return true;
   return hasExactTime(clause) && (Boolean(clause.time?.date) || clause.hasSignal('planNoun'));
 }
@@ -60,16 +62,20 @@ function isAboutOwnLife(clause: Clause): boolean {
   return !clause.hasSignal('foreignTopic') || clause.hasSignal('narration');
 }
 
+/** A short diary entry is a statement that tells what happened or how the speaker feels. */
 function isDescription(clause: Clause): boolean {
-  if (!isAboutOwnLife(clause) || countWords(clause) === 1) return false;
-  const isPast = clause.hasSignal('pastTense') || getDateDirection(clause.time) === 'past';
-  if (isPast) return clause.hasSignal('personalStory') || hasFeeling(clause);
-  if (clause.hasSignal('foreignTopic')) return false;
+  if (!isAboutOwnLife(clause) || !clause.hasSignal('declarative')) return false;
+  if (countWords(clause) === 1) return false;
+  const direction = getDateDirection(clause.time);
+  const isPast = clause.hasSignal('pastTense') || direction === 'past';
   const isPersonal = clause.hasSignal('personalStory');
-  if (hasFeeling(clause)) return isPersonal || getDateDirection(clause.time) === 'today';
-  return (
-    isPersonal && countWords(clause) >= MIN_REFLECTION_WORD_COUNT && !clause.hasSignal('recordNoun')
-  );
+  if (direction === 'future' && clause.hasSignal('recordNoun')) return hasFeeling(clause);
+  if (isPast) return isPersonal || hasFeeling(clause);
+  if (clause.hasSignal('foreignTopic')) return false;
+  if (hasFeeling(clause)) return isPersonal || direction === 'today';
+  const isReflection =
+    countWords(clause) >= MIN_REFLECTION_WORD_COUNT && clause.hasSignal('narration');
+  return isPersonal && isReflection && !clause.hasSignal('recordNoun');
 }
 
 function isPlainStory(clause: Clause): boolean {
@@ -79,7 +85,7 @@ function isPlainStory(clause: Clause): boolean {
   if (isSeveralStatements && clause.hasSignal('narration')) return true;
   if (isQuestion(clause)) return false;
   if (countWords(clause) >= MIN_STORY_WORD_COUNT) return true;
-  return !clause.hasSignal('recordNoun') && isAboutOwnLife(clause) && hasFeeling(clause);
+  return !clause.hasSignal('recordNoun') && hasFeeling(clause) && isDescription(clause);
 }
 
 /** A story that is plain even when it opens like a request: "Read a great book and loved it". */

@@ -1,4 +1,5 @@
 import type { ClassifiedClause, Clause } from './clause';
+import { getDateDirection } from './date-direction';
 import { detectMood } from './detect-mood';
 
 const SINGLE_QUESTION_PATTERN = /^(?:[^.!]|\.(?! [A-Z가-힣])){0,300}\?$/;
@@ -37,6 +38,16 @@ export function isOffTopic(clause: Clause): boolean {
   return (
     !hasExactTime(clause) || !clause.hasSignal('addCommand') || clause.hasSignal('calendarCommand')
   );
+}
+
+/**
+ * "Heat the house at 6" has only a time to suggest a plan, and orders to devices have one too.
+ * An order is a plan only if it also names a later day, a known chore, a plan or a record.
+ */
+export function isUnfamiliarOrder(clause: Clause): boolean {
+  const direction = getDateDirection(clause.time);
+  if (!clause.hasSignal('imperative') || (direction && direction !== 'today')) return false;
+  return !clause.hasSignal('chore', 'planNoun', 'planStatement', 'recordNoun');
 }
 
 /** A diary entry, or a report such as "I paid the gas bill". */

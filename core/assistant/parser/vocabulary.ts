@@ -88,12 +88,16 @@ export interface StatementSignals {
   pastTense: RegExp;
   /** Shows that the speaker is describing their own life. */
   personalStory: RegExp;
-  /** Makes a past statement a story, although it names a foreign topic. */
+  /** Makes a statement a story, although it names a foreign topic or is in the present tense. */
   narration: RegExp;
   /** Shows that the speaker is asking something of the assistant. */
   addressee: RegExp;
   /** Has a predicate, so it is a sentence and not the name of a plan. */
   fullSentence: RegExp;
+  /** Has the grammar of a statement, unlike a search phrase, a question or an order. */
+  declarative: RegExp;
+  /** Has the grammar of an order, whatever its verb: "mop the floor". */
+  imperative: RegExp;
 }
 
 /** What other assistants do and Doran does not. */

@@ -24,6 +24,7 @@ const UNHAPPY = joinAlternatives(
 const MISERABLE = joinAlternatives(
   'terrible|awful|horrible|miserable|devastat(ed|ing)|heartbroken|depress(ed|ing)|worst|furious',
 );
+export const FEELING = joinAlternatives(ELATED, PLEASED, UNHAPPY, MISERABLE);
 const NEGATION =
   "(not|never|\\w+n't)( (an?|so|very|that|too|really|feel(ing)?|been|have|much)){0,3}";
 

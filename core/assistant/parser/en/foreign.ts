@@ -17,16 +17,16 @@ const TOPIC = joinAlternatives(
   // Weather, news and facts
   'weather|forecast|temperature|degrees|rain(ing|y)?|showers|storms?|snow(ing)?|fog|windy?',
   'sunny|sunset|humid(ity)?|umbrella|news|headlines?|scores|stocks?|shares|exchange rate',
-  `recipes?|jokes?|stains?|time zones?|time in|^(days|date)( until)? ${TIME}$`,
+  `recipes?|jokes?|time zones?|time in|^${TIME} (in|to) \\w+$|^(days|date)( until)? ${TIME}$`,
   '\\d+ (plus|minus|times|and) \\d+|divided by',
   // Media, and tastes in it
   'music|songs?|play ?lists?|albums?|radio|podcasts?|audio ?books?|episodes?|favou?rites|queue',
   '(this|that) (band|artist|singer|track|tune)|movies|concerts|(tv|movie) schedules?',
   `^i (\\w+ly )?(love|like|enjoy|prefer|hate)(?! ${GAP}\\b(my|our|time|it)\\b)`,
   // Devices
-  'volume|sound|on speaker|(quiet|silent) mode|(loud|quiet|bright|dark|warm|cool)er',
+  `volume|sound|mode|^(be )?quiet(?= ${TIME})|(loud|quiet|bright|dark|warm|cool)er`,
   'thermostat|sockets?|plug',
-  'lights?(?! bulb)|lighting|lamps?|brightness|the mood|(the|robot) vacuum|vacuum cleaner|roomba',
+  'lights?(?! bulb)|lighting|lamps?|brightness|(the|robot) vacuum|vacuum cleaner|roomba',
   '^(start|run|stop|preheat) the (dishwasher|washer|washing machine|dryer|oven|heat(er|ing)|fan)',
   `coffee (maker|machine)|(make|brew|start|prepare|set|(have|get) the) ${GAP}coffee(?! with)`,
   // Messages and accounts
@@ -35,7 +35,7 @@ const TOPIC = joinAlternatives(
   `^(${DELETE_VERB}|${MOVE_VERB}) ${GAP}\\b(order|account|password|history|cache|files?|photos?)$`,
   // Transport and food
   'traffic|directions|nearest|closest|taxi|cab|uber|pick me up|trains|buses|flights',
-  `(train|bus) (tickets?|times?|schedules?)|(book|reserve|buy|get|find) ${GAP}\\b(train|ride)`,
+  `(train|rail|bus) (tickets?|times?|schedules?)|(book|reserve|buy|get|find) ${GAP}\\b(train|ride)`,
   `take-?(away|out)|(order|ordered|deliver) ${GAP}(food|pizza|sushi|lunch|dinner)`,
 );
 
@@ -62,7 +62,7 @@ export const foreignSignals: ForeignSignals = {
   generalQuestion: compileEnglish(
     // Advice
     'how (do|can|should|would) (i|you|we)|how to|(where|can|should) i (go|get|buy|find|cook|wear)',
-    'best|costs?|ideas|specials',
+    'best|costs?|ideas',
     // Public events
     'near(by| me| here)|around (me|here)|area|in (my |the )?(town|city)|local|downtown',
     `(events?|happening|going on)( ${TIME})? (in|at|around|near) (?!(my |the )?${CALENDAR})\\w+`,

@@ -20,8 +20,9 @@ import {
 const AUXILIARY = '(is|are|was|were|am|do|does|did|will|would|can|could|should|has|have)';
 const WHAT_IS = "(what'?s|what is)";
 const RECORDS = '(events|appointments|meetings|plans|reminders|alarms|tasks|to[- ]?dos)';
-const SELECTOR = `(my|all|any|upcoming|pending|open|next|current|overdue|${TIME}( ?'s)?)`;
 const ARRANGED = '(planned|scheduled|set|booked|lined up|coming up|due|overdue|pending|urgent)';
+const STATE = '(upcoming|pending|open|overdue|scheduled|missed|completed)';
+const SELECTOR = `(my|all|any|next|current|${STATE}|${TIME}( ?'s)?)`;
 const HAPPENING = '(on|up|first|next|left|happening|going( on)?)';
 const FOR_TIME = `( for)? ${TIME}`;
 
@@ -34,11 +35,15 @@ export const questionSignals: QuestionSignals = {
     // An auxiliary needs its subject, because a diary drops "I": "did some yoga"
     `${START}${AUXILIARY}(n't)? (i|we|you|there|anyone|anything|someone)|^(is|are|does|will|has)`,
     '^(was|were|did|can|should) (it|he|she|they)|^(was|were) (the|my)',
-    '^did (the|\\w+ (send|email|call|reply|win))',
+    '^did (the|(\\w+ ){2,3}me)',
     // A question that follows a remark
-    `^${GAP}\\b${AUXILIARY} i (have|free|busy)|^${GAP}, ${QUESTION_WORD} ${AUXILIARY} i`,
-    `^${GAP} (what|how|where) (should|do|can) i|^i ${GAP} how (long|much|many|far) ${AUXILIARY}`,
-    `what again$|^i have ${GAP} (right|correct)$`,
+    `^${GAP}\\b${AUXILIARY} i (have|free|busy)|^i ${GAP} how (long|much|many|far) ${AUXILIARY}`,
+    `^(?!remind)${GAP} (${QUESTION_WORD}( time| day)? ${AUXILIARY} (i|it)|(can|should) (i|it))`,
+    `^(?!remind)${GAP} (is|are) (it|that|there) \\w+$`,
+    `^(?!remind)${GAP} (is|are|at|remember) (what|when|where)( again| time)?$`,
+    `^i have ${GAP} (right|correct)$`,
+    // A plural names no single plan: "meetings between 2 and 5"
+    `^(my )?(events|appointments|meetings|plans)${FOR_TIME}$`,
   ),
   impliedQuestion: compileEnglish(
     `^(${SELECTOR} )+(\\w+ ){0,2}?(${RECORDS}|${COLLECTION})(${FOR_TIME})?$`,
@@ -46,7 +51,7 @@ export const questionSignals: QuestionSignals = {
   ),
   lookupCommand: compileEnglish(
     '^(show|display|view|see|open|look|list|check(out)?|find|search|give|provide)',
-    '^(confirm|verify|details)',
+    '^(confirm|verify|details|(address|location|time|summary|status) of)',
     '^(tell|read|say|speak|hear|repeat|recite|state|name|inform|brief|describe|summari[sz]e|recap)',
     '^((pull|bring) up|(go|run|walk me) (over|through|down)|let me (know|see|hear))',
     `^(update me|catch me up|recall|(refresh|jog) my memory|${RECALL_REQUEST})`,
@@ -62,11 +67,11 @@ export const questionSignals: QuestionSignals = {
     `(i|we)('ve)? (have|got|have got)( on| going on| left| next)?(${FOR_TIME})?$`,
     '(i|we) (have|got) (anything|something|plans|time|a lot|much)|(my|any) plans?',
     `(have|got|(any|some|every)thing|else|what|${WHAT_IS})( \\w+)? ${ARRANGED}`,
-    `(${WHAT_IS}|(any|some|every)thing)( ${HAPPENING})?${FOR_TIME}$`,
+    `(${WHAT_IS}|(any|some|every)thing( \\w+)?)( ${HAPPENING})?${FOR_TIME}$`,
     `^${WHAT_IS} (next|left|urgent|the plan)|^((what|how|tell me) about |show me )?${TIME}$`,
     `my (day|week|weekend|month|morning|afternoon|evening|${TIME})|${TIME} look(ing)?`,
     `^${WHAT_IS} (${TIME} like|(after|before) ${PLAN})|on my plate`,
-    `^(walk me through|go over|summari[sz]e|recap) ${TIME}$|anything for me`,
+    `^(walk me through|go over|summari[sz]e|recap) ${TIME}$`,
     // Free time
     "(am i|i am|i'm|are we|will i be) (free|busy|available|booked|doing|meeting|seeing)",
     `(free|spare) (time|slots?)|how busy|(^is ${TIME}|${TIME} is) (free|open|clear|busy)`,

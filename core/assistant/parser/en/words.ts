@@ -14,7 +14,7 @@ export const DO_NOT = "(don't|do not)";
 export const QUESTION_WORD = joinAlternatives("(what|when|where|who|how)('?s|'re|'d)?|which|why");
 
 const ADVERB = '(really|still|also|just)';
-export const MUST = `((i|we)('ve)? )?(${ADVERB} )?((need|have|got|ought) to|gotta|must)`;
+export const MUST = `((i|we)('ve)? )?(${ADVERB} )?((need|have|ought) to|got to(?! see| spend)|gotta|must)`;
 
 export const POLITE_REQUEST = joinAlternatives(
   '(can|could|would|will) (you|u)( mind)?|are you able to|is it possible to|is there a way to',
@@ -63,7 +63,7 @@ export const ITEM = joinAlternatives(RECORD, COLLECTION, PLAN);
 export const CONTRACT = '(membership|subscription)';
 
 /** Words that are verbs before "the" or "my", and otherwise often nouns: "water the plants". */
-const NOUN_OR_VERB = '(phone|ring|iron|water|pack|sign|file|mail|ship|review|register)';
+const NOUN_OR_VERB = '(phone|ring|iron|water|pack|sign|file|mail|ship|review|register|cook|help)';
 
 /** Verbs that open a chore, but as often a search or a request for another service. */
 export const AMBIGUOUS_CHORE_VERB = joinAlternatives(
@@ -76,7 +76,7 @@ export const AMBIGUOUS_CHORE_VERB = joinAlternatives(
 
 export const CHORE_VERB = joinAlternatives(
   'buy|pay(?! attention)|renew|return(?! to)|submit|finish|repair|replace|collect|refill|revise',
-  'pick up(?! where)|drop off|take out|call|wash|feed|mow|apply for|follow up|tidy|sort out',
+  'pick up(?! (from )?where)|drop off|take out|call|wash|feed|mow|apply for|follow up|tidy|sort out',
   `(${NOUN_OR_VERB}|do|walk)(?= (the|my) )`,
   AMBIGUOUS_CHORE_VERB,
 );

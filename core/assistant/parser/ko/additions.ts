@@ -5,6 +5,7 @@ import {
   ADD_VERB,
   ALARM,
   CALENDAR,
+  DETAIL,
   DIARY,
   DO_REQUEST,
   EVENT,
@@ -58,7 +59,7 @@ export const additionSignals: AdditionSignals = {
   ),
   tellCommand: compileKorean(
     // Not after what a question asks for: "3시 회의 장소 알려줘"
-    `(?<!(${EVENT}|장소|위치|시간|내용|[는인]지)[을를]?( 좀)? )${TELL_VERB}${REQUEST}`,
+    `(?<!(${EVENT}|${DETAIL}|시간|\\s들|[는인]지)[을를]?( 좀)? )${TELL_VERB}${REQUEST}`,
     `(${ALARM}|${REMINDER})$`,
   ),
   addCommand: compileKorean(

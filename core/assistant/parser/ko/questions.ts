@@ -3,13 +3,14 @@ import type { QuestionSignals } from '../vocabulary';
 
 import {
   ALARM,
+  DETAIL,
   DIARY,
   DO_REQUEST,
   EVENT,
+  LIST,
   PAST,
   PLAN,
   RECORD,
-  REMINDER,
   REQUEST,
   TASK,
   TELL_VERB,
@@ -20,7 +21,7 @@ import {
 const QUESTION_WORD = joinAlternatives(
   '뭐(?!라고|라도|든)|뭘|뭔(?!가\\s)|뭡|무슨|무엇|언제(?!나|든)|어디(?!선가|든)|어딘지|누구|누가',
   '몇(?! (시간|번이나|년))|며칠(?! (전|째|동안|만))|얼마(?! (전|만))',
-  '어때|어땠|어떤|어떻게|어떠|어떨|어느',
+  '어때|어땠|어떤|어떻게|어떠|어떨|어느|왜(?=\\s\\S+$)',
 );
 /** An ending after which an earlier question word belongs to a story or a reminder. */
 const EMBEDDING = `(라고 알|는데|더니|다가|지만|모르겠|몰라|${PAST}(다|네|는지\\s\\S+${PAST}))`;
@@ -45,19 +46,21 @@ export const questionSignals: QuestionSignals = {
     `^${SUBJECT}${TIME} ${SUBJECT}(바빠|한가해|비어( 있어)?|비었어|시간 (돼|있어|괜찮아))요?$`,
     // Alternatives: "오전이야 오후야"
     `${TIME} 이?야,? ${TIME} 이?야$`,
-    `(${ALARM}|${REMINDER})${GAP}(맞췄|설정했|해 놨|맞춰 놨)[어지]요?$`,
+    // Whether a record was saved, or one of its details: "알람 맞췄어", "3시 회의 장소"
+    `${RECORD}${GAP}((설정|등록|추가|저장) [했됐]|맞췄|넣었|놨)[어지]요?$`,
+    `(${PLAN}|${EVENT})( 의)? (${DETAIL}|${LIST})[은는]?$`,
   ),
   impliedQuestion: compileKorean(
     `(${RECORD}|회의|미팅|계획|행사|\\s[거게것일])들?[이가은는도]?( (좀|또|더|많이))? ${EXISTS}`,
     `(^|${TIME} |(나|내|다른|[는은된한힌]|점심|저녁)\\s)(약속|예약|모임|시간)[이은]? ${EXISTS}`,
     `^${SUBJECT}(${TIME} )?${SELECTORS}(${RECORD}( 목록)?들?|${PLAN} 들)[은는]?$`,
-    '^(다음|다가오는|남은) (약속|회의|미팅)[은는]?$',
+    `^${SUBJECT}(다음|다가오는|남은) (약속|회의|미팅)[은는]?$`,
     '(설정|등록|예정|예약|저장)(돼|되어) 있|맞춰져 있',
   ),
   lookupCommand: compileKorean(
     `(${TELL_VERB}|이야기해|보여|읽어|읊어|찾아|열어|불러|띄워|가져와)${REQUEST}`,
-    `(확인|조회|검색|브리핑|요약|나열|정리|체크|설명)${DO_REQUEST}`,
-    `(는지|좀) (봐${REQUEST}|보자$)|${RECORD} 보기$`,
+    `(확인|조회|검색|브리핑|요약|나열|정리(?! 해야)|체크|설명)${DO_REQUEST}`,
+    `(는지|좀) (봐${REQUEST}|보자$)|${RECORD} ([보읽찾]|(보여|알려) 주)기$`,
   ),
   ownRecord: compileKorean(TASK, DIARY, ALARM, `리마인더|달력|캘린더|내 ${EVENT}`),
   agendaPhrase: compileKorean(
@@ -70,7 +73,7 @@ export const questionSignals: QuestionSignals = {
     '(빈|비는|남는|자유|여유|한가한|가능한|[을할갈볼]) (시간|날)|비는 때|쉬는 날',
     `(^|${TIME} |언제 |나 )${IS_FREE}`,
     // Things to do
-    '(해야|알아야|챙겨야) (할|하는|되는) [거게것뭐]|[뭐뭘] (해|사|챙겨)야|할 [거게] [뭐있]',
+    '(해야|사야|알아야|챙겨야) (할|하는|되는) [거게것뭐]|[뭐뭘] (해|사|챙겨)야|할 [거게] [뭐있]',
     '(급한|중요한|밀린|남은|완료한|끝낸|안 한) [일거게]',
     '(제출|마감|납부|월급) [일날]|언제까지|(언제|몇 시에) [가-힣]{1,5}야 [돼되해하]',
     // The past, and mood

@@ -1,7 +1,7 @@
 import { compileKorean, GAP, joinAlternatives, TIME } from '../patterns';
 import type { StatementSignals } from '../vocabulary';
 
-import { DIARY, MUST, PAST, PLAN, RECORD, VERY, WORD_END, WORD_START } from './words';
+import { DIARY, MUST, PAST, PLAN, RECORD, REQUEST, VERY, WORD_END, WORD_START } from './words';
 
 const CHORE = joinAlternatives(
   '([하사내찾받쓰읽가오보주넣갈닦잡먹널빨]|버리|돌리|드리|맡기|챙기|만들|바꾸|고치|마시)기',
@@ -48,7 +48,7 @@ export const statementSignals: StatementSignals = {
   narration: compileKorean(
     // Linked clauses ("음악 들으면서 걸었어"), the first person, or the written style ("들었다")
     `(${CAUSAL_ENDING}|면서|려고|때문에|지만|[하먹보타]고|종일|처음)\\s`,
-    `^나는?\\s${GAP}${PAST}|다 [가-힣]{1,4}${PAST}|${PAST}(다|습니다)$`,
+    `^나는?\\s${GAP}${PAST}|다 [가-힣]{1,4}${PAST}|${PAST}(다|네|습니다)$`,
   ),
   addressee: compileKorean(
     '(줘요?|줄래요?|[세셔]요|시오)$',
@@ -60,4 +60,12 @@ export const statementSignals: StatementSignals = {
     '([해돼워줘봐네다까죠냐]|[좋많같않찮]아|[있없하이거]지|[하가보먹]자|[할갈을][게래]|[춥덥]대)$',
     '([이거]야|[어아해세에예네]요|몰라)$',
   ),
+  declarative: compileKorean(
+    // A sentence ending, which an afterthought may follow: "차 긁었어 내 돈"
+    `(${PAST}[가-힣]{1,5}(?<!다고|던|을)|[니하좋들]다|[어해네]요)${WORD_END}`,
+    '[어아여해워와파퍼빠뻐려쳐져나봐돼야다네요지죠데고서라걸음함임듯줄뻔중][^가-힣]{0,9}$',
+    // A feeling without an ending: "오늘 너무 피곤", "행복한 하루"
+    '(피곤|최고|최악|뿌듯|행복|우울|짜증|하루|날|아침|저녁|밤)$',
+  ),
+  imperative: compileKorean(`[켜꺼려겨혀춰]${REQUEST}|예약 해${REQUEST}`),
 };

@@ -31,6 +31,9 @@ export const PLAN = joinAlternatives(
   '운동|헬스|요가|필라테스|수영|등산|골프|테니스|피티|여행|휴가|연차|출국|비행기',
 );
 
+/** What a question asks about a plan. */
+export const DETAIL = '(장소|위치|내용|정보|참석자|세부 사항)';
+
 /** A syllable that ends in ㅆ and marks the past tense, which leaves out 있 and 겠. */
 export const PAST = joinAlternatives(
   '[았었였했됐갔왔봤샀잤났탔줬썼섰냈췄쳤졌렸겼셨켰혔꼈녔몄볐폈텼뎠웠뒀놨]',
