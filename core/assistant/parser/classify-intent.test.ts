@@ -72,6 +72,7 @@ describe('classifyIntent', () => {
     'Remind me what I have on Friday',
     "how's Friday looking",
     'my reminders',
+    "I'd love to hear my plans for Sunday",
     'appointments tomorrow at 2',
     'lunch with Ben tomorrow where is it',
     '금요일 4시 면접 장소',

@@ -51,7 +51,7 @@ export const questionSignals: QuestionSignals = {
   ),
   lookupCommand: compileEnglish(
     '^(show|display|view|see|open|look|list|check(out)?|find|search|give|provide)',
-    '^(confirm|verify|details|(address|location|time|summary|status) of)',
+    '^(confirm|verify|details|information|(address|location|time|summary|status) of)',
     '^(tell|read|say|speak|hear|repeat|recite|state|name|inform|brief|describe|summari[sz]e|recap)',
     '^((pull|bring) up|(go|run|walk me) (over|through|down)|let me (know|see|hear))',
     `^(update me|catch me up|recall|(refresh|jog) my memory|${RECALL_REQUEST})`,
@@ -85,7 +85,7 @@ export const questionSignals: QuestionSignals = {
     `my moods?|(i|i've) (been )?(feel|felt|feeling)|^(what happened|how was) ${TIME}$`,
     // One plan: "when is the dentist"
     `(my|our|i|we|any|next|many) ${GAP}${PLAN}|${PLAN}\\b${GAP} (i|${TIME}|${ARRANGED})`,
-    `(when|where|who|what time|(what|which) day|how long)('?s)? ${GAP}${PLAN}`,
+    `(when|where|who|what time|(what|which) da(y|te)|how long)('?s)? ${GAP}${PLAN}`,
     `(about|details|(after|before|did) the) ${GAP}${PLAN}`,
     "(when|what time|what day)('s| is| are| do| am) (my|i)",
     "^(when|what time)('s| is) (the )?(?!it)\\w+( \\w+)?( again)?$",

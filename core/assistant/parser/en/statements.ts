@@ -69,7 +69,7 @@ export const statementSignals: StatementSignals = {
     `${SPEAKER}('m|'re| am| are) (off|away|on (vacation|holiday|leave))`,
     `${SPEAKER}('ve| have)? (just )?(booked|scheduled) ${GAP}${PLAN}${GAP}${TIME}$`,
     // "There's a party", "the exam starts at 9", "Mom is coming"
-    `${START}((there|it)('s| is)(?= an?| \\w+'s)|(meet|visit|see|watch|attend|join)(ing)?)`,
+    `${START}((there|it)('s| is)(?= an?| \\w+'s)|(meet|visit|see|watch|attend|join|host|tour|present|teach)(ing)?)`,
     `${PLAN}\\b${GAP} (is|starts|begins|will be|is scheduled for) ${TIME}`,
     `(is|are) (coming|visiting|arriving|landing)|(arrives|lands|leaves|comes|starts) ${TIME}`,
   ),
@@ -110,7 +110,7 @@ export const statementSignals: StatementSignals = {
   ),
   addressee: compileEnglish(
     // "Could you…", "I want to know…", "text Sam that…"
-    `you|yours?|^\\w+ me|^${I_WANT}(?!${GAP}\\. )|^i (was wondering|wanna)|would love`,
+    `you|yours?|^\\w+ me|^${I_WANT}(?!${GAP}\\. )|^i (was wondering|wanna)`,
     '(want|need) to (find|know|learn|hear)|(that|this) one$|tweet',
     "^i (didn't|did not) (say|mean|ask for|catch|understand) (that|it)",
     '^(post|email|text|send|reply|complain|tell|play)',

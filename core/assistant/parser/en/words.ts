@@ -9,7 +9,7 @@ function joinWords(...sources: string[]): string {
 export const START = `^(${TIME},? )?`;
 export const PRONOUN = '(it|that|this|them)';
 export const IT_IS = "(it|that)('s| is)";
-export const I_WANT = "i( want| need| would like|'d like)";
+export const I_WANT = "i( want| need|( would|'d) (like|love))";
 export const DO_NOT = "(don't|do not)";
 export const QUESTION_WORD = joinAlternatives("(what|when|where|who|how)('?s|'re|'d)?|which|why");
 
@@ -77,7 +77,7 @@ export const AMBIGUOUS_CHORE_VERB = joinAlternatives(
 export const CHORE_VERB = joinAlternatives(
   'buy|pay(?! attention)|renew|return(?! to)|submit|finish|repair|replace|collect|refill|revise',
   'pick up(?! (from )?where)|drop off|take out|call|wash|feed|mow|apply for|follow up|tidy|sort out',
-  `(${NOUN_OR_VERB}|do|walk)(?= (the|my) )`,
+  `(${NOUN_OR_VERB}|do|walk|drive|catch|grab|bake)(?= (the|my) )`,
   AMBIGUOUS_CHORE_VERB,
 );
 

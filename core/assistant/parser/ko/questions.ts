@@ -42,13 +42,13 @@ export const questionSignals: QuestionSignals = {
     '(맞[아지죠]|궁금해|궁금합니다|알고 싶어)요?$',
     // A statement's ending on words that only a question has: "목록에 우유 있어"
     `^${SUBJECT}${TIME} ${RECORD}[이가]? ${EXISTS}|${RECORD} 에 ${GAP}${EXISTS}`,
-    `(빈|자유|여유|[을할갈볼]) 시간[이은]? ${EXISTS}`,
+    `(빈|비는|자유|여유|[을할갈볼]) 시간[이은]? ${EXISTS}`,
     `^${SUBJECT}${TIME} ${SUBJECT}(바빠|한가해|비어( 있어)?|비었어|시간 (돼|있어|괜찮아))요?$`,
     // Alternatives: "오전이야 오후야"
     `${TIME} 이?야,? ${TIME} 이?야$`,
     // Whether a record was saved, or one of its details: "알람 맞췄어", "3시 회의 장소"
     `${RECORD}${GAP}((설정|등록|추가|저장) [했됐]|맞췄|넣었|놨)[어지]요?$`,
-    `(${PLAN}|${EVENT})( 의)? (${DETAIL}|${LIST})[은는]?$`,
+    `(${PLAN}|${EVENT})( 의| 에 [관대]한)? (${DETAIL}|${LIST})[은는]?$`,
   ),
   impliedQuestion: compileKorean(
     `(${RECORD}|회의|미팅|계획|행사|\\s[거게것일])들?[이가은는도]?( (좀|또|더|많이))? ${EXISTS}`,
