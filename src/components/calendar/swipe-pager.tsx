@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -52,6 +52,9 @@ export function SwipePager({ index, onIndexChange, renderPage }: SwipePagerProps
   const { width } = useWindowDimensions();
   const position = useSharedValue(index);
   const [isSwiping, setIsSwiping] = useState(false);
+  // The first frame renders only the visible page.
+  const hasAdjacentPages = useDeferredValue(true, false);
+  const pageIndexes = hasAdjacentPages ? [index - 1, index, index + 1] : [index];
 
   useEffect(() => {
     // After a jump over several pages, only the adjacent page is mounted to slide from.
@@ -80,7 +83,7 @@ export function SwipePager({ index, onIndexChange, renderPage }: SwipePagerProps
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <View collapsable={false} className="overflow-hidden">
-        {[index - 1, index, index + 1].map((pageIndex) => (
+        {pageIndexes.map((pageIndex) => (
           <Page
             key={pageIndex}
             pageIndex={pageIndex}
