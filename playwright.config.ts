@@ -5,7 +5,7 @@ import { CHROMIUM_LAUNCH_OPTIONS, PREVIEW_SERVER_ARGS, PREVIEW_URL } from './e2e
 export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 20_000 },
-  workers: 1,
+  workers: 2,
   forbidOnly: true,
   reporter: 'list',
   use: {
