@@ -1,7 +1,7 @@
 import { formatInTimeZone } from 'date-fns-tz';
 
 import { addInstantMinutes } from '@core/scheduling/local-time';
-import { buildMessage, TEST_TIME_ZONE } from '@core/testing/builders';
+import { buildMessage, buildTask, TEST_TIME_ZONE } from '@core/testing/builders';
 
 import { createTestUser, listRecords, seedRecords } from '../dev/testing/test-user';
 
@@ -190,4 +190,19 @@ test('scrolling up loads earlier messages', async ({ page }) => {
   await page.getByText('Note 10', { exact: true }).scrollIntoViewIfNeeded();
 
   await expect(page.getByText('Note 0', { exact: true })).toBeAttached();
+});
+
+test('a reply comes into view after one that was taller than the screen', async ({ page }) => {
+  const user = await openChat(page);
+  await seedRecords(
+    user,
+    'tasks',
+    Array.from({ length: 10 }, (_, index) => buildTask({ id: `task-${index}` })),
+  );
+  await typeMessage(page, 'What are my tasks?');
+  await expect(page.getByText(/10 .*tasks/)).toBeInViewport();
+
+  await typeMessage(page, 'Dentist Thursday at 2pm');
+
+  await expect(page.getByText('Event created')).toBeInViewport();
 });

@@ -6,7 +6,7 @@ import type { Message } from '@core/records/message';
 interface ConversationScroll {
   listRef: RefObject<FlatList<Message> | null>;
   handleListLayout: (event: LayoutChangeEvent) => void;
-  /** Scrolls to the first line of a message that is taller than the list, once for each message. */
+  /** Scrolls once to the latest message: to its first line if it is taller than the list. */
   revealMessageStart: (messageId: string, event: LayoutChangeEvent) => void;
 }
 
@@ -17,7 +17,7 @@ export function useConversationScroll(outgoingMessageId: string | undefined): Co
   const revealedIdRef = useRef<string>(null);
 
   useEffect(() => {
-    if (outgoingMessageId) listRef.current?.scrollToOffset({ offset: 0 });
+    if (outgoingMessageId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [outgoingMessageId]);
 
   return {
@@ -26,10 +26,10 @@ export function useConversationScroll(outgoingMessageId: string | undefined): Co
       listHeightRef.current = nativeEvent.layout.height;
     },
     revealMessageStart(messageId, { nativeEvent }) {
-      const offset = nativeEvent.layout.height - listHeightRef.current;
-      if (offset > 0 && revealedIdRef.current !== messageId)
-        listRef.current?.scrollToOffset({ offset });
+      if (revealedIdRef.current === messageId) return;
       revealedIdRef.current = messageId;
+      const offset = Math.max(nativeEvent.layout.height - listHeightRef.current, 0);
+      listRef.current?.scrollToOffset({ offset, animated: false });
     },
   };
 }
