@@ -22,10 +22,7 @@ export async function submitLoginForm(
 
 /** Signs `user` in, and loses the connection before the profile has loaded. */
 export async function signInWithoutDatabase(page: Page, { email }: TestUser): Promise<void> {
-  await page.route(
-    (url) => url.port === String(FIRESTORE_PORT),
-    (route) => route.abort(),
-  );
+  await blockDatabase(page);
   await page.evaluate((login) => signInForTest(login.email, login.password), {
     email,
     password: TEST_PASSWORD,
@@ -45,4 +42,11 @@ export async function pressAndConfirm(
 ): Promise<void> {
   await getButton(page, label).click();
   await getButton(page.getByRole('dialog'), confirmLabel).click();
+}
+
+export async function blockDatabase(page: Page): Promise<void> {
+  await page.route(
+    (url) => url.port === String(FIRESTORE_PORT),
+    (route) => route.abort(),
+  );
 }

@@ -17,7 +17,7 @@ export function getImage(page: Page, name: string): Locator {
 }
 
 export function getPromptField(page: Page): Locator {
-  return page.getByRole('textbox', { name: /^(Describe an image|어떤 그림을)/ });
+  return page.getByRole('textbox', { name: /^(Describe an image|어떤 이미지를)/ });
 }
 
 export async function openImageStudio(page: Page): Promise<void> {
