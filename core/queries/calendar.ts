@@ -8,7 +8,7 @@ const MAX_RANGE_RECORD_COUNT = 1_000;
 /** UTC-12 to UTC+14: how far an all-day event's instants can lie from its dates in another zone. */
 const MAX_ZONE_DIFFERENCE_MIN = 26 * 60;
 
-/** Matches a superset of the events that touch `range`; narrow it with `listEventsInRange`. */
+/** Matches a superset of the events that touch `range`; narrow it with `getEventDateRange`. */
 export function buildEventsInRangeQuery(range: DateRange, timeZone: string): RecordQuery<'events'> {
   const { start, end } = toInterval(range, timeZone);
   return {

@@ -37,17 +37,3 @@ function getSortKey(event: EventTiming): string {
 export function sortDayEvents<E extends EventTiming>(events: E[]): E[] {
   return [...events].sort((first, second) => compareValues(getSortKey(first), getSortKey(second)));
 }
-
-/** The events that touch `range` in `timeZone`, by start. */
-export function listEventsInRange<E extends EventTiming>(
-  events: E[],
-  range: DateRange,
-  timeZone: string,
-): E[] {
-  return events
-    .filter((event) => {
-      const { startDate, endDate } = getEventDateRange(event, timeZone);
-      return startDate <= range.endDate && endDate >= range.startDate;
-    })
-    .sort((first, second) => compareValues(first.start, second.start));
-}

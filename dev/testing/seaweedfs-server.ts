@@ -69,7 +69,7 @@ export async function startSeaweedServer(): Promise<SeaweedServer> {
   });
   const exited = once(child, 'exit');
 
-  async function close(): Promise<void> {
+  async function stopServer(): Promise<void> {
     // SeaweedFS stops slowly on SIGTERM, and its data is discarded.
     child.kill('SIGKILL');
     await exited;
@@ -84,8 +84,8 @@ export async function startSeaweedServer(): Promise<SeaweedServer> {
   try {
     await createBucketWhenReady(config);
   } catch (cause) {
-    await close();
+    await stopServer();
     throw new Error(`SeaweedFS did not start within ${STARTUP_TIMEOUT_MS} ms`, { cause });
   }
-  return { config, close };
+  return { config, close: stopServer };
 }

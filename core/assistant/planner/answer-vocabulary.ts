@@ -41,6 +41,7 @@ export const LAST_WORDS = buildWordSet('last later', '마지막 뒤 뒤에 뒤�
 
 /** Words that may surround an answer without changing it. */
 export const FILLER_WORDS = buildWordSet(
-  "um uh oh well actually just maybe please thanks thank you i mean meant think let's do go make say how about with works is would be fine good the a one it that them of at on in for to then",
+  `um uh oh well actually just maybe please thanks thank you i mean meant think let's do go make say
+  how about with works is would be fine good the a one it that them of at on in for to then`,
   '음 어 아 그냥 그럼 그 그거 거 것 걸로 거요 거야 번째 요 이요 야 이야 로 으로 에 해 해줘 해주세요 줘 주세요 하자 할게 할게요 할래 잡아 잡아줘 알려 알려줘 부탁해 부탁해요',
 );
